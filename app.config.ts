@@ -1,0 +1,53 @@
+import "tsx/cjs";
+import type { ConfigContext, ExpoConfig } from "expo/config";
+import { LANGUAGES } from "./src/constants/choices";
+import { HERO, PALETTES } from "./src/constants/palette";
+
+const IDENTITIES = {
+  free: { name: "Acu Points", id: "org.acupuncturepointcalculator.free", scheme: "acupoints" },
+  paid: { name: "Acu Points Pro", id: "org.acupuncturepointcalculator.pro", scheme: "acupoints-pro" },
+};
+
+const NEVER_NEEDED = ["READ_EXTERNAL_STORAGE", "WRITE_EXTERNAL_STORAGE", "SYSTEM_ALERT_WINDOW"];
+const LOCATION = ["ACCESS_COARSE_LOCATION", "ACCESS_FINE_LOCATION"];
+
+export default function configure({ config }: ConfigContext): Partial<ExpoConfig> {
+  const edition = process.env.APP_EDITION ?? "free";
+  if (edition !== "free" && edition !== "paid") {
+    throw new Error(`APP_EDITION must be "free" or "paid", not "${edition}"`);
+  }
+  const { name, id, scheme } = IDENTITIES[edition];
+  const blocked = edition === "free" ? [...NEVER_NEEDED, ...LOCATION] : NEVER_NEEDED;
+  return {
+    ...config,
+    name,
+    scheme,
+    ios: { ...config.ios, bundleIdentifier: id },
+    android: {
+      ...config.android,
+      package: id,
+      adaptiveIcon: { foregroundImage: "./assets/images/icon-foreground.png", backgroundColor: HERO.from },
+      blockedPermissions: blocked.map((permission) => `android.permission.${permission}`),
+    },
+    plugins: [
+      "expo-router",
+      "expo-font",
+      ["expo-localization", { supportedLocales: LANGUAGES }],
+      [
+        "expo-audio",
+        { microphonePermission: false, recordAudioAndroid: false, enableBackgroundPlayback: true },
+      ],
+      ["expo-location", { locationAlwaysAndWhenInUsePermission: false, locationAlwaysPermission: false }],
+      [
+        "expo-splash-screen",
+        {
+          image: "./assets/images/splash.png",
+          imageWidth: 120,
+          backgroundColor: PALETTES.light.canvas,
+          dark: { backgroundColor: PALETTES.dark.canvas },
+        },
+      ],
+    ],
+    extra: { ...config.extra, edition },
+  };
+}

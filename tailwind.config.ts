@@ -1,0 +1,37 @@
+import nativewind from "nativewind/preset";
+import { PALETTES, TONES } from "./src/constants/palette";
+import { FONTS, RADII, TEXT_SIZES } from "./src/constants/scales";
+
+const mapValues = <T, R>(
+  table: Record<string, T>,
+  convert: (value: T, key: string) => R,
+): Record<string, R> =>
+  Object.fromEntries(Object.entries(table).map(([key, value]) => [key, convert(value, key)]));
+
+const rem = (points: number): string => `${points / 16}rem`;
+
+export default {
+  content: ["./src/**/*.tsx"],
+  presets: [nativewind],
+  darkMode: "class",
+  // Components build these from a tone's name.
+  safelist: TONES.flatMap((tone) => [`text-${tone}`, `bg-${tone}`, `bg-${tone}/10`, `border-${tone}/25`]),
+  theme: {
+    colors: {
+      transparent: "transparent",
+      ...mapValues(PALETTES.light, (_, token) => `rgb(var(--${token}) / <alpha-value>)`),
+    },
+    // Text is in rem and space in px, so the browser's font size acts like a phone's text size.
+    fontSize: {
+      ...mapValues(TEXT_SIZES, ([size, leading]) => [rem(size), rem(leading)]),
+      // Tab labels keep their size, as in the platforms' own tab bars.
+      tab: TEXT_SIZES.tab.map((points) => `${points}px`),
+    },
+    spacing: {
+      px: "1px",
+      ...Object.fromEntries(Array.from({ length: 129 }, (_, half) => [half / 2, `${half * 2}px`])),
+    },
+    borderRadius: mapValues(RADII, (radius) => `${radius}px`),
+    fontFamily: mapValues(FONTS, (family) => [family, "system-ui", "sans-serif"]),
+  },
+};
