@@ -1,0 +1,7 @@
+/** The values that a stored setting can take. */
+
+export const LANGUAGES = ["en", "de", "es", "fr", "it", "ja", "ru", "zh-Hans"] as const;
+export const TIME_MODES = ["clock", "solar"] as const;
+export const DAY_SCHOOLS = ["ziHour", "midnight"] as const;
+export const APPEARANCES = ["light", "dark", "system"] as const;
+export const ORDERED_SCREENS = ["daily", "channel", "biorhythm"] as const;

@@ -1,0 +1,26 @@
+/** The remainder that is never negative. */
+export function mod(value: number, divisor: number): number {
+  return ((value % divisor) + divisor) % divisor;
+}
+
+/** The item at `index` of a list that wraps around. */
+export function cyclic<T>(items: readonly T[], index: number): T {
+  return items[mod(index, items.length)];
+}
+
+/** 0, 1, … count − 1. */
+export function range(count: number): number[] {
+  return Array.from({ length: count }, (_, index) => index);
+}
+
+/** How many items of an ascending list are at most `value`. */
+export function countAtMost(ascending: readonly number[], value: number): number {
+  let low = 0;
+  let high = ascending.length;
+  while (low < high) {
+    const middle = (low + high) >> 1;
+    if (ascending[middle] <= value) low = middle + 1;
+    else high = middle;
+  }
+  return low;
+}

@@ -1,0 +1,4 @@
+/** The calculation core's public face. It loads in plain Node, without React or Expo. */
+export { momentAt, resolveMoment } from "./calendar/moment";
+export { fourPillars } from "./calendar/sexagenary";
+export { solarTermMs } from "./calendar/solarTerms";
