@@ -1,0 +1,48 @@
+import ChevronLeft from "lucide-react-native/icons/chevron-left";
+import type { ReactElement, ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { Button } from "@/components/ui/Button";
+import { Frost } from "@/components/ui/Frost";
+import { Label } from "@/components/ui/Label";
+import { goBack } from "@/lib/hooks/goBack";
+import { BrandTile } from "./BrandTile";
+
+export interface MastheadProps {
+  title: string;
+  subtitle?: string;
+  /** A screen on the stack, with a back button, rather than a tab. */
+  stacked?: boolean;
+  /** Buttons at the trailing edge. */
+  actions?: ReactNode;
+}
+
+export function Masthead({ title, subtitle, stacked, actions }: MastheadProps): ReactElement {
+  const { t } = useTranslation();
+  const { top } = useSafeAreaInsets();
+  return (
+    <Frost role="banner" className="border-b" style={{ paddingTop: top }}>
+      <View
+        className={`min-h-14 flex-row items-center py-1 pr-3.5 ${stacked ? "gap-1 pl-1" : "gap-2.5 pl-3.5"}`}
+      >
+        {stacked ? (
+          <Button variant="bare" icon={ChevronLeft} iconOnly label={t("common.back")} onPress={goBack} />
+        ) : (
+          <BrandTile />
+        )}
+        <View className="flex-1">
+          <Label variant="title" tone={stacked ? "ink" : "brand"} level={1} maxFontSizeMultiplier={1.3}>
+            {title}
+          </Label>
+          {subtitle !== undefined && (
+            <Label variant="caption" tone="inkSoft" maxFontSizeMultiplier={1.3}>
+              {subtitle}
+            </Label>
+          )}
+        </View>
+        {actions && <View className="flex-row gap-1.5">{actions}</View>}
+      </View>
+    </Frost>
+  );
+}

@@ -1,0 +1,50 @@
+import { DarkTheme, DefaultTheme, ThemeProvider } from "expo-router";
+import { StatusBar } from "expo-status-bar";
+import { setBackgroundColorAsync } from "expo-system-ui";
+import { useEffect, useMemo, type ReactElement, type ReactNode } from "react";
+import { Appearance, Platform, useColorScheme } from "react-native";
+import { ThemeScope } from "@/components/ui/ThemeScope";
+import { THEME_COLORS } from "@/constants/palette";
+import { isLocked } from "@/lib/edition";
+import { LookContext } from "@/lib/hooks/usePalette";
+import { useSetting } from "@/lib/stores/settings.store";
+import { resolvePalette } from "@/lib/theme/resolvePalette";
+
+/** Applies the appearance, theme colour and language's typeface to everything below and to the system bars. */
+export function ThemeRoot({ children }: { children: ReactNode }): ReactElement {
+  const language = useSetting("language");
+  const chosenColor = useSetting("themeColor");
+  const chosenAppearance = useSetting("appearance");
+  const [themeColor, appearance] = isLocked("theme")
+    ? [THEME_COLORS.navy, "light" as const]
+    : [chosenColor, chosenAppearance];
+  const systemScheme = useColorScheme() === "dark" ? "dark" : "light";
+  const scheme = appearance === "system" ? systemScheme : appearance;
+
+  const palette = useMemo(() => resolvePalette(scheme, themeColor), [scheme, themeColor]);
+  const systemFont = language === "ja" || language === "zh-Hans";
+  const look = useMemo(() => ({ palette, systemFont }), [palette, systemFont]);
+  const navigationTheme = useMemo(() => {
+    const base = scheme === "dark" ? DarkTheme : DefaultTheme;
+    return { ...base, colors: { ...base.colors, background: palette.canvas } };
+  }, [scheme, palette]);
+
+  useEffect(() => {
+    void setBackgroundColorAsync(palette.canvas);
+  }, [palette]);
+
+  useEffect(() => {
+    // The browser picks Han glyphs by the page's language; phones theme their keyboard and glass.
+    if (Platform.OS === "web") document.documentElement.lang = language;
+    else Appearance.setColorScheme(appearance === "system" ? "unspecified" : appearance);
+  }, [language, appearance]);
+
+  return (
+    <LookContext value={look}>
+      <ThemeProvider value={navigationTheme}>
+        <StatusBar style={scheme === "dark" ? "light" : "dark"} />
+        <ThemeScope>{children}</ThemeScope>
+      </ThemeProvider>
+    </LookContext>
+  );
+}

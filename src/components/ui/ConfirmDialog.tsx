@@ -1,0 +1,49 @@
+import type { ReactElement } from "react";
+import { Modal, ScrollView, View } from "react-native";
+import { Button } from "./Button";
+import { Label } from "./Label";
+import { ThemeScope } from "./ThemeScope";
+
+interface ConfirmDialogProps {
+  title: string;
+  text: string;
+  confirmLabel: string;
+  cancelLabel: string;
+  onConfirm: () => void;
+  onCancel: () => void;
+}
+
+/** Asks before something is lost. Render it while the question stands. */
+export function ConfirmDialog({
+  title,
+  text,
+  confirmLabel,
+  cancelLabel,
+  onConfirm,
+  onCancel,
+}: ConfirmDialogProps): ReactElement {
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={title}
+      onRequestClose={onCancel}
+    >
+      <ThemeScope>
+        <View className="flex-1 items-center justify-center bg-scrim/45 px-5 py-14">
+          <View className="max-h-full w-full max-w-[420px] gap-3 rounded-sheet bg-panel p-5">
+            <Label variant="heading" level={2}>
+              {title}
+            </Label>
+            <ScrollView className="grow-0">
+              <Label>{text}</Label>
+            </ScrollView>
+            <Button variant="danger" label={confirmLabel} onPress={onConfirm} />
+            <Button variant="outline" label={cancelLabel} onPress={onCancel} />
+          </View>
+        </View>
+      </ThemeScope>
+    </Modal>
+  );
+}

@@ -1,0 +1,23 @@
+import type { LucideIcon } from "lucide-react-native";
+import { memo, type ReactElement } from "react";
+import type { Tone } from "@/constants/palette";
+import { ICON_SIZES } from "@/constants/scales";
+import { usePalette } from "@/lib/hooks/usePalette";
+
+/** Import icons singly, from "lucide-react-native/icons/<name>". */
+export type Icon = LucideIcon;
+
+interface GlyphProps {
+  icon: Icon;
+  tone?: Tone;
+  size?: keyof typeof ICON_SIZES;
+}
+
+/** A decorative icon in a palette colour. */
+export const Glyph = memo(function Glyph({
+  icon: Shape,
+  tone = "brand",
+  size = "medium",
+}: GlyphProps): ReactElement {
+  return <Shape aria-hidden color={usePalette()[tone]} size={ICON_SIZES[size]} style={{ flexShrink: 0 }} />;
+});

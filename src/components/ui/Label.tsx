@@ -1,0 +1,55 @@
+import { useContext, type ReactElement } from "react";
+import { Text, type TextProps } from "react-native";
+import type { Tone } from "@/constants/palette";
+import { LookContext } from "@/lib/hooks/usePalette";
+
+const VARIANTS = {
+  tab: ["text-tab", "bold"],
+  caption: ["text-caption", "regular"],
+  captionStrong: ["text-caption", "bold"],
+  overline: ["text-caption uppercase tracking-wide", "bold"],
+  body: ["text-body", "regular"],
+  strong: ["text-body", "bold"],
+  title: ["text-title", "bold"],
+  heading: ["text-heading", "heavy"],
+  figure: ["text-figure", "heavy"],
+  display: ["text-display", "heavy"],
+  hero: ["text-hero", "heavy"],
+} as const;
+
+const INTER = { regular: "font-inter", bold: "font-inter-bold", heavy: "font-inter-heavy" };
+const SYSTEM = { regular: "font-normal", bold: "font-bold", heavy: "font-extrabold" };
+
+export type LabelVariant = keyof typeof VARIANTS;
+
+export interface LabelProps extends TextProps {
+  variant?: LabelVariant;
+  tone?: Tone;
+  /** Sets stems, branches and point names in the bundled serif. */
+  hanzi?: boolean;
+  /** Makes the text a heading for screen readers. */
+  level?: 1 | 2 | 3;
+}
+
+/** All text in the app. `className` is for layout only. */
+export function Label({
+  variant = "body",
+  tone = "ink",
+  hanzi,
+  level,
+  className = "",
+  ...props
+}: LabelProps): ReactElement {
+  const { systemFont } = useContext(LookContext);
+  const [size, weight] = VARIANTS[variant];
+  const font = hanzi ? "font-hanzi" : (systemFont ? SYSTEM : INTER)[weight];
+  const heading = level && { role: "heading" as const, "aria-level": level };
+  return (
+    <Text
+      maxFontSizeMultiplier={1.6}
+      {...heading}
+      className={`${size} ${font} text-${tone} ${className}`}
+      {...props}
+    />
+  );
+}

@@ -1,0 +1,32 @@
+import Info from "lucide-react-native/icons/info";
+import TriangleAlert from "lucide-react-native/icons/triangle-alert";
+import type { ReactElement, ReactNode } from "react";
+import { View } from "react-native";
+import { Glyph } from "./Glyph";
+import { Label } from "./Label";
+
+interface NoticeProps {
+  tone?: "note" | "caution" | "alarm";
+  title?: string;
+  text: string;
+  /** Actions, shown under the text. */
+  children?: ReactNode;
+  testID?: string;
+}
+
+export function Notice({ tone = "note", title, text, children, testID }: NoticeProps): ReactElement {
+  return (
+    <View
+      role={tone === "note" ? "status" : "alert"}
+      testID={testID}
+      className={`flex-row gap-2.5 rounded-card border p-3 bg-${tone}/10 border-${tone}/25`}
+    >
+      <Glyph icon={tone === "note" ? Info : TriangleAlert} tone={tone} />
+      <View className="flex-1 items-start gap-1.5">
+        {title !== undefined && <Label variant="strong">{title}</Label>}
+        <Label>{text}</Label>
+        {children}
+      </View>
+    </View>
+  );
+}

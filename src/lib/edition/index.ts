@@ -1,0 +1,69 @@
+/** Decides every lock. The edition is fixed at build time by APP_EDITION. */
+import Constants from "expo-constants";
+import {
+  FIRST_DATE,
+  FREE_RECORD_LIMIT,
+  FREE_WINDOW_DAYS,
+  LAST_DATE,
+  PAID_RECORD_LIMIT,
+} from "@/constants/limits";
+import { epochDayOf } from "@/lib/core/calendar/civil";
+import type { ChannelId } from "@/types/channel";
+
+export type Edition = "free" | "paid";
+
+/** In the order in which the Upgrade sheet lists them. */
+export const PAID_FEATURES = [
+  "methods",
+  "anyDate",
+  "places",
+  "baziExtras",
+  "records",
+  "yiJing",
+  "saAm",
+  "reorder",
+  "metronome",
+  "theme",
+  "backup",
+] as const;
+
+export type PaidFeature = (typeof PAID_FEATURES)[number];
+
+const LOCKS: Readonly<Record<Edition, readonly PaidFeature[]>> = { free: PAID_FEATURES, paid: [] };
+const FREE_CHANNELS: readonly string[] = ["LU", "LI"] satisfies ChannelId[];
+
+export function currentEdition(): Edition {
+  return Constants.expoConfig?.extra?.edition === "paid" ? "paid" : "free";
+}
+
+export function isLocked(feature: PaidFeature): boolean {
+  return LOCKS[currentEdition()].includes(feature);
+}
+
+/** Yi Jing and the metronome's presets are free for the Lung and Large Intestine. */
+export function isChannelLocked(feature: "yiJing" | "metronome", channel: string): boolean {
+  return isLocked(feature) && !FREE_CHANNELS.includes(channel);
+}
+
+/** Days since 1970-01-01, both ends included. */
+export interface DayRange {
+  readonly firstDay: number;
+  readonly lastDay: number;
+}
+
+export const ALL_DAYS: DayRange = { firstDay: epochDayOf(FIRST_DATE), lastDay: epochDayOf(LAST_DATE) };
+
+/** The civil days that Daily, Yi Jing, the day table and the finder may show. */
+export function dateWindow(today: number): DayRange {
+  return isLocked("anyDate")
+    ? { firstDay: today - FREE_WINDOW_DAYS, lastDay: today + FREE_WINDOW_DAYS }
+    : ALL_DAYS;
+}
+
+export function isWithin({ firstDay, lastDay }: DayRange, epochDay: number): boolean {
+  return epochDay >= firstDay && epochDay <= lastDay;
+}
+
+export function recordLimit(): number {
+  return isLocked("records") ? FREE_RECORD_LIMIT : PAID_RECORD_LIMIT;
+}

@@ -1,0 +1,15 @@
+import { createContext, useContext } from "react";
+import { PALETTES, type Palette } from "@/constants/palette";
+
+export interface Look {
+  readonly palette: Palette;
+  /** Japanese and Chinese are set in the system font, which has their glyphs in every weight. */
+  readonly systemFont: boolean;
+}
+
+export const LookContext = createContext<Look>({ palette: PALETTES.light, systemFont: false });
+
+/** The colours in force, for what classes cannot reach: SVG, icons and library props. */
+export function usePalette(): Palette {
+  return useContext(LookContext).palette;
+}

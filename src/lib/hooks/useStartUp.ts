@@ -1,0 +1,47 @@
+import hanzi from "@assets/fonts/NotoSerifSC-Bold.ttf";
+import interBold from "@assets/fonts/Inter-Bold.ttf";
+import interHeavy from "@assets/fonts/Inter-ExtraBold.ttf";
+import inter from "@assets/fonts/Inter-Regular.ttf";
+import { loadAsync } from "expo-font";
+import { useEffect, useState } from "react";
+import { FONTS } from "@/constants/scales";
+import { speak } from "@/lib/i18n";
+import { useBirths } from "@/lib/stores/births.store";
+import { useChannelNames } from "@/lib/stores/channelNames.store";
+import { useGroupOrders } from "@/lib/stores/groupOrder.store";
+import { useSettings } from "@/lib/stores/settings.store";
+import { useTempo } from "@/lib/stores/tempo.store";
+
+/** What the first paint depends on. Birth records may be many, and load after it. */
+const PREFERENCE_STORES = [useSettings, useChannelNames, useGroupOrders, useTempo];
+
+const FONT_FILES = {
+  [FONTS.inter]: inter,
+  [FONTS["inter-bold"]]: interBold,
+  [FONTS["inter-heavy"]]: interHeavy,
+  [FONTS.hanzi]: hanzi,
+};
+
+/** Loads fonts and preferences, and is true once the first screen can be painted as the user left it. */
+export function useStartUp(): boolean {
+  const [ready, setReady] = useState(false);
+
+  useEffect(() => {
+    // Settled, not all: a font that fails to load leaves the system's in its place.
+    void Promise.allSettled([loadAsync(FONT_FILES), ...PREFERENCE_STORES.map((store) => store.load())]).then(
+      () => {
+        speak(useSettings.getState().value.language);
+        setReady(true);
+      },
+    );
+    return useSettings.subscribe(({ value }) => speak(value.language));
+  }, []);
+
+  useEffect(() => {
+    if (!ready) return;
+    const afterFirstPaint = setTimeout(useBirths.load, 50);
+    return () => clearTimeout(afterFirstPaint);
+  }, [ready]);
+
+  return ready;
+}

@@ -1,0 +1,42 @@
+// Hermes has no Intl.PluralRules, without which Russian plurals come out wrong.
+import "intl-pluralrules";
+import { createInstance, type PostProcessorModule } from "i18next";
+import { initReactI18next } from "react-i18next";
+import type { Language } from "@/types/settings";
+import { CATALOGUES } from "./catalogues";
+
+/**
+ * i18next searches the text that it has already filled in, so a name such as "{{date}}" could be
+ * taken for a placeholder. Values therefore travel with "{" and "$" swapped for noncharacters.
+ */
+const disguise = (value: string): string => value.replaceAll("{", "\ufdd0").replaceAll("$", "\ufdd1");
+
+const undisguise: PostProcessorModule = {
+  type: "postProcessor",
+  name: "undisguise",
+  process: (text) => text.replaceAll("\ufdd0", "{").replaceAll("\ufdd1", "$"),
+};
+
+export const i18n = createInstance();
+
+void i18n
+  .use(initReactI18next)
+  .use(undisguise)
+  .init({
+    resources: {},
+    fallbackLng: false,
+    load: "currentOnly",
+    initAsync: false,
+    postProcess: undisguise.name,
+    interpolation: { escape: disguise },
+    react: { useSuspense: false },
+  });
+
+/** Switches the interface's language, loading its texts on first use. */
+export function speak(language: Language): void {
+  if (i18n.language === language) return;
+  if (!i18n.hasResourceBundle(language, "translation")) {
+    i18n.addResourceBundle(language, "translation", CATALOGUES[language](), false, true, { skipCopy: true });
+  }
+  void i18n.changeLanguage(language);
+}

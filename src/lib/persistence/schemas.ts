@@ -1,0 +1,112 @@
+/** Each stored field's rule, declared once for forms, storage and backups. Validate with `strict: true`. */
+import { array, boolean, mixed, number, object, string, type Schema } from "yup";
+import { APPEARANCES, DAY_SCHOOLS, LANGUAGES, ORDERED_SCREENS, TIME_MODES } from "@/constants/choices";
+import {
+  FIRST_CHART_DATE,
+  MAX_BPM,
+  MAX_CHANNEL_ABBR_LENGTH,
+  MAX_CHANNEL_NAME_LENGTH,
+  MAX_LABEL_LENGTH,
+  MIN_BPM,
+} from "@/constants/limits";
+import { CHANNELS } from "@/constants/tradition";
+import { isCivilDate, isClockTime } from "@/lib/core/calendar/civil";
+import { isLongitude } from "@/lib/core/calendar/moment";
+import { isTimeZone } from "@/lib/core/calendar/zones";
+import { isChannelId } from "@/lib/core/channels/channels";
+import type { BirthRecord } from "@/types/birth";
+import type { Settings } from "@/types/settings";
+
+const CONTROL_CHARACTER = /[\u0000-\u001f\u007f]/;
+const ID_SHAPE = /^[\w-]{1,36}$/;
+const TIMESTAMP_SHAPE = /^\d{4}-\d\d-\d\dT\d\d:\d\d:\d\d(\.\d{1,3})?(Z|[+-]\d\d:\d\d)$/;
+
+/** One line of 1 to `maxLength` characters, counted as code points so that every script gets as many. */
+export function isName(value: unknown, maxLength: number): value is string {
+  return (
+    typeof value === "string" &&
+    value.trim() !== "" &&
+    !CONTROL_CHARACTER.test(value) &&
+    (value.length <= maxLength || Array.from(value).length <= maxLength)
+  );
+}
+
+type Check = (value: unknown) => boolean;
+
+const orNull =
+  (check: Check): Check =>
+  (value) =>
+    value === null || check(value);
+
+const isTimestamp: Check = (value) =>
+  typeof value === "string" && TIMESTAMP_SHAPE.test(value) && !Number.isNaN(Date.parse(value));
+
+/** A field that must be present and pass a check. */
+export function checked(check: Check): Schema {
+  return mixed()
+    .nullable()
+    .defined()
+    .test("valid", (value) => value === undefined || check(value));
+}
+
+/**
+ * Plain checks rather than a schema per field: yup takes a second over thousands of records.
+ * The order is that of a stored row.
+ */
+export const BIRTH_CHECKS: Readonly<Record<keyof BirthRecord, Check>> = {
+  id: (value) => typeof value === "string" && ID_SHAPE.test(value),
+  label: (value) => isName(value, MAX_LABEL_LENGTH),
+  // Not "up to today": a clock set back must not make a stored record unreadable.
+  date: (value) => isCivilDate(value) && value >= FIRST_CHART_DATE,
+  time: orNull(isClockTime),
+  longitude: orNull(isLongitude),
+  timeZone: isTimeZone,
+  secondOccurrence: (value) => typeof value === "boolean",
+  createdAt: isTimestamp,
+  updatedAt: isTimestamp,
+};
+
+const hexagramNumber = number().required().integer().min(1).max(64);
+
+export const SETTINGS_FIELDS: Readonly<Record<keyof Settings, Schema>> = {
+  language: string().required().oneOf(LANGUAGES),
+  timeMode: string().required().oneOf(TIME_MODES),
+  longitude: checked(orNull(isLongitude)),
+  useDeviceLocation: boolean().required(),
+  timeZone: checked(orNull(isTimeZone)),
+  placeName: checked(orNull((value) => isName(value, 200))),
+  themeColor: string()
+    .required()
+    .matches(/^#[\da-f]{6}$/i),
+  appearance: string().required().oneOf(APPEARANCES),
+  daySchool: string().required().oneOf(DAY_SCHOOLS),
+  favourableHexagram: hexagramNumber,
+  channelHexagrams: object()
+    .required()
+    .test("valid", (choices: object | undefined) =>
+      Object.entries(choices ?? {}).every(
+        ([channel, hexagram]) =>
+          isChannelId(channel) && hexagramNumber.isValidSync(hexagram, { strict: true }),
+      ),
+    ),
+  clinicHours: object({ from: checked(isClockTime), to: checked(isClockTime) })
+    .nullable()
+    .defined(),
+  clinicWeekdays: array(number().required().integer().min(0).max(6)).required(),
+};
+
+export const channelNameSchema = object({
+  channelId: string().required().oneOf(CHANNELS),
+  name: checked((value) => isName(value, MAX_CHANNEL_NAME_LENGTH)),
+  abbr: checked((value) => isName(value, MAX_CHANNEL_ABBR_LENGTH)),
+}).required();
+
+export const groupOrderSchema = object({
+  screen: string().required().oneOf(ORDERED_SCREENS),
+  groupIds: array(string().required().max(40)).required().max(100),
+}).required();
+
+export const metronomeSchema = object({
+  presetId: string().required().max(40),
+  bpm: number().required().integer().min(MIN_BPM).max(MAX_BPM),
+}).required();

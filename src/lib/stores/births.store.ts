@@ -1,0 +1,4 @@
+import { createStoredStore } from "@/lib/persistence/createStoredStore";
+import { BIRTHS } from "@/lib/persistence/recordTypes";
+
+export const useBirths = createStoredStore(BIRTHS);

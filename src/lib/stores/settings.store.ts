@@ -1,0 +1,13 @@
+import { createStoredStore } from "@/lib/persistence/createStoredStore";
+import { SETTINGS } from "@/lib/persistence/recordTypes";
+import type { Settings } from "@/types/settings";
+
+export const useSettings = createStoredStore(SETTINGS);
+
+export function useSetting<Field extends keyof Settings>(field: Field): Settings[Field] {
+  return useSettings(({ value }) => value[field]);
+}
+
+export function changeSettings(changes: Partial<Settings>): void {
+  void useSettings.change((settings) => ({ ...settings, ...changes }));
+}

@@ -1,0 +1,4 @@
+import { createStoredStore } from "@/lib/persistence/createStoredStore";
+import { METRONOME } from "@/lib/persistence/recordTypes";
+
+export const useTempo = createStoredStore(METRONOME);

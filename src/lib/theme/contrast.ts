@@ -1,0 +1,25 @@
+/** Colour arithmetic on "#rrggbb" strings. */
+
+export function channelsOf(hex: string): number[] {
+  return [1, 3, 5].map((at) => parseInt(hex.slice(at, at + 2), 16));
+}
+
+/** `share` of `top` laid over `ground`. */
+export function blend(top: string, ground: string, share: number): string {
+  const below = channelsOf(ground);
+  const mixed = channelsOf(top).map((value, index) => Math.round(value * share + below[index] * (1 - share)));
+  return `#${mixed.map((value) => value.toString(16).padStart(2, "0")).join("")}`;
+}
+
+/** WCAG 2's relative luminance. */
+function luminance(hex: string): number {
+  const [red, green, blue] = channelsOf(hex).map((value) =>
+    value <= 10 ? value / 255 / 12.92 : ((value / 255 + 0.055) / 1.055) ** 2.4,
+  );
+  return 0.2126 * red + 0.7152 * green + 0.0722 * blue;
+}
+
+export function contrastRatio(first: string, second: string): number {
+  const [a, b] = [luminance(first) + 0.05, luminance(second) + 0.05];
+  return Math.max(a / b, b / a);
+}

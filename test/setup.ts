@@ -1,0 +1,43 @@
+import AsyncStorage from "@react-native-async-storage/async-storage";
+import { configureGlobal } from "fast-check";
+import { device as mockDevice, resetDevice } from "./stand-ins/device";
+
+configureGlobal({ seed: 20270106 });
+
+jest.mock("@react-native-async-storage/async-storage", () =>
+  jest.requireActual("@react-native-async-storage/async-storage/jest/async-storage-mock"),
+);
+jest.mock("@react-native-community/netinfo", () =>
+  jest.requireActual("@react-native-community/netinfo/jest/netinfo-mock"),
+);
+jest.mock("@gorhom/bottom-sheet", () => ({
+  __esModule: true,
+  ...jest.requireActual("@gorhom/bottom-sheet/mock"),
+}));
+// The router's test helper swaps in Reanimated's mock, which lacks what sortables needs.
+jest.mock("react-native-reanimated/mock", () => jest.requireActual("react-native-reanimated"));
+
+jest.mock("expo-constants", () => {
+  const actual = jest.requireActual("expo-constants");
+  const { expo } = jest.requireActual("../app.json");
+  const constants = Object.defineProperty({ ...actual.default }, "expoConfig", {
+    get: () => ({ ...expo, scheme: "acupoints", extra: { ...expo.extra, edition: mockDevice.edition } }),
+  });
+  return { ...actual, __esModule: true, default: constants };
+});
+
+jest.mock("expo-localization", () => {
+  const getCalendars = () => [{ timeZone: mockDevice.timeZone, firstWeekday: 2 }];
+  return {
+    getCalendars,
+    useCalendars: getCalendars,
+    getLocales: () => [{ languageCode: mockDevice.languageCode }],
+  };
+});
+
+jest.mock("expo-crypto", () => ({ randomUUID: () => jest.requireActual("node:crypto").randomUUID() }));
+
+beforeEach(async () => {
+  resetDevice();
+  await AsyncStorage.clear();
+});
