@@ -1,0 +1,56 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { Chip } from "@/components/ui/Chip";
+import { ChipGroup } from "@/components/ui/ChipGroup";
+import { Notice } from "@/components/ui/Notice";
+import { clockTimeOf, epochDayOf } from "@/lib/core/calendar/civil";
+import { resolveMoment } from "@/lib/core/calendar/moment";
+import { offsetName } from "@/lib/core/calendar/zones";
+import { useFormat } from "@/lib/hooks/useFormat";
+import type { CivilDate, ClockTime, ResolvedMoment } from "@/types/calendar";
+
+interface AmbiguityNoticeProps {
+  date: CivilDate;
+  time: ClockTime;
+  timeZone: string;
+  secondOccurrence: boolean;
+  onChange: (secondOccurrence: boolean) => void;
+}
+
+/** Explains a time that the clocks skipped, or offers both readings of one they repeated. Otherwise empty. */
+export function AmbiguityNotice({
+  secondOccurrence,
+  onChange,
+  ...wallClock
+}: AmbiguityNoticeProps): ReactElement | null {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const occurrence = (second: boolean): ResolvedMoment =>
+    resolveMoment({ ...wallClock, mode: "clock", longitude: null, secondOccurrence: second });
+  const { ambiguity, clock } = occurrence(false);
+  const { date, time } = wallClock;
+  if (ambiguity === null) return null;
+
+  if (ambiguity === "skipped") {
+    const otherDay = clock.epochDay === epochDayOf(date) ? "" : `${format.date(clock.epochDay, "dayMonth")} `;
+    const used = otherDay + clockTimeOf(clock.msOfDay);
+    return <Notice testID="ambiguity" tone="caution" text={t("fields.ambiguity.skipped", { time, used })} />;
+  }
+
+  return (
+    <Notice testID="ambiguity" tone="caution" text={t("fields.ambiguity.repeated", { time })}>
+      <ChipGroup label={time}>
+        {[false, true].map((second) => (
+          <Chip
+            key={String(second)}
+            label={t(second ? "fields.ambiguity.second" : "fields.ambiguity.first", {
+              offset: offsetName(occurrence(second).offsetMs),
+            })}
+            selected={second === secondOccurrence}
+            onPress={() => onChange(second)}
+          />
+        ))}
+      </ChipGroup>
+    </Notice>
+  );
+}

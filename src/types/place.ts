@@ -1,0 +1,15 @@
+export interface PlaceResult {
+  readonly name: string;
+  /** In the language of the search. */
+  readonly country: string;
+  /** The state or province, where it has a known name. */
+  readonly region?: string;
+  readonly lat: number;
+  readonly lng: number;
+  readonly timezone: string;
+}
+
+export interface PlaceSearch {
+  /** The best match first. */
+  readonly search: (query: string) => Promise<PlaceResult[]>;
+}
