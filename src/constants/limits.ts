@@ -3,6 +3,9 @@ export const FREE_RECORD_LIMIT = 3;
 /** At the longest possible records this is 1.9 MB, inside Android's 2 MB for one storage key. */
 export const PAID_RECORD_LIMIT = 5500;
 
+/** Over twice the largest export, which leaves room for an editor's indentation and escapes. */
+export const MAX_BACKUP_MEGABYTES = 8;
+
 export const FIRST_DATE = "1583-01-01";
 export const LAST_DATE = "9999-12-31";
 /** BaZi's range, and the years in which the sun's position has been checked. */

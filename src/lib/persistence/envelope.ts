@@ -1,6 +1,7 @@
 /** The stored text: JSON with a version, one entry to a line, so that damage costs only the lines it touches. */
 
-export const STORAGE_VERSION = 1;
+const STORAGE_VERSION = 1;
+const VERSION_LINE = /^\{"version":(\d+)/;
 
 export interface Unwrapped {
   readonly entries: readonly unknown[];
@@ -23,7 +24,7 @@ export function parseJson(text: string): unknown {
 
 export function unwrap(text: string): Unwrapped {
   const whole = parseJson(text) as { version?: unknown; entries?: unknown } | null | undefined;
-  const version = Number(whole?.version ?? /^\{"version":(\d+)/.exec(text)?.[1]);
+  const version = typeof whole?.version === "number" ? whole.version : Number(VERSION_LINE.exec(text)?.[1]);
   if (version > STORAGE_VERSION) return { entries: [], state: "newer" };
   if (Array.isArray(whole?.entries)) {
     return { entries: whole.entries, state: version === STORAGE_VERSION ? "whole" : "damaged" };

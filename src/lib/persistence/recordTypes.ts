@@ -1,5 +1,5 @@
 /** The five record types: each has one storage key, and is stored as a list of entries that stand alone. */
-import { mixed, type Schema } from "yup";
+import type { Schema } from "yup";
 import { THEME_COLORS } from "@/constants/palette";
 import { deviceLanguage } from "@/lib/device/locale";
 import type { BirthRecord } from "@/types/birth";
@@ -7,6 +7,7 @@ import type { ChannelName } from "@/types/channel";
 import type { GroupOrder, MetronomePrefs, Settings } from "@/types/settings";
 import {
   BIRTH_CHECKS,
+  BIRTH_FIELDS,
   channelNameSchema,
   groupOrderSchema,
   metronomeSchema,
@@ -55,25 +56,20 @@ export const SETTINGS: RecordType<Settings> = {
   key: "settings",
   isEntry: (entry) =>
     Array.isArray(entry) &&
-    Object.hasOwn(SETTINGS_FIELDS, String(entry[0])) &&
+    typeof entry[0] === "string" &&
+    Object.hasOwn(SETTINGS_FIELDS, entry[0]) &&
     passes(SETTINGS_FIELDS[entry[0] as keyof Settings], entry[1]),
   toEntries: (settings) => Object.entries(settings),
   fromEntries: (entries) => ({ ...defaultSettings(), ...Object.fromEntries(entries as [string, unknown][]) }),
 };
 
-const BIRTH_FIELDS = Object.keys(BIRTH_CHECKS) as (keyof BirthRecord)[];
-
-const birthRowSchema = mixed(
-  (row): row is unknown[] =>
-    Array.isArray(row) &&
-    row.length === BIRTH_FIELDS.length &&
-    BIRTH_FIELDS.every((field, column) => BIRTH_CHECKS[field](row[column])),
-).required();
-
 /** An entry is a row without field names, which lets thousands fit in one key. */
 export const BIRTHS: RecordType<readonly BirthRecord[]> = {
   key: "birthRecords",
-  isEntry: (entry) => entry != null && birthRowSchema.isType(entry),
+  isEntry: (row) =>
+    Array.isArray(row) &&
+    row.length === BIRTH_FIELDS.length &&
+    BIRTH_FIELDS.every((field, column) => BIRTH_CHECKS[field](row[column])),
   toEntries: (records) => records.map((record) => BIRTH_FIELDS.map((field) => record[field])),
   fromEntries: (rows) =>
     (rows as unknown[][]).map(

@@ -3,6 +3,7 @@ import { array, boolean, mixed, number, object, string, type Schema } from "yup"
 import { APPEARANCES, DAY_SCHOOLS, LANGUAGES, ORDERED_SCREENS, TIME_MODES } from "@/constants/choices";
 import {
   FIRST_CHART_DATE,
+  LAST_CHART_DATE,
   MAX_BPM,
   MAX_CHANNEL_ABBR_LENGTH,
   MAX_CHANNEL_NAME_LENGTH,
@@ -17,16 +18,17 @@ import { isChannelId } from "@/lib/core/channels/channels";
 import type { BirthRecord } from "@/types/birth";
 import type { Settings } from "@/types/settings";
 
-const CONTROL_CHARACTER = /[\u0000-\u001f\u007f]/;
+/** Control characters, and halves of a surrogate pair, which UTF-8 cannot hold. */
+const NOT_TEXT = /[\u0000-\u001f\u007f\ud800-\udfff]/u;
 const ID_SHAPE = /^[\w-]{1,36}$/;
-const TIMESTAMP_SHAPE = /^\d{4}-\d\d-\d\dT\d\d:\d\d:\d\d(\.\d{1,3})?(Z|[+-]\d\d:\d\d)$/;
+const TIMESTAMP_SHAPE = /^.{10}T([01]\d|2[0-3])(:[0-5]\d){2}(\.\d{3})?Z$/;
 
 /** One line of 1 to `maxLength` characters, counted as code points so that every script gets as many. */
 export function isName(value: unknown, maxLength: number): value is string {
   return (
     typeof value === "string" &&
     value.trim() !== "" &&
-    !CONTROL_CHARACTER.test(value) &&
+    !NOT_TEXT.test(value) &&
     (value.length <= maxLength || Array.from(value).length <= maxLength)
   );
 }
@@ -38,8 +40,10 @@ const orNull =
   (value) =>
     value === null || check(value);
 
-const isTimestamp: Check = (value) =>
-  typeof value === "string" && TIMESTAMP_SHAPE.test(value) && !Number.isNaN(Date.parse(value));
+/** An instant in UTC, to the second or millisecond. */
+export function isTimestamp(value: unknown): value is string {
+  return typeof value === "string" && TIMESTAMP_SHAPE.test(value) && isCivilDate(value.slice(0, 10));
+}
 
 /** A field that must be present and pass a check. */
 export function checked(check: Check): Schema {
@@ -57,7 +61,7 @@ export const BIRTH_CHECKS: Readonly<Record<keyof BirthRecord, Check>> = {
   id: (value) => typeof value === "string" && ID_SHAPE.test(value),
   label: (value) => isName(value, MAX_LABEL_LENGTH),
   // Not "up to today": a clock set back must not make a stored record unreadable.
-  date: (value) => isCivilDate(value) && value >= FIRST_CHART_DATE,
+  date: (value) => isCivilDate(value) && value >= FIRST_CHART_DATE && value <= LAST_CHART_DATE,
   time: orNull(isClockTime),
   longitude: orNull(isLongitude),
   timeZone: isTimeZone,
@@ -65,6 +69,12 @@ export const BIRTH_CHECKS: Readonly<Record<keyof BirthRecord, Check>> = {
   createdAt: isTimestamp,
   updatedAt: isTimestamp,
 };
+
+export const BIRTH_FIELDS = Object.keys(BIRTH_CHECKS) as readonly (keyof BirthRecord)[];
+
+export function isBirthRecord(record: Readonly<Record<keyof BirthRecord, unknown>>): boolean {
+  return BIRTH_FIELDS.every((field) => BIRTH_CHECKS[field](record[field]));
+}
 
 const hexagramNumber = number().required().integer().min(1).max(64);
 
@@ -90,9 +100,10 @@ export const SETTINGS_FIELDS: Readonly<Record<keyof Settings, Schema>> = {
       ),
     ),
   clinicHours: object({ from: checked(isClockTime), to: checked(isClockTime) })
+    .noUnknown()
     .nullable()
     .defined(),
-  clinicWeekdays: array(number().required().integer().min(0).max(6)).required(),
+  clinicWeekdays: array(number().required().integer().min(0).max(6)).required().max(7),
 };
 
 export const channelNameSchema = object({
