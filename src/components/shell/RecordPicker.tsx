@@ -1,0 +1,69 @@
+import { router } from "expo-router";
+import Plus from "lucide-react-native/icons/plus";
+import UserRound from "lucide-react-native/icons/user-round";
+import { useDeferredValue, useMemo, useState, type ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { ActivityIndicator, View } from "react-native";
+import { BlankSlate } from "@/components/ui/BlankSlate";
+import { Button } from "@/components/ui/Button";
+import { MenuRow } from "@/components/ui/MenuRow";
+import { epochDayOf } from "@/lib/core/calendar/civil";
+import { searchBirths } from "@/lib/core/input/searchBirths";
+import { useFormat } from "@/lib/hooks/useFormat";
+import { usePalette } from "@/lib/hooks/usePalette";
+import { useBirths } from "@/lib/stores/births.store";
+import type { BirthRecord } from "@/types/birth";
+import { COLUMN } from "./ScreenFrame";
+import { SearchList } from "./SearchList";
+
+interface RecordPickerProps {
+  onPick: (record: BirthRecord) => void;
+}
+
+const idOf = (record: BirthRecord): string => record.id;
+
+/** The birth records, newest first, under a search field. It fills a screen or sheet that does not scroll. */
+export function RecordPicker({ onPick }: RecordPickerProps): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { brand } = usePalette();
+  const records = useBirths(({ value }) => value);
+  const loaded = useBirths((state) => state.loaded);
+  const [query, setQuery] = useState("");
+  const sought = useDeferredValue(query);
+  const found = useMemo(() => searchBirths(records, sought), [records, sought]);
+
+  if (!loaded) return <ActivityIndicator className="p-8" color={brand} aria-label={t("records.loading")} />;
+  if (records.length === 0) {
+    return (
+      <View style={COLUMN}>
+        <BlankSlate icon={UserRound} title={t("records.empty.title")} text={t("records.empty.text")}>
+          <Button icon={Plus} label={t("records.add")} onPress={() => router.navigate("/records/new")} />
+        </BlankSlate>
+      </View>
+    );
+  }
+  return (
+    <SearchList
+      label={t("records.search")}
+      query={query}
+      onQuery={setQuery}
+      emptyText={t("records.noMatch")}
+      data={found}
+      keyExtractor={idOf}
+      renderItem={({ item }) => (
+        <MenuRow
+          testID="record-row"
+          icon={UserRound}
+          title={item.label}
+          subtitle={[
+            format.date(epochDayOf(item.date), "long"),
+            item.time ?? t("records.timeUnknown"),
+            format.zone(item.timeZone),
+          ].join(" · ")}
+          onPress={() => onPick(item)}
+        />
+      )}
+    />
+  );
+}

@@ -1,0 +1,67 @@
+import { BottomSheetScrollView } from "@gorhom/bottom-sheet";
+import { FlashList, type FlashListProps } from "@shopify/flash-list";
+import { useContext, type ReactElement } from "react";
+import { View, type ViewStyle } from "react-native";
+import { Label } from "@/components/ui/Label";
+import { LabelledInput } from "@/components/ui/LabelledInput";
+import { InSheetContext } from "@/components/ui/Sheet";
+import { COLUMN } from "./ScreenFrame";
+
+type ListProps<Item> = FlashListProps<Item>;
+
+interface SearchListProps<Item> extends Pick<ListProps<Item>, "data" | "renderItem" | "keyExtractor"> {
+  label: string;
+  query: string;
+  onQuery: (query: string) => void;
+  /** Shown when there are no rows. */
+  emptyText: string;
+}
+
+const ROWS: ViewStyle = { ...COLUMN, paddingTop: 0 };
+/** New results start at their top. */
+const NO_ANCHOR = { disabled: true };
+
+function Gap(): ReactElement {
+  return <View className="h-2" />;
+}
+
+/** A search field over a long list, which fills a screen or a sheet. */
+export function SearchList<Item>({
+  label,
+  query,
+  onQuery,
+  emptyText,
+  ...list
+}: SearchListProps<Item>): ReactElement {
+  const inSheet = useContext(InSheetContext);
+  return (
+    <View className="flex-1">
+      <View style={COLUMN}>
+        <LabelledInput
+          label={label}
+          value={query}
+          onChangeText={onQuery}
+          autoCapitalize="none"
+          enterKeyHint="search"
+          clearButtonMode="while-editing"
+          maxLength={80}
+        />
+      </View>
+      <FlashList
+        {...list}
+        renderScrollComponent={
+          inSheet ? (BottomSheetScrollView as ListProps<Item>["renderScrollComponent"]) : undefined
+        }
+        contentContainerStyle={ROWS}
+        keyboardShouldPersistTaps="handled"
+        maintainVisibleContentPosition={NO_ANCHOR}
+        ItemSeparatorComponent={Gap}
+        ListEmptyComponent={
+          <Label tone="inkSoft" role="status">
+            {emptyText}
+          </Label>
+        }
+      />
+    </View>
+  );
+}
