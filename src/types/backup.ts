@@ -1,0 +1,33 @@
+import type { BirthRecord } from "./birth";
+import type { ChannelName } from "./channel";
+import type { GroupOrder, MetronomePrefs, Settings } from "./settings";
+
+/** Everything that the user has saved. */
+export interface UserData {
+  readonly settings: Settings;
+  readonly channelNames: readonly ChannelName[];
+  readonly birthRecords: readonly BirthRecord[];
+  readonly groupOrders: readonly GroupOrder[];
+  readonly metronome: MetronomePrefs;
+}
+
+export interface Backup {
+  readonly exportedAt: string;
+  readonly data: UserData;
+  /** How many births the file gave no zone, and the zone that they got. */
+  readonly assumedZone: { readonly timeZone: string; readonly count: number };
+}
+
+/** Why a file was refused. Positions count from 1. */
+export type BackupRefusal =
+  | { readonly reason: "tooLarge" | "notUtf8" | "notBackup" }
+  | { readonly reason: "unknownVersion"; readonly version: number }
+  | { readonly reason: "tooManyRecords"; readonly records: number; readonly limit: number }
+  | { readonly reason: "badField"; readonly field: string }
+  | {
+      readonly reason: "badRecord";
+      readonly position: number;
+      readonly label: string | null;
+      readonly field: string;
+    }
+  | { readonly reason: "repeatedId"; readonly position: number; readonly firstPosition: number };
