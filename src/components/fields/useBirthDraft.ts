@@ -1,0 +1,49 @@
+import { useMemo, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { birthDateRange, birthText, parseBirth, type BirthText } from "@/lib/core/input/birth";
+import type { DateRange } from "@/lib/core/input/date";
+import { useClock } from "@/lib/stores/clock.store";
+import type { BirthData } from "@/types/birth";
+
+export interface BirthDraft {
+  readonly text: BirthText;
+  readonly change: (changes: Partial<BirthText>) => void;
+  readonly range: DateRange;
+  /** Null while a field is wrong or missing. */
+  readonly birth: BirthData | null;
+  /** Something was typed or chosen that leaving would lose. */
+  readonly edited: boolean;
+  readonly submitted: boolean;
+  /** Makes the fields show their faults, and gives `birth`. */
+  readonly submit: () => BirthData | null;
+}
+
+/**
+ * The state behind `BirthFields`. `initial` is read once, and the zone starts as the device's.
+ * Without a range, dates run from 1900 to today in the birth's own zone.
+ */
+export function useBirthDraft(initial: Partial<BirthData> = {}, fixedRange?: DateRange): BirthDraft {
+  const { t } = useTranslation();
+  const [start] = useState(() => {
+    const timeZone = initial.timeZone ?? useClock.getState().deviceZone;
+    return birthText({ ...initial, timeZone }, t("calendar.decimalMark"));
+  });
+  const [text, setText] = useState(start);
+  const [submitted, setSubmitted] = useState(false);
+  const nowMs = useClock((clock) => (fixedRange ? 0 : clock.nowMs));
+  const range = fixedRange ?? birthDateRange(text.timeZone, nowMs);
+  const birth = parseBirth(text, range);
+  const edited = useMemo(() => JSON.stringify(text) !== JSON.stringify(start), [text, start]);
+  return {
+    text,
+    change: (changes) => setText((before) => ({ ...before, ...changes })),
+    range,
+    birth,
+    edited,
+    submitted,
+    submit() {
+      setSubmitted(true);
+      return birth;
+    },
+  };
+}
