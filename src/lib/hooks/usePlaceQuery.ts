@@ -1,0 +1,39 @@
+import { useEffect, useState } from "react";
+import type { PlaceResult, PlaceSearch } from "@/types/place";
+
+/** A quicker answer shows no spinner, which would only flicker. */
+const SLOW_MS = 200;
+
+export interface PlaceAnswer {
+  readonly status: "idle" | "slow" | "found" | "failed";
+  readonly places: readonly PlaceResult[];
+}
+
+const IDLE: PlaceAnswer = { status: "idle", places: [] };
+
+/** The answer to the latest query. The one before it stays up for a moment, and a late one is dropped. */
+export function usePlaceQuery(source: PlaceSearch, query: string): PlaceAnswer {
+  const [answer, setAnswer] = useState(IDLE);
+  const isBlank = query.trim() === "";
+  if (isBlank && answer !== IDLE) setAnswer(IDLE);
+
+  useEffect(() => {
+    if (isBlank) return;
+    let isLatest = true;
+    const slow = setTimeout(() => setAnswer({ status: "slow", places: [] }), SLOW_MS);
+    function settle(settled: PlaceAnswer): void {
+      clearTimeout(slow);
+      if (isLatest) setAnswer(settled);
+    }
+    source.search(query).then(
+      (places) => settle({ status: "found", places }),
+      () => settle({ status: "failed", places: [] }),
+    );
+    return () => {
+      isLatest = false;
+      clearTimeout(slow);
+    };
+  }, [source, query, isBlank]);
+
+  return answer;
+}
