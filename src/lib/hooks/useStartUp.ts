@@ -5,7 +5,9 @@ import inter from "@assets/fonts/Inter-Regular.ttf";
 import { loadAsync } from "expo-font";
 import { useEffect, useState } from "react";
 import { FONTS } from "@/constants/scales";
+import { isLocked } from "@/lib/edition";
 import { speak } from "@/lib/i18n";
+import { fetchCitiesAhead } from "@/lib/places/placeSearch";
 import { useBirths } from "@/lib/stores/births.store";
 import { useChannelNames } from "@/lib/stores/channelNames.store";
 import { useGroupOrders } from "@/lib/stores/groupOrder.store";
@@ -39,7 +41,10 @@ export function useStartUp(): boolean {
 
   useEffect(() => {
     if (!ready) return;
-    const afterFirstPaint = setTimeout(useBirths.load, 50);
+    const afterFirstPaint = setTimeout(() => {
+      void useBirths.load();
+      if (!isLocked("places")) fetchCitiesAhead();
+    }, 50);
     return () => clearTimeout(afterFirstPaint);
   }, [ready]);
 
