@@ -6,6 +6,7 @@ import { loadAsync } from "expo-font";
 import { useEffect, useState } from "react";
 import { FONTS } from "@/constants/scales";
 import { isLocked } from "@/lib/edition";
+import { removeCachedBackups } from "@/lib/backup/files";
 import { speak } from "@/lib/i18n";
 import { fetchCitiesAhead } from "@/lib/places/placeSearch";
 import { useBirths } from "@/lib/stores/births.store";
@@ -42,7 +43,7 @@ export function useStartUp(): boolean {
   useEffect(() => {
     if (!ready) return;
     const afterFirstPaint = setTimeout(() => {
-      void useBirths.load();
+      void useBirths.load().then(removeCachedBackups);
       if (!isLocked("places")) fetchCitiesAhead();
     }, 50);
     return () => clearTimeout(afterFirstPaint);
