@@ -1,0 +1,1 @@
+export { RecordList as default } from "@/components/records/RecordList";

@@ -1,0 +1,99 @@
+import { randomUUID } from "expo-crypto";
+import { useEffect, useState, type ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { Keyboard } from "react-native";
+import { BirthFields } from "@/components/fields/BirthFields";
+import { useBirthDraft } from "@/components/fields/useBirthDraft";
+import { ScreenFrame } from "@/components/shell/ScreenFrame";
+import { Button } from "@/components/ui/Button";
+import { Card } from "@/components/ui/Card";
+import { flash } from "@/components/ui/FlashMessage";
+import { Label } from "@/components/ui/Label";
+import { LabelledInput } from "@/components/ui/LabelledInput";
+import { MAX_LABEL_LENGTH } from "@/constants/limits";
+import { parseLabel } from "@/lib/core/input/label";
+import { isLocked, recordLimit } from "@/lib/edition";
+import { goBack } from "@/lib/hooks/goBack";
+import { openUpgrade } from "@/lib/hooks/paidGate";
+import { deleteBirth, saveBirth } from "@/lib/stores/births.store";
+import type { BirthData, BirthRecord } from "@/types/birth";
+import { DeleteRecord } from "./DeleteRecord";
+import { DiscardGuard } from "./DiscardGuard";
+
+interface BirthFormProps {
+  /** The record to edit. Without one, the form adds a record. */
+  record?: BirthRecord;
+  prefill?: Partial<BirthData>;
+}
+
+type Problem = "invalid" | "full" | "failed" | "notDeleted";
+
+export function BirthForm({ record, prefill }: BirthFormProps): ReactElement {
+  const { t } = useTranslation();
+  // One id for the life of the form, so that a double tap saves once.
+  const [id] = useState(() => record?.id ?? randomUUID());
+  const [labelText, setLabelText] = useState(record?.label ?? "");
+  const draft = useBirthDraft(record ?? prefill);
+  const [problem, setProblem] = useState<Problem | null>(null);
+  const [done, setDone] = useState(false);
+  const label = parseLabel(labelText);
+  const labelCause = draft.submitted || label.cause === "tooLong" ? label.cause : undefined;
+  const isMended = problem === "invalid" && draft.birth !== null && !label.cause;
+
+  // An effect, so that the guard is down before the screen is left.
+  useEffect(() => {
+    if (done) goBack();
+  }, [done]);
+
+  function finish(message: string): void {
+    flash(message);
+    setDone(true);
+  }
+
+  async function save(): Promise<void> {
+    Keyboard.dismiss();
+    const birth = draft.submit();
+    if (!birth || label.cause) return setProblem("invalid");
+    const { status } = await saveBirth({ ...birth, label: label.value }, id);
+    if (status === "saved") return finish(t("records.form.saved", { label: label.value }));
+    setProblem(status);
+    if (status === "full" && isLocked("records")) openUpgrade("records");
+  }
+
+  async function remove(deleted: BirthRecord): Promise<void> {
+    if (await deleteBirth(deleted.id)) finish(t("records.delete.done", { label: deleted.label }));
+    else setProblem("notDeleted");
+  }
+
+  return (
+    <ScreenFrame
+      stacked
+      title={t(record ? "records.form.editTitle" : "records.form.newTitle")}
+      footer={
+        <>
+          {problem && !isMended && (
+            <Label variant="captionStrong" tone="alarm" role="alert" testID="record-problem">
+              {t(`records.form.problem.${problem}`, { limit: recordLimit() })}
+            </Label>
+          )}
+          <Button testID="save-record" label={t("common.save")} onPress={() => void save()} />
+        </>
+      }
+    >
+      <Card>
+        <LabelledInput
+          testID="record-label"
+          label={t("records.form.label")}
+          value={labelText}
+          error={labelCause && t(`records.form.labelError.${labelCause}`, { limit: MAX_LABEL_LENGTH })}
+          autoCapitalize="words"
+          autoComplete="off"
+          onChangeText={setLabelText}
+        />
+        <BirthFields draft={draft} />
+      </Card>
+      {record && <DeleteRecord label={record.label} onConfirm={() => void remove(record)} />}
+      <DiscardGuard active={!done && (draft.edited || labelText !== (record?.label ?? ""))} />
+    </ScreenFrame>
+  );
+}

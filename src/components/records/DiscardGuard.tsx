@@ -1,0 +1,27 @@
+import { useNavigation } from "expo-router";
+import { usePreventRemove, type NavigationAction } from "expo-router/react-navigation";
+import { useState, type ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { ConfirmDialog } from "@/components/ui/ConfirmDialog";
+
+/** While active, asks before its screen is left by the back button, a swipe or Android's back key. */
+export function DiscardGuard({ active }: { active: boolean }): ReactElement | null {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const [leaving, setLeaving] = useState<NavigationAction | null>(null);
+  usePreventRemove(active, ({ data }) => setLeaving(data.action));
+  if (!leaving) return null;
+  return (
+    <ConfirmDialog
+      title={t("records.discard.title")}
+      text={t("records.discard.text")}
+      confirmLabel={t("records.discard.confirm")}
+      cancelLabel={t("records.discard.cancel")}
+      onConfirm={() => {
+        setLeaving(null);
+        navigation.dispatch(leaving);
+      }}
+      onCancel={() => setLeaving(null)}
+    />
+  );
+}

@@ -1,0 +1,26 @@
+import { useState, type ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { NotFound } from "@/components/shell/NotFound";
+import { ScreenFrame } from "@/components/shell/ScreenFrame";
+import { Label } from "@/components/ui/Label";
+import { useBirths } from "@/lib/stores/births.store";
+import { BirthForm } from "./BirthForm";
+
+/** Keeps the record as it was opened, so that the form stays while a deletion closes it. */
+function OpenedRecord({ id }: { id: string }): ReactElement {
+  const [record] = useState(() => useBirths.getState().value.find((stored) => stored.id === id));
+  return record ? <BirthForm record={record} /> : <NotFound />;
+}
+
+export function EditRecord({ id }: { id: string }): ReactElement {
+  const { t } = useTranslation();
+  const loaded = useBirths((state) => state.loaded);
+  if (loaded) return <OpenedRecord key={id} id={id} />;
+  return (
+    <ScreenFrame stacked title={t("records.form.editTitle")}>
+      <Label tone="inkSoft" role="status">
+        {t("records.loading")}
+      </Label>
+    </ScreenFrame>
+  );
+}

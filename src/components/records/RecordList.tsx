@@ -1,0 +1,39 @@
+import { router } from "expo-router";
+import Plus from "lucide-react-native/icons/plus";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { RecordPicker } from "@/components/shell/RecordPicker";
+import { ScreenFrame } from "@/components/shell/ScreenFrame";
+import { Button } from "@/components/ui/Button";
+import { recordLimit } from "@/lib/edition";
+import { useBirths } from "@/lib/stores/births.store";
+import type { BirthRecord } from "@/types/birth";
+
+function edit({ id }: BirthRecord): void {
+  router.navigate({ pathname: "/records/[id]", params: { id } });
+}
+
+export function RecordList(): ReactElement {
+  const { t } = useTranslation();
+  const used = useBirths(({ value }) => value.length);
+  return (
+    <ScreenFrame
+      stacked
+      scroll={false}
+      title={t("records.title")}
+      subtitle={used > 0 ? t("records.count", { used, limit: recordLimit() }) : undefined}
+      actions={
+        used > 0 && (
+          <Button
+            icon={Plus}
+            iconOnly
+            label={t("records.add")}
+            onPress={() => router.navigate("/records/new")}
+          />
+        )
+      }
+    >
+      <RecordPicker onPick={edit} />
+    </ScreenFrame>
+  );
+}

@@ -1,0 +1,13 @@
+import { MAX_LABEL_LENGTH } from "../../../constants/limits";
+import type { Parsed } from "./typed";
+
+/** With what pasting brings along: tabs, line breaks and halves of a cut emoji. */
+const BLANKS = /[ \u0000-\u001f\u007f\ud800-\udfff]+/gu;
+const ONLY_INVISIBLE = /^[\s\u200b-\u200f\u2060]*$/;
+
+/** A record's label on one line. An accent that was typed apart from its letter does not count twice. */
+export function parseLabel(typed: string): Parsed<string, "empty" | "tooLong"> {
+  const label = typed.replace(BLANKS, " ").trim().normalize("NFC");
+  if (ONLY_INVISIBLE.test(label)) return { cause: "empty" };
+  return Array.from(label).length > MAX_LABEL_LENGTH ? { cause: "tooLong" } : { value: label };
+}
