@@ -20,7 +20,7 @@ export interface Backup {
 
 /** Why a file was refused. Positions count from 1. */
 export type BackupRefusal =
-  | { readonly reason: "tooLarge" | "notUtf8" | "notBackup" }
+  | { readonly reason: "tooLarge" | "notUtf8" | "notJson" | "notBackup" }
   | { readonly reason: "unknownVersion"; readonly version: number }
   | { readonly reason: "tooManyRecords"; readonly records: number; readonly limit: number }
   | { readonly reason: "badField"; readonly field: string }

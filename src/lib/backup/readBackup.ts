@@ -55,6 +55,7 @@ export function readBackup(bytes: Uint8Array, deviceZone: string, nowMs: number)
   if (text === null) return { reason: "notUtf8" };
 
   const json = parseJson(text);
+  if (json === undefined) return { reason: "notJson" };
   const { version, birthRecords } = (json ?? {}) as { version?: unknown; birthRecords?: unknown };
   if (typeof version !== "number") {
     return birthRecords === undefined ? { reason: "notBackup" } : { reason: "badField", field: "version" };

@@ -7,7 +7,7 @@ import { useSettings } from "@/lib/stores/settings.store";
 import { useTempo } from "@/lib/stores/tempo.store";
 import type { UserData } from "@/types/backup";
 
-export const STORED_STORES = [useSettings, useChannelNames, useBirths, useGroupOrders, useTempo] as const;
+const STORED_STORES = [useSettings, useChannelNames, useBirths, useGroupOrders, useTempo] as const;
 
 /** False while some data is unread: an export would then lack it, and an import would destroy it. */
 export function isAllDataRead(): boolean {

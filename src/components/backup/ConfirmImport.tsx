@@ -1,0 +1,40 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { ConfirmDialog } from "@/components/ui/ConfirmDialog";
+import { epochDayAt } from "@/lib/core/calendar/zones";
+import { useFormat } from "@/lib/hooks/useFormat";
+import { useTimeZone } from "@/lib/hooks/useMoment";
+import { currentUserData } from "@/lib/hooks/userData";
+import type { Backup } from "@/types/backup";
+
+interface ConfirmImportProps {
+  backup: Backup;
+  onConfirm: () => void;
+  onCancel: () => void;
+}
+
+/** Says what will be replaced by what. */
+export function ConfirmImport({ backup, ...answers }: ConfirmImportProps): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const exportDay = epochDayAt(useTimeZone(), Date.parse(backup.exportedAt));
+  const { count, timeZone } = backup.assumedZone;
+  const current = currentUserData();
+  const paragraphs = [
+    t("backup.confirm.from", { date: format.date(exportDay, "long") }),
+    ...(["birthRecords", "channelNames"] as const).map((kind) =>
+      t(`backup.confirm.${kind}`, { here: current[kind].length, there: backup.data[kind].length }),
+    ),
+    t("backup.confirm.rest"),
+    ...(count > 0 ? [t("backup.confirm.zone", { records: count, zone: format.zone(timeZone) })] : []),
+  ];
+  return (
+    <ConfirmDialog
+      {...answers}
+      title={t("backup.confirm.title")}
+      text={paragraphs.join("\n\n")}
+      confirmLabel={t("backup.confirm.action")}
+      cancelLabel={t("common.cancel")}
+    />
+  );
+}
