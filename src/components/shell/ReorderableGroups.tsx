@@ -1,7 +1,17 @@
-import type { ReactElement, ReactNode } from "react";
-import { ScrollView, View } from "react-native";
+import ArrowUpDown from "lucide-react-native/icons/arrow-up-down";
+import { useDeferredValue, type ReactElement, type ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { useWindowDimensions, type ScrollView } from "react-native";
+import Animated, { useAnimatedRef } from "react-native-reanimated";
+import { MenuRow } from "@/components/ui/MenuRow";
+import { isLocked } from "@/lib/edition";
+import { useGroupOrder } from "@/lib/stores/groupOrder.store";
 import type { OrderedScreen } from "@/types/settings";
-import { COLUMN } from "./ScreenFrame";
+import { LockedRow } from "./LockedRow";
+import { openArrange } from "./reorder/arranging";
+import { DraggableGroups } from "./reorder/DraggableGroups";
+import { FixedGroups } from "./reorder/FixedGroups";
+import { SPACED_COLUMN } from "./ScreenFrame";
 
 export interface Group {
   readonly id: string;
@@ -18,18 +28,45 @@ interface ReorderableGroupsProps {
   header?: ReactNode;
 }
 
-/** A screen's scroller and its groups. */
+const NO_GROUPS: readonly Group[] = [];
+/** One group for so many points of the window's height fills it, given the bars and the header. */
+const HEIGHT_PER_GROUP = 220;
+
+/** A screen's scroller, its groups in the user's order, and the way to the Arrange view. */
 export function ReorderableGroups({ screen, groups, header }: ReorderableGroupsProps): ReactElement {
+  const { t } = useTranslation();
+  const scroller = useAnimatedRef<ScrollView>();
+  const order = useGroupOrder(
+    screen,
+    groups.map(({ id }) => id),
+  );
+
+  // Groups below the fold follow in a second pass, so that the top of the screen paints sooner.
+  const inView = Math.ceil(useWindowDimensions().height / HEIGHT_PER_GROUP);
+  const lagging = useDeferredValue(groups, NO_GROUPS);
+  const contents = new Map(
+    order.map((id, index) => [
+      id,
+      (index < inView ? groups : lagging).find((group) => group.id === id)?.content,
+    ]),
+  );
+
+  const locked = isLocked("reorder");
+  const entry = { icon: ArrowUpDown, title: t("arrange.title"), testID: "arrange" };
   return (
-    <ScrollView testID={`groups-${screen}`} contentContainerStyle={COLUMN}>
-      <View className="gap-3">
-        {header}
-        {groups.map(({ id, content }) => (
-          <View key={id} testID={`group-${id}`}>
-            {content}
-          </View>
+    <Animated.ScrollView ref={scroller} testID={`groups-${screen}`} contentContainerStyle={SPACED_COLUMN}>
+      {header}
+      {locked ? (
+        <FixedGroups contents={contents} />
+      ) : (
+        <DraggableGroups screen={screen} order={order} contents={contents} scroller={scroller} />
+      )}
+      {lagging !== NO_GROUPS &&
+        (locked ? (
+          <LockedRow feature="reorder" {...entry} />
+        ) : (
+          <MenuRow {...entry} subtitle={t("arrange.orDrag")} onPress={() => openArrange(screen, groups)} />
         ))}
-      </View>
-    </ScrollView>
+    </Animated.ScrollView>
   );
 }

@@ -21,7 +21,7 @@ export const COLUMN: ViewStyle = {
   alignSelf: "center",
 };
 
-const SPACED_COLUMN: ViewStyle = { ...COLUMN, gap: CARD_GAP };
+export const SPACED_COLUMN: ViewStyle = { ...COLUMN, gap: CARD_GAP };
 
 /** Every screen: the top bar, storage warnings, safe areas, scrolling and room for the keyboard. */
 export function ScreenFrame({

@@ -1,0 +1,16 @@
+import { router } from "expo-router";
+import { create } from "zustand";
+import type { OrderedScreen } from "@/types/settings";
+
+export interface GroupTitle {
+  readonly id: string;
+  readonly title: string;
+}
+
+/** The groups of each screen that has opened the Arrange view, in their default order. */
+export const useGroupTitles = create<Partial<Record<OrderedScreen, readonly GroupTitle[]>>>(() => ({}));
+
+export function openArrange(screen: OrderedScreen, groups: readonly GroupTitle[]): void {
+  useGroupTitles.setState({ [screen]: groups.map(({ id, title }) => ({ id, title })) });
+  router.navigate({ pathname: "/arrange", params: { of: screen } });
+}
