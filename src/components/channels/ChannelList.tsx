@@ -1,0 +1,43 @@
+import { FlashList } from "@shopify/flash-list";
+import { router } from "expo-router";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { COLUMN, ScreenFrame } from "@/components/shell/ScreenFrame";
+import { MenuRow } from "@/components/ui/MenuRow";
+import { CHANNELS } from "@/constants/tradition";
+import { useChannelLabel } from "@/lib/hooks/useChannelLabel";
+import type { ChannelId } from "@/types/channel";
+import { ChannelBadge } from "./ChannelBadge";
+import { useChannelFacts } from "./useChannelFacts";
+
+function ChannelRow({ channel }: { channel: ChannelId }): ReactElement {
+  return (
+    <MenuRow
+      testID={`channel-${channel}`}
+      leading={<ChannelBadge channel={channel} />}
+      title={useChannelLabel().name(channel)}
+      subtitle={useChannelFacts()(channel)}
+      onPress={() => router.navigate({ pathname: "/channel/[id]", params: { id: channel } })}
+    />
+  );
+}
+
+const Gap = (): ReactElement => <View className="h-2" />;
+const renderRow = ({ item }: { item: ChannelId }): ReactElement => <ChannelRow channel={item} />;
+
+/** The twelve channels in their order of flow. */
+export function ChannelList(): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <ScreenFrame scroll={false} title={t("common.tabs.channels")} subtitle={t("reference.inFlowOrder")}>
+      <FlashList
+        data={CHANNELS}
+        keyExtractor={String}
+        renderItem={renderRow}
+        ItemSeparatorComponent={Gap}
+        contentContainerStyle={COLUMN}
+      />
+    </ScreenFrame>
+  );
+}

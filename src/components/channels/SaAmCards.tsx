@@ -1,0 +1,53 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { LockedRow } from "@/components/shell/LockedRow";
+import { PointRow } from "@/components/shell/PointRow";
+import { Card } from "@/components/ui/Card";
+import { Label } from "@/components/ui/Label";
+import { Notice } from "@/components/ui/Notice";
+import { saAmFormula, type SaAmCondition } from "@/lib/core/channels/saAm";
+import { isLocked } from "@/lib/edition";
+import type { ChannelId } from "@/types/channel";
+
+function FormulaCard({ channel, condition }: { channel: ChannelId; condition: SaAmCondition }): ReactElement {
+  const { t } = useTranslation();
+  const { tonify, sedate } = saAmFormula(channel, condition);
+  return (
+    <Card testID={`saAm-${condition}`}>
+      <View>
+        <Label variant="title" level={3}>
+          {t(`reference.saAm.${condition}.title`)}
+        </Label>
+        <Label variant="caption" tone="inkSoft">
+          {t(`reference.saAm.${condition}.rule`)}
+        </Label>
+      </View>
+      {tonify.map((code) => (
+        <PointRow key={code} code={code} tag={t("reference.tonify")} tagTone="good" />
+      ))}
+      {sedate.map((code) => (
+        <PointRow key={code} code={code} tag={t("reference.sedate")} tagTone="alarm" />
+      ))}
+    </Card>
+  );
+}
+
+export function SaAmCards({ channel }: { channel: ChannelId }): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <>
+      <FormulaCard channel={channel} condition="deficiency" />
+      <FormulaCard channel={channel} condition="excess" />
+      {isLocked("saAm") ? (
+        <LockedRow feature="saAm" title={t("upgrade.features.saAm.title")} />
+      ) : (
+        <>
+          <FormulaCard channel={channel} condition="cold" />
+          <FormulaCard channel={channel} condition="heat" />
+          <Notice text={t("reference.saAm.schools")} />
+        </>
+      )}
+    </>
+  );
+}
