@@ -1,0 +1,1 @@
+export { RecordSheet as default } from "@/components/biorhythm/RecordSheet";

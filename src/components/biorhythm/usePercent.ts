@@ -1,0 +1,12 @@
+import { useTranslation } from "react-i18next";
+import { useFormat } from "@/lib/hooks/useFormat";
+
+/** Writes a cycle's value as a signed percentage: "+63%". */
+export function usePercent(): (value: number) => string {
+  const { t } = useTranslation();
+  const format = useFormat();
+  return (value) => {
+    const points = Math.round(value * 100);
+    return t("biorhythm.percent", { value: (points > 0 ? "+" : "") + format.decimal(points, 0) });
+  };
+}
