@@ -1,13 +1,13 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { LockedRow } from "@/components/shell/LockedRow";
 import { ScreenFrame } from "@/components/shell/ScreenFrame";
+import { YiJingView } from "@/components/yijing/YiJingView";
 
-export default function TabRoute(): ReactElement {
+export default function YiJingRoute(): ReactElement {
   const { t } = useTranslation();
   return (
     <ScreenFrame title={t("common.tabs.yiJing")}>
-      <LockedRow feature="methods" title={t("upgrade.features.methods.title")} />
+      <YiJingView />
     </ScreenFrame>
   );
 }

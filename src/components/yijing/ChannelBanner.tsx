@@ -1,0 +1,50 @@
+import { router } from "expo-router";
+import CalendarDays from "lucide-react-native/icons/calendar-days";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { Button } from "@/components/ui/Button";
+import { Label } from "@/components/ui/Label";
+import { Spotlight } from "@/components/ui/Spotlight";
+import { clockTimeOf } from "@/lib/core/calendar/civil";
+import { useChannelLabel } from "@/lib/hooks/useChannelLabel";
+import { useFormat } from "@/lib/hooks/useFormat";
+import type { ShownMoment } from "@/lib/hooks/useMoment";
+import { showNow } from "@/lib/stores/moment.store";
+import type { ChannelId } from "@/types/channel";
+
+/** Which channel and date the screen is for. */
+export function ChannelBanner({
+  channel,
+  moment,
+  isNow,
+}: { channel: ChannelId } & ShownMoment): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const labels = useChannelLabel();
+  const date = `${format.date(moment.clock.epochDay, "full")} · ${clockTimeOf(moment.clock.msOfDay)}`;
+  return (
+    <Spotlight>
+      <View>
+        <Label variant="captionStrong" tone="onHero">
+          {t(isNow ? "common.now" : "yijing.selectedDate")}
+        </Label>
+        <Label variant="figure" tone="onHero" level={2}>
+          {labels.name(channel)}
+        </Label>
+      </View>
+      <View className="flex-row flex-wrap gap-2">
+        <Button
+          variant="onHero"
+          icon={CalendarDays}
+          label={date}
+          spoken={t("yijing.changeDate", { date })}
+          className="shrink grow"
+          testID="yijing-date"
+          onPress={() => router.navigate("/date-place")}
+        />
+        {!isNow && <Button variant="onHero" label={t("common.now")} className="grow" onPress={showNow} />}
+      </View>
+    </Spotlight>
+  );
+}

@@ -1,0 +1,42 @@
+import Lock from "lucide-react-native/icons/lock";
+import { memo, type ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { Chip } from "@/components/ui/Chip";
+import { ChipGroup } from "@/components/ui/ChipGroup";
+import { CHANNELS } from "@/constants/tradition";
+import { isChannelLocked } from "@/lib/edition";
+import { openUpgrade } from "@/lib/hooks/paidGate";
+import { useChannelLabel } from "@/lib/hooks/useChannelLabel";
+import type { ChannelId } from "@/types/channel";
+
+interface ChannelPickerProps {
+  selected: ChannelId;
+  onSelect: (channel: ChannelId) => void;
+}
+
+export const ChannelPicker = memo(function ChannelPicker({
+  selected,
+  onSelect,
+}: ChannelPickerProps): ReactElement {
+  const { t } = useTranslation();
+  const labels = useChannelLabel();
+  return (
+    <ChipGroup label={t("common.tabs.channels")}>
+      {CHANNELS.map((channel) => {
+        const locked = isChannelLocked("yiJing", channel);
+        const name = labels.name(channel);
+        return (
+          <Chip
+            key={channel}
+            testID={`yijing-channel-${channel}`}
+            label={labels.abbr(channel)}
+            spoken={locked ? t("common.lockedItem", { name }) : name}
+            icon={locked ? Lock : undefined}
+            selected={channel === selected}
+            onPress={() => (locked ? openUpgrade("yiJing") : onSelect(channel))}
+          />
+        );
+      })}
+    </ChipGroup>
+  );
+});

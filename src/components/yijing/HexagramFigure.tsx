@@ -1,0 +1,39 @@
+import { memo, type ReactElement } from "react";
+import { View } from "react-native";
+import Svg, { Path } from "react-native-svg";
+import type { Tone } from "@/constants/palette";
+import { LINE_COUNT } from "@/lib/core/yijing/hexagrams";
+import { usePalette } from "@/lib/hooks/usePalette";
+import type { Hexagram } from "@/types/hexagram";
+
+interface HexagramFigureProps {
+  /** From the bottom. */
+  lines: Hexagram["lines"];
+  width: number;
+  /** Of the band in which each line is centred. */
+  lineHeight?: number;
+  tone?: Tone;
+}
+
+/** Draws yang lines whole and yin lines broken. Decorative: its name always stands beside it. */
+export const HexagramFigure = memo(function HexagramFigure({
+  lines,
+  width,
+  lineHeight = width / LINE_COUNT,
+  tone = "ink",
+}: HexagramFigureProps): ReactElement {
+  const half = width * 0.41;
+  const path = lines
+    .map((yang, index) => {
+      const y = (lines.length - index - 0.5) * lineHeight;
+      return yang ? `M0 ${y}h${width}` : `M0 ${y}h${half}M${width} ${y}h${-half}`;
+    })
+    .join("");
+  return (
+    <View aria-hidden>
+      <Svg width={width} height={lines.length * lineHeight}>
+        <Path d={path} stroke={usePalette()[tone]} strokeWidth={lineHeight * 0.52} />
+      </Svg>
+    </View>
+  );
+});

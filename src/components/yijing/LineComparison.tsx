@@ -1,0 +1,74 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { Label } from "@/components/ui/Label";
+import { range } from "@/lib/core/arithmetic";
+import { LINE_COUNT } from "@/lib/core/yijing/hexagrams";
+import { useChannelLabel } from "@/lib/hooks/useChannelLabel";
+import type { ChannelId } from "@/types/channel";
+import type { ChangingLine, Hexagram } from "@/types/hexagram";
+import { HexagramFigure } from "./HexagramFigure";
+import { HexagramName, nameOf } from "./HexagramName";
+
+interface LineComparisonProps {
+  channel: ChannelId;
+  own: Hexagram;
+  target: Hexagram;
+  changes: readonly ChangingLine[];
+}
+
+const FIGURE_WIDTH = 72;
+const LINE_HEIGHT = 20;
+const FROM_THE_TOP = range(LINE_COUNT).map((index) => LINE_COUNT - index);
+
+/** The channel's hexagram beside a target. A band with its point joins each pair of lines that differ. */
+export function LineComparison({ channel, own, target, changes }: LineComparisonProps): ReactElement {
+  const { t } = useTranslation();
+  const labels = useChannelLabel();
+  const spoken = t("yijing.comparison", {
+    own: nameOf(own),
+    target: nameOf(target),
+    lines: changes.map(({ line }) => line).join(", ") || 0,
+  });
+  return (
+    <View accessible role="img" aria-label={spoken} className="w-full max-w-[340px] gap-1.5 self-center">
+      <View className="flex-row justify-between gap-3 pl-7 pr-2">
+        <View className="flex-1">
+          <Label variant="caption" tone="inkSoft">
+            {labels.name(channel)}
+          </Label>
+          <HexagramName hexagram={own} />
+        </View>
+        <View className="flex-1">
+          <Label variant="caption" tone="inkSoft" className="text-right">
+            {t("yijing.target")}
+          </Label>
+          <HexagramName hexagram={target} className="text-right" />
+        </View>
+      </View>
+      <View>
+        {FROM_THE_TOP.map((line) => {
+          const change = changes.find((candidate) => candidate.line === line);
+          return (
+            <View
+              key={line}
+              className={`flex-row items-center overflow-hidden rounded-tag border-y border-panel ${change ? "bg-wash" : "bg-transparent"}`}
+              style={{ height: LINE_HEIGHT }}
+            >
+              <Label variant="tab" tone="inkSoft" allowFontScaling={false} className="w-7 text-center">
+                {line}
+              </Label>
+              <Label variant="tab" tone="brand" allowFontScaling={false} className="flex-1 pr-2 text-center">
+                {change && `${labels.point(change.point)} →`}
+              </Label>
+            </View>
+          );
+        })}
+        <View className="absolute left-7 right-2 flex-row justify-between">
+          <HexagramFigure lines={own.lines} width={FIGURE_WIDTH} lineHeight={LINE_HEIGHT} />
+          <HexagramFigure lines={target.lines} width={FIGURE_WIDTH} lineHeight={LINE_HEIGHT} tone="brand" />
+        </View>
+      </View>
+    </View>
+  );
+}
