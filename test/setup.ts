@@ -1,5 +1,6 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { configureGlobal } from "fast-check";
+import { resetAudio } from "./stand-ins/audio";
 import { device as mockDevice, resetDevice } from "./stand-ins/device";
 
 configureGlobal({ seed: 20270106 });
@@ -35,9 +36,12 @@ jest.mock("expo-localization", () => {
   };
 });
 
+jest.mock("expo-audio", () => jest.requireActual("./stand-ins/audio"));
+
 jest.mock("expo-crypto", () => ({ randomUUID: () => jest.requireActual("node:crypto").randomUUID() }));
 
 beforeEach(async () => {
+  resetAudio();
   resetDevice();
   await AsyncStorage.clear();
 });

@@ -7,6 +7,7 @@ import { ThemeRoot } from "@/components/shell/ThemeRoot";
 import { FlashMessage } from "@/components/ui/FlashMessage";
 import { useRunningClock } from "@/lib/hooks/useRunningClock";
 import { useStartUp } from "@/lib/hooks/useStartUp";
+import { stopMetronome } from "@/lib/stores/tempo.store";
 
 export { CrashScreen as ErrorBoundary } from "@/components/shell/CrashScreen";
 
@@ -28,6 +29,8 @@ const SHEET = {
 export default function RootLayout(): ReactElement | null {
   const ready = useStartUp();
   useRunningClock();
+  // Closing the app on Android unmounts it, while its audio service keeps the process alive.
+  useEffect(() => stopMetronome, []);
   useEffect(() => {
     if (ready) hide();
   }, [ready]);

@@ -3,6 +3,7 @@ import { KeyboardAvoidingView, ScrollView, View, type ViewStyle } from "react-na
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { CARD_GAP, CONTENT_MAX_WIDTH, GUTTER } from "@/constants/scales";
 import { Masthead, type MastheadProps } from "./Masthead";
+import { MetronomeBar } from "./MetronomeBar";
 import { StorageNotices } from "./StorageNotices";
 
 interface ScreenFrameProps extends MastheadProps {
@@ -10,6 +11,8 @@ interface ScreenFrameProps extends MastheadProps {
   scroll?: boolean;
   /** Stays in view below the content, and above the keyboard. */
   footer?: ReactNode;
+  /** False on the metronome's own screen. */
+  metronomeBar?: boolean;
   children: ReactNode;
 }
 
@@ -27,6 +30,7 @@ export const SPACED_COLUMN: ViewStyle = { ...COLUMN, gap: CARD_GAP };
 export function ScreenFrame({
   scroll = true,
   footer,
+  metronomeBar = true,
   children,
   ...masthead
 }: ScreenFrameProps): ReactElement {
@@ -54,6 +58,7 @@ export function ScreenFrame({
           ) : (
             children
           )}
+          {metronomeBar && <MetronomeBar />}
           {footer && (
             <View className="border-t border-hairline bg-panel">
               <View style={SPACED_COLUMN}>{footer}</View>
