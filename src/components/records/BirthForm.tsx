@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 import { Keyboard } from "react-native";
 import { BirthFields } from "@/components/fields/BirthFields";
 import { useBirthDraft } from "@/components/fields/useBirthDraft";
+import { DiscardGuard } from "@/components/shell/DiscardGuard";
 import { ScreenFrame } from "@/components/shell/ScreenFrame";
 import { Button } from "@/components/ui/Button";
 import { Card } from "@/components/ui/Card";
@@ -18,7 +19,6 @@ import { openUpgrade } from "@/lib/hooks/paidGate";
 import { deleteBirth, saveBirth } from "@/lib/stores/births.store";
 import type { BirthData, BirthRecord } from "@/types/birth";
 import { DeleteRecord } from "./DeleteRecord";
-import { DiscardGuard } from "./DiscardGuard";
 
 interface BirthFormProps {
   /** The record to edit. Without one, the form adds a record. */

@@ -5,9 +5,9 @@ import type { Parsed } from "./typed";
 const BLANKS = /[ \u0000-\u001f\u007f\ud800-\udfff]+/gu;
 const ONLY_INVISIBLE = /^[\s\u200b-\u200f\u2060]*$/;
 
-/** A record's label on one line. An accent that was typed apart from its letter does not count twice. */
-export function parseLabel(typed: string): Parsed<string, "empty" | "tooLong"> {
+/** A name on one line. An accent that was typed apart from its letter does not count twice. */
+export function parseLabel(typed: string, maxLength = MAX_LABEL_LENGTH): Parsed<string, "empty" | "tooLong"> {
   const label = typed.replace(BLANKS, " ").trim().normalize("NFC");
   if (ONLY_INVISIBLE.test(label)) return { cause: "empty" };
-  return Array.from(label).length > MAX_LABEL_LENGTH ? { cause: "tooLong" } : { value: label };
+  return Array.from(label).length > maxLength ? { cause: "tooLong" } : { value: label };
 }
