@@ -1,13 +1,13 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { LockedRow } from "@/components/shell/LockedRow";
+import { MoreMenu } from "@/components/settings/MoreMenu";
 import { ScreenFrame } from "@/components/shell/ScreenFrame";
 
-export default function TabRoute(): ReactElement {
+export default function MoreRoute(): ReactElement {
   const { t } = useTranslation();
   return (
     <ScreenFrame title={t("common.tabs.more")}>
-      <LockedRow feature="methods" title={t("upgrade.features.methods.title")} />
+      <MoreMenu />
     </ScreenFrame>
   );
 }
