@@ -2,3 +2,5 @@
 export { momentAt, resolveMoment } from "./calendar/moment";
 export { fourPillars } from "./calendar/sexagenary";
 export { solarTermMs } from "./calendar/solarTerms";
+export { findOpenings } from "./methods/finder";
+export { openPoints } from "./methods/openPoints";

@@ -6,6 +6,7 @@ import type { Moment, TimeBasis, TimeWindow } from "../../../types/calendar";
 import { mod } from "../arithmetic";
 import { dialMs } from "./civil";
 import { momentAt } from "./moment";
+import { epochDayOfHour, HOURS_PER_DAY } from "./sexagenary";
 import { MS_PER_HOUR, MS_PER_MINUTE } from "./units";
 import { zonePeriodAt } from "./zones";
 
@@ -91,4 +92,10 @@ export function windowsOfSlots(moment: Moment, grid: SlotGrid, first: number, la
     if (window.slot >= first && window.slot <= last) found.push(window);
   }
   return found;
+}
+
+/** The double hours of the moment's day, from Zi at 23:00 the night before. */
+export function windowsOfDay(moment: Moment): SlotWindow[] {
+  const ziHour = epochDayOfHour(slotOf(moment, DOUBLE_HOURS)) * HOURS_PER_DAY;
+  return windowsOfSlots(moment, DOUBLE_HOURS, ziHour, ziHour + HOURS_PER_DAY - 1);
 }

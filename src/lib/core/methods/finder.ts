@@ -1,0 +1,123 @@
+/** When a point, a channel or an extraordinary vessel is open. */
+import type { TimeBasis, TimeWindow } from "../../../types/calendar";
+import type { ChannelId, PointCode, VesselId } from "../../../types/channel";
+import type { OpenPoint } from "../../../types/method";
+import { cyclic, range } from "../arithmetic";
+import { HOURS_PER_DAY } from "../calendar/sexagenary";
+import { DOUBLE_HOURS, windowsFrom, type SlotGrid, type SlotWindow } from "../calendar/windows";
+import { confluenceOf, pointOf, POINTS } from "../channels/points";
+import { withinClinicHours, type ClinicWeek } from "./clinicHours";
+import { offeredPoints, SLOT_METHOD_IDS, SLOT_METHODS, type SlotMethodId } from "./slotMethods";
+
+export type Target =
+  | { readonly kind: "point"; readonly id: PointCode }
+  | { readonly kind: "channel"; readonly id: ChannelId }
+  | { readonly kind: "vessel"; readonly id: VesselId };
+
+export interface Search {
+  readonly target: Target;
+  readonly methods: readonly SlotMethodId[];
+  /** Whether a confluent point counts as open when it is the paired point. */
+  readonly withPaired: boolean;
+  readonly clinic: ClinicWeek;
+  readonly basis: TimeBasis;
+  readonly period: TimeWindow;
+}
+
+export interface Opening {
+  readonly method: SlotMethodId;
+  /** Those of the method's points that the target asks for. */
+  readonly points: readonly OpenPoint[];
+  /** Cut to the clinic's hours and the period searched. */
+  readonly window: TimeWindow;
+}
+
+const slotsPerHour = ({ lengthMs }: SlotGrid): number => DOUBLE_HOURS.lengthMs / lengthMs;
+
+/** Ling Gui follows the day's whole pillar; the others only its stem. */
+const repeatsAfterDays = (method: SlotMethodId): number => (method === "lingGui" ? 60 : 10);
+
+const cycles = new Map<SlotMethodId, readonly (readonly OpenPoint[])[]>();
+
+/** The method's points for each slot, until they repeat. */
+function cycleOf(method: SlotMethodId): readonly (readonly OpenPoint[])[] {
+  const slots = repeatsAfterDays(method) * HOURS_PER_DAY * slotsPerHour(SLOT_METHODS[method].grid);
+  const cycle = cycles.get(method) ?? range(slots).map((slot) => offeredPoints(method, slot));
+  cycles.set(method, cycle);
+  return cycle;
+}
+
+/** A vessel is opened only by the two methods that are about vessels: GB41 as a stream point is not the Dai Mai. */
+function isWanted(target: Target, method: SlotMethodId, code: PointCode): boolean {
+  if (target.kind === "point") return code === target.id;
+  if (target.kind === "channel") return pointOf(code).channelId === target.id;
+  return (method === "lingGui" || method === "feiTeng") && confluenceOf(code).vessel === target.id;
+}
+
+/** Of all methods, those that ever open the target. */
+export function methodsOpening(target: Target): SlotMethodId[] {
+  return SLOT_METHOD_IDS.filter((method) =>
+    cycleOf(method).some((points) => points.some(({ code }) => isWanted(target, method, code))),
+  );
+}
+
+/** The points of a channel that some method opens. */
+export function findablePoints(channel: ChannelId): PointCode[] {
+  return POINTS.filter(
+    ({ channelId, code }) => channelId === channel && methodsOpening({ kind: "point", id: code }).length > 0,
+  ).map(({ code }) => code);
+}
+
+function windowsWithin(hour: SlotWindow, basis: TimeBasis, grid: SlotGrid): SlotWindow[] {
+  if (grid === DOUBLE_HOURS) return [hour];
+  const windows: SlotWindow[] = [];
+  for (const window of windowsFrom(hour.startMs, basis, grid)) {
+    if (window.startMs >= hour.endMs) break;
+    windows.push(window);
+  }
+  return windows;
+}
+
+/** Openings in the order of their start. They are found as they are asked for. */
+export function* findOpenings({
+  target,
+  methods,
+  withPaired,
+  clinic,
+  basis,
+  period,
+}: Search): Generator<Opening, void> {
+  const searches = methods
+    .map((method) => ({
+      method,
+      grid: SLOT_METHODS[method].grid,
+      hits: cycleOf(method).map((points) =>
+        points.filter(({ code, use }) => (withPaired || use !== "paired") && isWanted(target, method, code)),
+      ),
+    }))
+    .filter(({ hits }) => hits.some((points) => points.length > 0));
+  if (searches.length === 0) return;
+
+  const usableParts = ({ startMs, endMs }: TimeWindow): TimeWindow[] =>
+    withinClinicHours(
+      { startMs: Math.max(startMs, period.startMs), endMs: Math.min(endMs, period.endMs) },
+      clinic,
+      basis.timeZone,
+    );
+
+  for (const hour of windowsFrom(period.startMs, basis, DOUBLE_HOURS)) {
+    if (hour.startMs >= period.endMs) return;
+    if (usableParts(hour).length === 0) continue;
+    const openings = searches.flatMap(({ method, grid, hits }) => {
+      const count = slotsPerHour(grid);
+      if (range(count).every((step) => cyclic(hits, hour.slot * count + step).length === 0)) return [];
+      return windowsWithin(hour, basis, grid).flatMap((slotWindow) => {
+        const points = cyclic(hits, slotWindow.slot);
+        return points.length === 0
+          ? []
+          : usableParts(slotWindow).map((window) => ({ method, points, window }));
+      });
+    });
+    yield* openings.sort((a, b) => a.window.startMs - b.window.startMs);
+  }
+}
