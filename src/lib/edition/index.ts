@@ -8,7 +8,9 @@ import {
   PAID_RECORD_LIMIT,
 } from "@/constants/limits";
 import { epochDayOf } from "@/lib/core/calendar/civil";
+import type { MethodId } from "@/lib/core/methods/openPoints";
 import type { ChannelId } from "@/types/channel";
+import type { OpenPoint } from "@/types/method";
 
 export type Edition = "free" | "paid";
 
@@ -66,4 +68,15 @@ export function isWithin({ firstDay, lastDay }: DayRange, epochDay: number): boo
 
 export function recordLimit(): number {
   return isLocked("records") ? FREE_RECORD_LIMIT : PAID_RECORD_LIMIT;
+}
+
+const FREE_METHODS: readonly MethodId[] = ["naZi", "ebbFlow", "adoptingStems", "lingGui"];
+
+export function isMethodLocked(method: MethodId): boolean {
+  return isLocked("methods") && !FREE_METHODS.includes(method);
+}
+
+/** A free method's points, less Ling Gui's paired point where that is locked. */
+export function unlockedPoints(points: readonly OpenPoint[]): readonly OpenPoint[] {
+  return isLocked("methods") ? points.filter(({ use }) => use !== "paired") : points;
 }

@@ -3,7 +3,7 @@ import type { TFunction } from "i18next";
 import { cyclic } from "@/lib/core/arithmetic";
 import { datePartsOf, weekdayOf } from "@/lib/core/calendar/civil";
 
-export type DateStyle = "full" | "long" | "short" | "dayMonth" | "monthYear";
+export type DateStyle = "full" | "long" | "short" | "dayMonth" | "monthYear" | "weekday";
 
 type NameList = "months" | "monthsInDate" | "shortMonths" | "weekdays" | "shortWeekdays" | "solarTerms";
 

@@ -1,0 +1,1 @@
+export { DayTableScreen as default } from "@/components/daily/DayTableScreen";

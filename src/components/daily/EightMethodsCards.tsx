@@ -1,0 +1,54 @@
+/** The two cards that open the confluent points. */
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { LockedRow } from "@/components/shell/LockedRow";
+import { Label } from "@/components/ui/Label";
+import { pillarHanzi } from "@/lib/core/calendar/sexagenary";
+import { isLocked } from "@/lib/edition";
+import type { CardProps } from "./cardProps";
+import { stemName, trigramName } from "./names";
+import { SlotCard } from "./SlotCard";
+
+const ADDENDS = ["dayStem", "dayBranch", "hourStem", "hourBranch"] as const;
+
+export function LingGuiCard({ results: { lingGui }, clock }: CardProps): ReactElement {
+  const { t } = useTranslation();
+  const { day, hour, numbers, sum, polarity, divisor, palace, trigram } = lingGui.rule;
+  const characters = pillarHanzi(day) + pillarHanzi(hour);
+  const working = t(`daily.rules.remainder.${polarity}`, {
+    addition: `${numbers.join(" + ")} = ${sum}`,
+    division: `${sum} ÷ ${divisor} = ${Math.floor(sum / divisor)}`,
+    remainder: sum % divisor === 0 ? t("daily.rules.noRemainder", { divisor }) : palace,
+    trigram: trigramName(trigram),
+  });
+  return (
+    <SlotCard group="lingGui" result={lingGui} clock={clock} working={working} vessels>
+      {isLocked("methods") && (
+        <LockedRow feature="methods" title={t("daily.pairedPoint")} testID="locked-paired" />
+      )}
+      <View className="flex-row flex-wrap justify-around gap-x-1.5">
+        {ADDENDS.map((addend, index) => (
+          <View key={addend} accessible className="items-center">
+            <Label variant="title">
+              <Label variant="title" hanzi>
+                {characters[index]}
+              </Label>
+              {` ${numbers[index]}`}
+            </Label>
+            <Label variant="caption" tone="inkSoft" className="text-center">
+              {t(`daily.addends.${addend}`)}
+            </Label>
+          </View>
+        ))}
+      </View>
+    </SlotCard>
+  );
+}
+
+export function FeiTengCard({ results: { feiTeng }, clock }: CardProps): ReactElement {
+  const { t } = useTranslation();
+  const { hourStem, trigram } = feiTeng.rule;
+  const working = t("daily.rules.stemTrigram", { stem: stemName(hourStem), trigram: trigramName(trigram) });
+  return <SlotCard group="feiTeng" result={feiTeng} clock={clock} working={working} vessels />;
+}

@@ -1,0 +1,104 @@
+import { router } from "expo-router";
+import CalendarDays from "lucide-react-native/icons/calendar-days";
+import Clock from "lucide-react-native/icons/clock";
+import Sun from "lucide-react-native/icons/sun";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { Pressable, View } from "react-native";
+import { Chip } from "@/components/ui/Chip";
+import { Glyph } from "@/components/ui/Glyph";
+import { Label } from "@/components/ui/Label";
+import { Spotlight } from "@/components/ui/Spotlight";
+import { clockTimeOf } from "@/lib/core/calendar/civil";
+import { fourPillars, pillarHanzi, pillarPinyin } from "@/lib/core/calendar/sexagenary";
+import { useFormat } from "@/lib/hooks/useFormat";
+import { changeSettings, useSetting } from "@/lib/stores/settings.store";
+import type { Moment } from "@/types/calendar";
+import { TimeSteppers } from "./TimeSteppers";
+
+interface MomentBannerProps {
+  moment: Moment;
+  isNow: boolean;
+  /** The clock time at which this double hour ends. */
+  hourEnds: string;
+}
+
+const TILE = "grow flex-row items-center gap-2 rounded-card bg-onHero/10 px-2.5 py-1.5";
+
+/** Daily's hero: the moment, how it is reckoned, its two pillars, and the way to other times. */
+export function MomentBanner({ moment, isNow, hourEnds }: MomentBannerProps): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const placeName = useSetting("placeName");
+  const chosenZone = useSetting("timeZone");
+  const { mode, longitude } = moment.basis;
+  const otherMode = mode === "clock" ? "solar" : "clock";
+  const pillars = fourPillars(moment);
+  const place = [
+    placeName,
+    chosenZone && format.zone(chosenZone),
+    longitude === null ? t("daily.noLongitude") : format.longitude(longitude),
+  ];
+  return (
+    <Spotlight>
+      <View className="flex-row items-start gap-2">
+        <Pressable
+          role="button"
+          accessibilityHint={t("daily.dateAndPlace")}
+          testID="open-date-place"
+          className="flex-1 active:opacity-70"
+          onPress={() => router.navigate("/date-place")}
+        >
+          <View className="flex-row items-center gap-2">
+            <Label variant="hero" tone="onHero" testID="moment-time" maxFontSizeMultiplier={1.2}>
+              {clockTimeOf(moment.clock.msOfDay)}
+            </Label>
+            <Glyph icon={CalendarDays} tone="onHero" size="large" />
+          </View>
+          <Label variant="strong" tone="onHero" testID="moment-date">
+            {format.date(moment.clock.epochDay, "full")}
+          </Label>
+          <Label variant="caption" tone="onHero" testID="place">
+            {place.filter(Boolean).join(" · ")}
+          </Label>
+        </Pressable>
+        <View className="max-w-[45%] items-end">
+          <Chip
+            role="button"
+            icon={mode === "clock" ? Clock : Sun}
+            label={t(`terms.timeMode.${mode}`)}
+            spoken={t("daily.switchMode", {
+              mode: t(`terms.timeMode.${mode}`),
+              other: t(`terms.timeMode.${otherMode}`),
+            })}
+            testID="time-mode"
+            onPress={() => changeSettings({ timeMode: otherMode })}
+          />
+          {moment.solar && (
+            <Label variant="figure" tone="onHero" testID="solar-time" className="pr-1">
+              {clockTimeOf(moment.effective.msOfDay)}
+            </Label>
+          )}
+        </View>
+      </View>
+      <View className="flex-row flex-wrap gap-1.5">
+        {(["day", "hour"] as const).map((pillar) => (
+          <View key={pillar} accessible className={TILE}>
+            <Label variant="figure" hanzi tone="onHero">
+              {pillarHanzi(pillars[pillar])}
+            </Label>
+            <View>
+              <Label variant="captionStrong" tone="onHero" testID={`${pillar}-pillar`}>
+                {pillarPinyin(pillars[pillar])}
+              </Label>
+              <Label variant="caption" tone="onHero" testID={`${pillar}-caption`}>
+                {pillar === "day" ? t("terms.pillar.day") : t("daily.hourUntil", { time: hourEnds })}
+              </Label>
+            </View>
+          </View>
+        ))}
+      </View>
+      <TimeSteppers moment={moment} isNow={isNow} />
+    </Spotlight>
+  );
+}

@@ -1,0 +1,31 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { useChannelLabel } from "@/lib/hooks/useChannelLabel";
+import type { CardProps } from "./cardProps";
+import { branchName } from "./names";
+import { PointCell } from "./PointCell";
+import { SlotCard } from "./SlotCard";
+
+/** The points to reduce and to tonify. */
+const FULL_ROWS = 2;
+
+export function NaZiCard({ results: { naZi }, clock }: CardProps): ReactElement {
+  const { t } = useTranslation();
+  const labels = useChannelLabel();
+  const { branch, channel, previousChannel } = naZi.rule;
+  const working = t("daily.rules.branchHour", {
+    branch: branchName(branch),
+    channel: labels.name(channel),
+    previous: labels.name(previousChannel),
+  });
+  return (
+    <SlotCard group="naZi" result={naZi} clock={clock} working={working} rows={FULL_ROWS}>
+      <View className="flex-row">
+        {naZi.points.slice(FULL_ROWS).map(({ code, use }) => (
+          <PointCell key={use} code={code} caption={t(`daily.use.${use}`)} />
+        ))}
+      </View>
+    </SlotCard>
+  );
+}

@@ -1,0 +1,31 @@
+/** The two cards that borrow from the combining stem. */
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { useChannelLabel } from "@/lib/hooks/useChannelLabel";
+import type { CardProps } from "./cardProps";
+import { stemName } from "./names";
+import { SlotCard } from "./SlotCard";
+
+export function SameClanCard({ results: { sameClan }, clock }: CardProps): ReactElement {
+  const { t } = useTranslation();
+  const { dayStem, combinedStem } = sameClan.rule;
+  const working = t(
+    sameClan.points.length > 0 ? "daily.rules.combinedDay" : "daily.rules.combinedDayClosed",
+    {
+      stem: stemName(dayStem),
+      other: stemName(combinedStem),
+    },
+  );
+  return <SlotCard group="sameClan" result={sameClan} clock={clock} working={working} />;
+}
+
+export function HusbandWifeCard({ results: { husbandWife }, clock }: CardProps): ReactElement {
+  const { t } = useTranslation();
+  const labels = useChannelLabel();
+  const { rule } = husbandWife;
+  const working =
+    rule.id === "closed"
+      ? t("daily.rules.nothingToPair")
+      : t(`daily.rules.${rule.id}`, { point: labels.point(rule.open) });
+  return <SlotCard group="husbandWife" result={husbandWife} clock={clock} working={working} />;
+}

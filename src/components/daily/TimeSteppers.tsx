@@ -1,0 +1,58 @@
+import ChevronLeft from "lucide-react-native/icons/chevron-left";
+import ChevronRight from "lucide-react-native/icons/chevron-right";
+import ChevronsLeft from "lucide-react-native/icons/chevrons-left";
+import ChevronsRight from "lucide-react-native/icons/chevrons-right";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { Pressable, View } from "react-native";
+import { Glyph } from "@/components/ui/Glyph";
+import { Label } from "@/components/ui/Label";
+import { showNow } from "@/lib/stores/moment.store";
+import type { Moment } from "@/types/calendar";
+import { stepDay, stepHour } from "./stepping";
+
+const STEPS = [
+  { name: "previousDay", icon: ChevronsLeft, unit: "day", step: stepDay, direction: -1 },
+  { name: "previousHour", icon: ChevronLeft, unit: "hour", step: stepHour, direction: -1 },
+  { name: "nextHour", icon: ChevronRight, unit: "hour", step: stepHour, direction: 1 },
+  { name: "nextDay", icon: ChevronsRight, unit: "day", step: stepDay, direction: 1 },
+] as const;
+
+const KEY =
+  "min-h-11 min-w-11 grow items-center justify-center rounded-control border border-onHero/25 px-1 active:opacity-70";
+
+/** Back and forward by day and by double hour, with Now between them. */
+export function TimeSteppers({ moment, isNow }: { moment: Moment; isNow: boolean }): ReactElement {
+  const { t } = useTranslation();
+  const keys = STEPS.map(({ name, icon, unit, step, direction }) => (
+    <Pressable
+      key={name}
+      role="button"
+      aria-label={t(`daily.steps.${name}`)}
+      testID={name}
+      className={KEY}
+      onPress={() => step(moment, direction)}
+    >
+      <Glyph icon={icon} tone="onHero" />
+      <Label variant="tab" tone="onHero" allowFontScaling={false}>
+        {t(`daily.steps.${unit}`)}
+      </Label>
+    </Pressable>
+  ));
+  return (
+    <View className="flex-row gap-1">
+      {keys.slice(0, 2)}
+      <Pressable
+        role="button"
+        testID="now"
+        className={`${KEY} shrink ${isNow ? "bg-onHero/10" : "bg-panel"}`}
+        onPress={showNow}
+      >
+        <Label variant="captionStrong" tone={isNow ? "onHero" : "brand"} maxFontSizeMultiplier={1.2}>
+          {t("common.now")}
+        </Label>
+      </Pressable>
+      {keys.slice(2)}
+    </View>
+  );
+}
