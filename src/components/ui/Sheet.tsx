@@ -2,10 +2,11 @@ import BottomSheet, {
   BottomSheetBackdrop,
   BottomSheetScrollView,
   type BottomSheetBackdropProps,
+  type BottomSheetScrollViewMethods,
 } from "@gorhom/bottom-sheet";
 import X from "lucide-react-native/icons/x";
-import { createContext, type ReactElement, type ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { createContext, type ReactElement, type ReactNode, type Ref } from "react";
+import { StyleSheet, View, type ViewProps } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { CARD_GAP, CONTENT_MAX_WIDTH, GUTTER } from "@/constants/scales";
 import { Button } from "./Button";
@@ -22,6 +23,10 @@ export interface SheetProps {
   footer?: ReactNode;
   /** False when the content is a list that scrolls by itself. */
   scroll?: boolean;
+  /** For content that scrolls itself into view. */
+  scroller?: { ref: Ref<BottomSheetScrollViewMethods>; onLayout: ViewProps["onLayout"] };
+  /** The sheet has slid in. Until then it holds its content at the top. */
+  onOpened?: () => void;
   children: ReactNode;
   testID?: string;
 }
@@ -73,6 +78,8 @@ export function Sheet({
   onClose,
   footer,
   scroll = true,
+  scroller,
+  onOpened,
   children,
   testID,
 }: SheetProps): ReactElement {
@@ -93,6 +100,7 @@ export function Sheet({
       accessible={false}
       accessibilityRole={null}
       accessibilityLabel={null}
+      onChange={(index) => index === 0 && onOpened?.()}
       onClose={onClose}
     >
       <View
@@ -112,6 +120,7 @@ export function Sheet({
         <InSheetContext value>
           {scroll ? (
             <BottomSheetScrollView
+              {...scroller}
               focusable
               keyboardShouldPersistTaps="handled"
               contentContainerStyle={styles.content}
