@@ -22,6 +22,7 @@ interface DateFieldsProps {
   range: DateRange;
   /** The form was sent: show any fault at once, an empty field included. */
   submitted?: boolean;
+  onFocus?: () => void;
 }
 
 function isBlamed(part: DatePart, cause: DateCause | undefined, text: DateText): boolean {
@@ -31,7 +32,7 @@ function isBlamed(part: DatePart, cause: DateCause | undefined, text: DateText):
 }
 
 /** Day, month and year in the language's order. The form reads them with `parseDate`. */
-export function DateFields({ text, onChange, range, submitted }: DateFieldsProps): ReactElement {
+export function DateFields({ text, onChange, range, submitted, onFocus }: DateFieldsProps): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const cause = useShownCause(parseDate(text, range).cause, text, submitted);
@@ -61,6 +62,7 @@ export function DateFields({ text, onChange, range, submitted }: DateFieldsProps
             invalid={isBlamed(part, cause, text)}
             inputMode="numeric"
             selectTextOnFocus
+            onFocus={onFocus}
             onChangeText={(typed) => onChange({ ...text, [part]: typed })}
           />
         ))}

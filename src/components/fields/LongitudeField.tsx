@@ -12,10 +12,10 @@ interface LongitudeFieldProps {
   onChange: (text: string) => void;
   /** The form was sent: show any fault at once. */
   submitted?: boolean;
+  onFocus?: () => void;
   label?: string;
   /** Shown until there is a longitude to read back. */
   hint?: string;
-  autoFocus?: boolean;
 }
 
 /** May stay empty. The form reads it with `parseLongitude`, and starts it with `longitudeText`. */
@@ -25,7 +25,7 @@ export function LongitudeField({
   submitted,
   label,
   hint,
-  autoFocus,
+  onFocus,
 }: LongitudeFieldProps): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
@@ -44,7 +44,7 @@ export function LongitudeField({
       }
       keyboardType="numbers-and-punctuation"
       autoCapitalize="characters"
-      autoFocus={autoFocus}
+      onFocus={onFocus}
       onChangeText={onChange}
       trailing={
         <Button

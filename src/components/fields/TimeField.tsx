@@ -11,6 +11,7 @@ interface TimeFieldProps {
   optional?: boolean;
   /** The form was sent: show any fault at once, an empty field included. */
   submitted?: boolean;
+  onFocus?: () => void;
   label?: string;
   /** Shown while the field is empty. */
   hint?: string;

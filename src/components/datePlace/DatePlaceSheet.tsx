@@ -1,0 +1,38 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { RouteSheet } from "@/components/shell/RouteSheet";
+import { DateSection } from "./DateSection";
+import { PlaceSection } from "./PlaceSection";
+import { SaveBar } from "./SaveBar";
+import { TimeSection } from "./TimeSection";
+import { useDatePlaceForm } from "./useDatePlaceForm";
+import { useSections } from "./useSections";
+
+/** Edits a draft of the date, time and place. Save applies it, and closing discards it. */
+export function DatePlaceSheet({ startAtLongitude }: { startAtLongitude: boolean }): ReactElement {
+  const { t } = useTranslation();
+  const form = useDatePlaceForm();
+  const sections = useSections();
+
+  function save(): void {
+    const inTheWay = form.save();
+    if (inTheWay) sections.reveal(inTheWay);
+  }
+
+  return (
+    <RouteSheet
+      testID="date-place"
+      title={t("datePlace.title")}
+      scroller={sections.scroller}
+      onOpened={() => startAtLongitude && sections.startAt("longitude")}
+      footer={<SaveBar moment={form.moment} onSave={save} />}
+    >
+      <View ref={sections.mark("content")} className="gap-4">
+        <DateSection form={form} sections={sections} />
+        <TimeSection form={form} sections={sections} />
+        <PlaceSection form={form} sections={sections} />
+      </View>
+    </RouteSheet>
+  );
+}

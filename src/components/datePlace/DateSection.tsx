@@ -1,0 +1,62 @@
+import { useCallback, type ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { DateFields } from "@/components/fields/DateFields";
+import { LockedRow } from "@/components/shell/LockedRow";
+import { Notice } from "@/components/ui/Notice";
+import { FIRST_CHART_DATE, LAST_CHART_DATE } from "@/constants/limits";
+import { civilDateOf, epochDayOf } from "@/lib/core/calendar/civil";
+import { dateText } from "@/lib/core/input/date";
+import { dateWindow, isWithin } from "@/lib/edition";
+import { openUpgrade } from "@/lib/hooks/paidGate";
+import { useFormat } from "@/lib/hooks/useFormat";
+import { DayPicker } from "./DayPicker";
+import { ANY_DATE } from "./draft";
+import type { SectionProps } from "./useSections";
+
+/** The date, typed or from the calendar. */
+export function DateSection({ form, sections }: SectionProps): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { date, today, changeWhen } = form;
+  const { firstDay, lastDay } = dateWindow(today);
+
+  const pickDay = useCallback(
+    (epochDay: number) => {
+      if (isWithin(dateWindow(today), epochDay)) changeWhen({ date: dateText(civilDateOf(epochDay)) });
+      else openUpgrade("anyDate");
+    },
+    [today, changeWhen],
+  );
+
+  return (
+    <View ref={sections.mark("date")} className="gap-3">
+      <DateFields
+        text={form.when.date}
+        range={ANY_DATE}
+        submitted={form.submitted}
+        onFocus={() => sections.enter("date")}
+        onChange={(text) => changeWhen({ date: text })}
+      />
+      {form.isDateLocked && (
+        <LockedRow
+          testID="date-locked"
+          feature="anyDate"
+          title={t("datePlace.freeWindow", {
+            first: format.date(firstDay, "dayMonth"),
+            last: format.date(lastDay, "dayMonth"),
+          })}
+        />
+      )}
+      <DayPicker
+        selectedDay={date === undefined ? undefined : epochDayOf(date)}
+        today={today}
+        timeZone={form.basis.timeZone}
+        onPick={pickDay}
+      />
+      {date !== undefined && !form.isDateLocked && (date < FIRST_CHART_DATE || date > LAST_CHART_DATE) && (
+        <Notice text={t("calendar.extrapolated")} />
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,72 @@
+import ChevronDown from "lucide-react-native/icons/chevron-down";
+import ChevronLeft from "lucide-react-native/icons/chevron-left";
+import ChevronRight from "lucide-react-native/icons/chevron-right";
+import ChevronUp from "lucide-react-native/icons/chevron-up";
+import { memo, useState, type ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { Button } from "@/components/ui/Button";
+import { useFormat } from "@/lib/hooks/useFormat";
+import { MonthGrid, type MonthGridProps } from "./MonthGrid";
+import { MonthJump } from "./MonthJump";
+import { daysOf, monthOf, MONTHS_PER_YEAR, stepMonths, yearOf } from "./months";
+
+/** The calendar. Its title opens the month and year jump, and it turns to a day that was typed. */
+export const DayPicker = memo(function DayPicker(props: Omit<MonthGridProps, "month">): ReactElement {
+  const { selectedDay, today } = props;
+  const { t } = useTranslation();
+  const format = useFormat();
+  const [month, setMonth] = useState(monthOf(selectedDay ?? today));
+  const [isJumping, setJumping] = useState(false);
+  const [followedDay, setFollowedDay] = useState(selectedDay);
+
+  function show(chosen: number): void {
+    setMonth(chosen);
+    setJumping(false);
+  }
+
+  if (selectedDay !== followedDay) {
+    setFollowedDay(selectedDay);
+    if (selectedDay !== undefined) show(monthOf(selectedDay));
+  }
+
+  const unit = isJumping ? "year" : "month";
+  const title = isJumping ? String(yearOf(month)) : format.date(daysOf(month).firstDay, "monthYear");
+
+  function stepper(direction: "previous" | "next"): ReactElement {
+    const target = stepMonths(month, (direction === "next" ? 1 : -1) * (isJumping ? MONTHS_PER_YEAR : 1));
+    return (
+      <Button
+        variant="outline"
+        icon={direction === "next" ? ChevronRight : ChevronLeft}
+        iconOnly
+        label={t(`datePlace.${direction}.${unit}`)}
+        disabled={isJumping ? yearOf(target) === yearOf(month) : target === month}
+        onPress={() => setMonth(target)}
+      />
+    );
+  }
+
+  return (
+    <View className="gap-2">
+      <View className="flex-row items-center gap-1">
+        {stepper("previous")}
+        <Button
+          testID="month-title"
+          variant="bare"
+          className="flex-1"
+          icon={isJumping ? ChevronUp : ChevronDown}
+          label={title}
+          spoken={t("datePlace.jump", { title })}
+          onPress={() => setJumping(!isJumping)}
+        />
+        {stepper("next")}
+      </View>
+      {isJumping ? (
+        <MonthJump month={month} onStep={setMonth} onPick={show} />
+      ) : (
+        <MonthGrid {...props} month={month} />
+      )}
+    </View>
+  );
+});

@@ -1,0 +1,58 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { Button } from "@/components/ui/Button";
+import { Label } from "@/components/ui/Label";
+import { useFormat } from "@/lib/hooks/useFormat";
+import { GridChoice } from "./GridChoice";
+import { MONTHS_PER_YEAR, stepMonths, yearOf } from "./months";
+
+interface MonthJumpProps {
+  month: number;
+  /** The year changed, and the choice goes on. */
+  onStep: (month: number) => void;
+  onPick: (month: number) => void;
+}
+
+const YEAR_STEPS = [-100, -10, 10, 100];
+
+/** Leaps by decades and centuries, and the twelve months of the year reached. */
+export function MonthJump({ month, onStep, onPick }: MonthJumpProps): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const january = yearOf(month) * MONTHS_PER_YEAR;
+  return (
+    <View className="gap-2">
+      <View className="flex-row gap-1">
+        {YEAR_STEPS.map((years) => {
+          const target = stepMonths(month, years * MONTHS_PER_YEAR);
+          return (
+            <Button
+              key={years}
+              variant="outline"
+              className="grow"
+              label={years < 0 ? `−${-years}` : `+${years}`}
+              spoken={t("datePlace.toYear", { year: yearOf(target) })}
+              disabled={yearOf(target) === yearOf(month)}
+              onPress={() => onStep(target)}
+            />
+          );
+        })}
+      </View>
+      <View role="radiogroup" aria-label={t("fields.date.month")} className="-mx-0.5 flex-row flex-wrap">
+        {format.shortMonths.map((name, index) => (
+          <GridChoice
+            key={name}
+            spoken={format.months[index]}
+            selected={january + index === month}
+            onPress={() => onPick(january + index)}
+          >
+            <Label variant="strong" tone={january + index === month ? "onBrand" : "ink"}>
+              {name}
+            </Label>
+          </GridChoice>
+        ))}
+      </View>
+    </View>
+  );
+}

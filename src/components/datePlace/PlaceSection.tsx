@@ -1,0 +1,64 @@
+import Clock from "lucide-react-native/icons/clock";
+import Sun from "lucide-react-native/icons/sun";
+import { useCallback, type ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { LongitudeField } from "@/components/fields/LongitudeField";
+import { PlaceSearchField } from "@/components/fields/PlaceSearchField";
+import { Chip } from "@/components/ui/Chip";
+import { ChipGroup } from "@/components/ui/ChipGroup";
+import { GroupHeading } from "@/components/ui/GroupHeading";
+import { TIME_MODES } from "@/constants/choices";
+import { LocateButton } from "./LocateButton";
+import { SolarPreview } from "./SolarPreview";
+import { usePlaceChoices } from "./usePlaceChoices";
+import type { SectionProps } from "./useSections";
+import { ZoneCard } from "./ZoneCard";
+
+const MODE_ICONS = { clock: Clock, solar: Sun };
+
+/** The place, and the solar time that follows from it. */
+export function PlaceSection({ form, sections }: SectionProps): ReactElement {
+  const { t } = useTranslation();
+  const { place, basis, moment } = form;
+  const choices = usePlaceChoices(form.changePlace);
+
+  // The matches need the room below the field.
+  const startSearch = useCallback(() => {
+    sections.enter("search");
+    sections.reveal("search");
+  }, [sections]);
+
+  return (
+    <>
+      <GroupHeading minor title={t("datePlace.place")} />
+      <View ref={sections.mark("search")} className="gap-2">
+        <PlaceSearchField onFocus={startSearch} onPick={choices.pickTown} />
+        <LocateButton status={choices.locateStatus} onPress={choices.locate} />
+        <ZoneCard place={place} timeZone={basis.timeZone} onReturn={() => choices.returnToDevice(place)} />
+      </View>
+      <GroupHeading minor title={t("datePlace.mode")} />
+      <ChipGroup label={t("datePlace.mode")}>
+        {TIME_MODES.map((mode) => (
+          <Chip
+            key={mode}
+            testID={`mode-${mode}`}
+            label={t(`terms.timeMode.${mode}`)}
+            icon={MODE_ICONS[mode]}
+            selected={mode === basis.mode}
+            onPress={() => form.changeMode(mode)}
+          />
+        ))}
+      </ChipGroup>
+      <View ref={sections.mark("longitude")} className="gap-3">
+        <LongitudeField
+          text={place.longitude}
+          submitted={form.submitted}
+          onFocus={() => sections.enter("longitude")}
+          onChange={choices.typeLongitude}
+        />
+        {moment && <SolarPreview moment={moment} />}
+      </View>
+    </>
+  );
+}

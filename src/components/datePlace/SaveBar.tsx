@@ -1,0 +1,49 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { Button } from "@/components/ui/Button";
+import { Label } from "@/components/ui/Label";
+import { clockTimeOf } from "@/lib/core/calendar/civil";
+import { fourPillars, pillarPinyin } from "@/lib/core/calendar/sexagenary";
+import { useFormat } from "@/lib/hooks/useFormat";
+import type { Moment } from "@/types/calendar";
+
+function Outcome({ moment }: { moment: Moment }): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { day, hour } = fourPillars(moment);
+  return (
+    <>
+      <Label variant="strong">
+        {`${format.date(moment.clock.epochDay, "full")} · ${clockTimeOf(moment.clock.msOfDay)}`}
+      </Label>
+      <Label variant="caption" tone="inkSoft">
+        {t("datePlace.pillars", { day: pillarPinyin(day), hour: pillarPinyin(hour) })}
+      </Label>
+    </>
+  );
+}
+
+interface SaveBarProps {
+  moment: Moment | null;
+  onSave: () => void;
+}
+
+/** Save, beside what Daily will then show. */
+export function SaveBar({ moment, onSave }: SaveBarProps): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <View className="flex-row items-center gap-2">
+      <View testID="draft-summary" className="flex-1">
+        {moment ? (
+          <Outcome moment={moment} />
+        ) : (
+          <Label variant="caption" tone="inkSoft">
+            {t("datePlace.incomplete")}
+          </Label>
+        )}
+      </View>
+      <Button testID="save-date-place" label={t("common.save")} onPress={onSave} />
+    </View>
+  );
+}

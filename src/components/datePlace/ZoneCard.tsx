@@ -1,0 +1,46 @@
+import MapPin from "lucide-react-native/icons/map-pin";
+import Smartphone from "lucide-react-native/icons/smartphone";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { Button } from "@/components/ui/Button";
+import { IconTile } from "@/components/ui/IconTile";
+import { Label } from "@/components/ui/Label";
+import { useFormat } from "@/lib/hooks/useFormat";
+import type { PlaceDraft } from "./draft";
+
+interface ZoneCardProps {
+  place: PlaceDraft;
+  timeZone: string;
+  onReturn: () => void;
+}
+
+/** Whose clock the date and time are read by. */
+export function ZoneCard({ place, timeZone, onReturn }: ZoneCardProps): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const isChosen = place.timeZone !== null;
+  return (
+    <View testID="zone-card" className="gap-2.5 rounded-card bg-canvas p-3">
+      <View aria-live="polite" className="flex-row items-center gap-3">
+        <IconTile icon={isChosen ? MapPin : Smartphone} />
+        <View className="flex-1">
+          <Label variant="strong">
+            {place.placeName ?? t(isChosen ? "datePlace.zone.chosen" : "datePlace.zone.device")}
+          </Label>
+          <Label variant="caption" tone="inkSoft">
+            {format.zone(timeZone)}
+          </Label>
+        </View>
+      </View>
+      {isChosen && (
+        <Button
+          testID="use-device-zone"
+          variant="outline"
+          label={t("datePlace.zone.back")}
+          onPress={onReturn}
+        />
+      )}
+    </View>
+  );
+}
