@@ -13,7 +13,15 @@ export interface PlaceResult extends Position {
   readonly timezone: string;
 }
 
-export interface PlaceSearch {
+export interface PlaceSearch<Place = PlaceResult> {
   /** The best match first. */
-  readonly search: (query: string) => Promise<PlaceResult[]>;
+  readonly search: (query: string) => Promise<Place[]>;
+}
+
+/** A time zone, with the town or country by which it was found. */
+export interface ZoneMatch {
+  readonly timeZone: string;
+  readonly name: string;
+  /** Where `name` lies, unless it is a country. */
+  readonly country?: string;
 }
