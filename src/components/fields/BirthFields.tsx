@@ -5,11 +5,13 @@ import { GroupHeading } from "@/components/ui/GroupHeading";
 import { Notice } from "@/components/ui/Notice";
 import { isLongitudeSuspect, resolveMoment } from "@/lib/core/calendar/moment";
 import { parseDate } from "@/lib/core/input/date";
-import { parseLongitude } from "@/lib/core/input/longitude";
+import { longitudeText, parseLongitude } from "@/lib/core/input/longitude";
 import { parseOptionalTime } from "@/lib/core/input/time";
+import type { PlaceResult } from "@/types/place";
 import { AmbiguityNotice } from "./AmbiguityNotice";
 import { DateFields } from "./DateFields";
 import { LongitudeField } from "./LongitudeField";
+import { PlaceSearchField } from "./PlaceSearchField";
 import { TimeField } from "./TimeField";
 import type { BirthDraft } from "./useBirthDraft";
 import { ZoneField } from "./ZoneField";
@@ -27,6 +29,10 @@ export function BirthFields({ draft }: { draft: BirthDraft }): ReactElement {
     date === undefined
       ? undefined
       : resolveMoment({ date, time: time ?? "12:00", timeZone, longitude, secondOccurrence, mode: "solar" });
+
+  function takePlace({ timezone, lng }: PlaceResult): void {
+    change({ timeZone: timezone, zoneQuery: "", longitude: longitudeText(lng, t("calendar.decimalMark")) });
+  }
 
   return (
     <View className="gap-3">
@@ -55,7 +61,10 @@ export function BirthFields({ draft }: { draft: BirthDraft }): ReactElement {
         />
       )}
       <GroupHeading minor title={t("records.form.where")} />
+      <PlaceSearchField onPick={takePlace} />
       <ZoneField
+        // A zone taken from a town closes the search for one.
+        key={timeZone}
         timeZone={timeZone}
         query={text.zoneQuery}
         moment={moment}

@@ -1,20 +1,57 @@
-import type { ReactElement } from "react";
+import { useEffect, useMemo, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import { ActivityIndicator } from "react-native";
 import { Label } from "@/components/ui/Label";
 import { MenuRow } from "@/components/ui/MenuRow";
 import { parseOffset } from "@/lib/core/input/offset";
+import { useFormat } from "@/lib/hooks/useFormat";
+import { usePalette } from "@/lib/hooks/usePalette";
+import { usePlaceQuery } from "@/lib/hooks/usePlaceQuery";
+import { bundledZoneSearch } from "@/lib/places/placeSearch";
+import { useSetting } from "@/lib/stores/settings.store";
 
 interface ZoneMatchesProps {
   query: string;
   onPick: (timeZone: string) => void;
 }
 
-export function ZoneMatches({ query, onPick }: ZoneMatchesProps): ReactElement | ReactElement[] | null {
+/** The zones that typed text can mean. In both editions: a match gives a zone, never a longitude. */
+export function ZoneMatches({ query, onPick }: ZoneMatchesProps): ReactElement {
   const { t } = useTranslation();
+  const format = useFormat();
+  const { brand } = usePalette();
+  const language = useSetting("language");
+  const zones = useMemo(() => bundledZoneSearch(language), [language]);
   const offset = parseOffset(query);
-  if (!offset) return null;
-  if (offset.cause) return <Label tone="inkSoft">{t(`records.zone.error.${offset.cause}`)}</Label>;
-  return offset.value.map((zone) => (
-    <MenuRow key={zone} title={zone} subtitle={t("records.zone.fixed")} onPress={() => onPick(zone)} />
-  ));
+  const { status, places } = usePlaceQuery(zones, offset ? "" : query);
+
+  useEffect(() => {
+    // Opens the list while the keyboard slides in. A failure shows with the first real query.
+    const afterPaint = setTimeout(() => zones.search("").catch(() => undefined), 50);
+    return () => clearTimeout(afterPaint);
+  }, [zones]);
+
+  function explain(): string | undefined {
+    if (offset?.cause) return t(`records.zone.error.${offset.cause}`);
+    if (status === "failed") return t("fields.place.offline");
+    return status === "found" && places.length === 0 ? t("records.zone.error.noMatch") : undefined;
+  }
+
+  const message = explain();
+  const rows = offset?.value
+    ? offset.value.map((timeZone) => ({ timeZone, title: timeZone, subtitle: t("records.zone.fixed") }))
+    : places.map(({ timeZone, name, country }) => ({
+        timeZone,
+        title: name,
+        subtitle: [country, format.zone(timeZone)].filter(Boolean).join(" · "),
+      }));
+  return (
+    <>
+      {status === "slow" && <ActivityIndicator color={brand} aria-label={t("fields.place.busy")} />}
+      {message !== undefined && <Label role="status">{message}</Label>}
+      {rows.map(({ timeZone, ...row }, rank) => (
+        <MenuRow key={rank} {...row} testID="zone-result" trailing={null} onPress={() => onPick(timeZone)} />
+      ))}
+    </>
+  );
 }

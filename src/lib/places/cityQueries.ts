@@ -1,15 +1,15 @@
 /** Searches of the bundled list. Reach them through `placeSearch`, which loads this module on demand. */
 import { fold } from "@/lib/core/input/fold";
-import type { PlaceResult, Position } from "@/types/place";
+import type { PlaceResult, Position, ZoneMatch } from "@/types/place";
 import type { Language } from "@/types/settings";
 import { BAR, LEAD, ROW_WIDTH, SIZE_SCALE } from "./cityFormat";
 import { cityTable, figureOf, latOf, lngOf, placeAt, rowAt } from "./cityTable";
-import { countryName } from "./countries";
+import { COUNTRY_ALIASES, countryName } from "./countries";
+import { matchZones } from "./zoneQueries";
 
 const MAX_RESULTS = 10;
 /** "District of Columbia". */
 const MAX_AREA_WORDS = 3;
-const COUNTRY_ALIASES: Readonly<Record<string, string>> = { US: "USA", GB: "UK" };
 
 /** What stands before and after the query in each kind of match, and what its population counts for. */
 const MATCHES = [
@@ -60,7 +60,7 @@ function areaFilter(start: string, language: Language): (row: number) => boolean
   const verdicts: boolean[] = [];
   function fits([, country, ...region]: readonly string[]): boolean {
     const names = [country, countryName(country, language), countryName(country, "en"), ...region];
-    return [...names, COUNTRY_ALIASES[country] ?? ""].some((name) => fold(name).startsWith(start));
+    return [...names, ...(COUNTRY_ALIASES[country] ?? [])].some((name) => fold(name).startsWith(start));
   }
   return (row) => {
     const area = figureOf(data, row, "area");
@@ -83,6 +83,10 @@ export function findCities(query: string, language: Language): PlaceResult[] {
     .sort(([row, hit], [otherRow, other]) => other.score - hit.score || row - otherRow)
     .slice(0, MAX_RESULTS)
     .map(([row, { spelling }]) => ({ ...placeAt(row, language), ...(spelling && { name: spelling }) }));
+}
+
+export function findZones(query: string, language: Language): ZoneMatch[] {
+  return matchZones(query, language, findCities);
 }
 
 const RADIANS_PER_DEGREE = Math.PI / 180;
