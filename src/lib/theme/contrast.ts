@@ -4,11 +4,20 @@ export function channelsOf(hex: string): number[] {
   return [1, 3, 5].map((at) => parseInt(hex.slice(at, at + 2), 16));
 }
 
+function hexOf(channels: readonly number[]): string {
+  return `#${channels.map((value) => Math.round(value).toString(16).padStart(2, "0")).join("")}`;
+}
+
+/** The same hue and saturation, with its strongest channel at `peak`. Black stays black. */
+export function brighten(hex: string, peak: number): string {
+  const channels = channelsOf(hex);
+  return hexOf(channels.map((value) => (value * peak) / Math.max(...channels, 1)));
+}
+
 /** `share` of `top` laid over `ground`. */
 export function blend(top: string, ground: string, share: number): string {
   const below = channelsOf(ground);
-  const mixed = channelsOf(top).map((value, index) => Math.round(value * share + below[index] * (1 - share)));
-  return `#${mixed.map((value) => value.toString(16).padStart(2, "0")).join("")}`;
+  return hexOf(channelsOf(top).map((value, index) => value * share + below[index] * (1 - share)));
 }
 
 /** WCAG 2's relative luminance. */

@@ -1,9 +1,12 @@
 import { BLACK, PALETTES, THEME_COLORS, WHITE, type Palette, type Scheme } from "@/constants/palette";
-import { blend, contrastRatio } from "./contrast";
+import { blend, brighten, contrastRatio } from "./contrast";
 
 const TEXT_CONTRAST = 4.5;
 /** White on this leaves room for the hero's translucent tiles. */
 const HERO_CONTRAST = 7;
+
+/** For dark grounds. White alone would turn a deep colour grey. */
+const pastelOf = (color: string): string => blend(WHITE, brighten(color, 225), 0.35);
 
 /** Moves a colour towards black or white, no further than it must. */
 function shiftUntil(color: string, towards: string, isEnough: (shifted: string) => boolean): string {
@@ -23,7 +26,10 @@ export function resolvePalette(scheme: Scheme, themeColor: string): Palette {
   const heroTo = shiftUntil(themeColor, BLACK, (color) => contrastRatio(color, base.onHero) >= HERO_CONTRAST);
   return {
     ...base,
-    brand: shiftUntil(themeColor, scheme === "light" ? BLACK : WHITE, reads),
+    brand:
+      scheme === "light"
+        ? shiftUntil(themeColor, BLACK, reads)
+        : shiftUntil(pastelOf(themeColor), WHITE, reads),
     heroFrom: blend(BLACK, heroTo, 0.2),
     heroTo,
   };
