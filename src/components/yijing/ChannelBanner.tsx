@@ -22,12 +22,13 @@ export function ChannelBanner({
   const { t } = useTranslation();
   const format = useFormat();
   const labels = useChannelLabel();
-  const date = `${format.date(moment.clock.epochDay, "full")} · ${clockTimeOf(moment.clock.msOfDay)}`;
+  const { epochDay, msOfDay } = moment.clock;
+  const date = `${format.date(epochDay, "full")} · ${isNow ? t("common.now") : clockTimeOf(msOfDay)}`;
   return (
     <Spotlight>
       <View>
         <Label variant="captionStrong" tone="onHero">
-          {t(isNow ? "common.now" : "yijing.selectedDate")}
+          {t("yijing.chosenChannel")}
         </Label>
         <Label variant="figure" tone="onHero" level={2}>
           {labels.name(channel)}

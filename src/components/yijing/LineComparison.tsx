@@ -59,7 +59,7 @@ export function LineComparison({ channel, own, target, changes }: LineComparison
                 {line}
               </Label>
               <Label variant="tab" tone="brand" allowFontScaling={false} className="flex-1 pr-2 text-center">
-                {change && `${labels.point(change.point)} →`}
+                {change && labels.point(change.point)}
               </Label>
             </View>
           );
