@@ -21,14 +21,19 @@ export interface BirthDraft {
 /**
  * The state behind `BirthFields`. `initial` is read once, and the zone starts as the device's.
  * Without a range, dates run from 1900 to today in the birth's own zone.
+ * `resumed` is text that an earlier visit to the form left behind.
  */
-export function useBirthDraft(initial: Partial<BirthData> = {}, fixedRange?: DateRange): BirthDraft {
+export function useBirthDraft(
+  initial: Partial<BirthData> = {},
+  fixedRange?: DateRange,
+  resumed?: BirthText,
+): BirthDraft {
   const { t } = useTranslation();
   const [start] = useState(() => {
     const timeZone = initial.timeZone ?? useClock.getState().deviceZone;
     return birthText({ ...initial, timeZone }, t("calendar.decimalMark"));
   });
-  const [text, setText] = useState(start);
+  const [text, setText] = useState(resumed ?? start);
   const [submitted, setSubmitted] = useState(false);
   const nowMs = useClock((clock) => (fixedRange ? 0 : clock.nowMs));
   const range = fixedRange ?? birthDateRange(text.timeZone, nowMs);
