@@ -1,4 +1,5 @@
 /** The calculation core's public face. It loads in plain Node, without React or Expo. */
+export { baziChart } from "./bazi/chart";
 export { momentAt, resolveMoment } from "./calendar/moment";
 export { fourPillars } from "./calendar/sexagenary";
 export { solarTermMs } from "./calendar/solarTerms";
