@@ -1,6 +1,6 @@
 import type { POSITIONS, SLOTS, TEN_GODS } from "../constants/bazi";
 import type { BirthData } from "./birth";
-import type { Pillar, TimeMode } from "./calendar";
+import type { Pillar } from "./calendar";
 
 export type Position = (typeof POSITIONS)[number];
 export type SlotId = (typeof SLOTS)[number];
@@ -40,9 +40,3 @@ export type SlotSource =
   | { readonly kind: "record"; readonly id: string }
   | { readonly kind: "entered"; readonly birth: BirthData }
   | { readonly kind: "now" };
-
-export interface Slot {
-  readonly source: SlotSource | null;
-  /** Null follows the app's time mode. */
-  readonly mode: TimeMode | null;
-}

@@ -115,3 +115,10 @@ export function castBirth(birth: BirthData, mode: TimeMode, school: DaySchool): 
   const moment = resolveMoment({ ...birth, time: birth.time, mode });
   return castMoment(moment, school, moment.ambiguity);
 }
+
+/** Whether a small error in the time, or the lack of one, could change the pillar at a position. */
+export function isInDoubt(casting: Casting, position: Position): boolean {
+  return casting.timed
+    ? casting.boundaries.some(({ beyond }) => beyond.some((other) => other.position === position))
+    : casting.chart[position].length > 1;
+}

@@ -1,4 +1,4 @@
-import fc from "fast-check";
+import * as fc from "fast-check";
 import { HeavenStem, SixtyCycle, SolarTerm, SolarTime } from "tyme4ts";
 import { LIFE_STAGES, POSITIONS } from "@/constants/bazi";
 import { BRANCHES, STEMS } from "@/constants/tradition";

@@ -1,4 +1,4 @@
-import fc from "fast-check";
+import * as fc from "fast-check";
 import { EarthBranch, HeavenStem, SixtyCycle } from "tyme4ts";
 import { POSITIONS } from "@/constants/bazi";
 import { BRANCHES, STEMS } from "@/constants/tradition";

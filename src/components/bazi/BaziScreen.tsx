@@ -1,0 +1,37 @@
+import ArrowLeftRight from "lucide-react-native/icons/arrow-left-right";
+import { useMemo, type ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { ScreenFrame } from "@/components/shell/ScreenFrame";
+import { Button } from "@/components/ui/Button";
+import { swapSlots } from "@/lib/stores/slots.store";
+import { ChartPair } from "./ChartPair";
+import { DaySchoolCard } from "./DaySchoolCard";
+import { Extras } from "./extras/Extras";
+import { useFilledSlot } from "./useFilledSlot";
+
+export function BaziScreen(): ReactElement {
+  const { t } = useTranslation();
+  const [a, b] = [useFilledSlot("A"), useFilledSlot("B")];
+  const filled = useMemo(() => [a, b].filter((slot) => slot !== null), [a, b]);
+  return (
+    <ScreenFrame
+      title={t("common.tabs.bazi")}
+      subtitle={t("bazi.subtitle")}
+      actions={
+        <Button
+          variant="outline"
+          iconOnly
+          icon={ArrowLeftRight}
+          testID="swap"
+          label={t("bazi.swap")}
+          disabled={filled.length === 0}
+          onPress={swapSlots}
+        />
+      }
+    >
+      <ChartPair filled={filled} />
+      <DaySchoolCard />
+      <Extras filled={filled} />
+    </ScreenFrame>
+  );
+}

@@ -1,0 +1,76 @@
+import Clock from "lucide-react-native/icons/clock";
+import Sun from "lucide-react-native/icons/sun";
+import { memo, type ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { Chip } from "@/components/ui/Chip";
+import { Label } from "@/components/ui/Label";
+import { clockTimeOf } from "@/lib/core/calendar/civil";
+import { offsetName } from "@/lib/core/calendar/zones";
+import { useFormat } from "@/lib/hooks/useFormat";
+import { setSlotMode } from "@/lib/stores/slots.store";
+import type { Moment } from "@/types/calendar";
+import { SaveAsRecord } from "./SaveAsRecord";
+import type { FilledSlot } from "./useFilledSlot";
+import { pillarName, timeWithSeconds } from "./wording";
+
+/** What a chart was calculated from, under its Clock/Solar chip. */
+export const ChartBasis = memo(function ChartBasis({ slot }: { slot: FilledSlot }): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { id, source, casting, mode, school } = slot;
+  const otherMode = mode === "clock" ? "solar" : "clock";
+
+  function timeUsed({ clock, effective, solar, basis }: Moment): string {
+    if (solar === null || basis.longitude === null) {
+      return t("bazi.basis.clock", { time: clockTimeOf(clock.msOfDay) });
+    }
+    const day =
+      effective.epochDay === clock.epochDay ? "" : ` (${format.date(effective.epochDay, "dayMonth")})`;
+    return t("bazi.basis.solar", {
+      time: timeWithSeconds(effective) + day,
+      longitude: format.longitude(basis.longitude),
+    });
+  }
+
+  const moments = casting.timed ? [casting.moment] : [casting.first, casting.last];
+  // A set, because a whole day has two offsets only if the clocks changed on it.
+  const lines = new Set([
+    casting.timed ? timeUsed(casting.moment) : t("bazi.basis.dateOnly"),
+    format.zone(moments[0].basis.timeZone),
+    ...moments.map(({ summerTime, offsetMs }) =>
+      t(summerTime ? "bazi.basis.summer" : "bazi.basis.standard", { offset: offsetName(offsetMs) }),
+    ),
+    t(`bazi.basis.${school}`),
+    ...(!casting.timed && casting.lateDay
+      ? [t("bazi.note.lateDay", { pillar: pillarName(casting.lateDay) })]
+      : []),
+  ]);
+
+  return (
+    <View testID={`basis-${id}`} className={`items-start px-2 pb-2.5 ${casting.timed ? "" : "pt-2.5"}`}>
+      {casting.timed && (
+        <Chip
+          role="button"
+          testID={`mode-${id}`}
+          icon={mode === "clock" ? Clock : Sun}
+          label={t(`terms.timeMode.${mode}`)}
+          spoken={t("bazi.slot.named", {
+            slot: id,
+            text: t("bazi.basis.switchTo", {
+              mode: t(`terms.timeMode.${mode}`),
+              other: t(`terms.timeMode.${otherMode}`),
+            }),
+          })}
+          onPress={() => setSlotMode(id, otherMode)}
+        />
+      )}
+      {[...lines].map((line, index) => (
+        <Label key={index} variant="caption" tone={index === 0 ? "ink" : "inkSoft"} className="max-w-full">
+          {line}
+        </Label>
+      ))}
+      {source.kind === "entered" && <SaveAsRecord id={id} birth={source.birth} />}
+    </View>
+  );
+});

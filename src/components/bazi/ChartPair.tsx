@@ -1,0 +1,76 @@
+import { useMemo, type ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { useWindowDimensions, View } from "react-native";
+import { Card } from "@/components/ui/Card";
+import { Label } from "@/components/ui/Label";
+import { Spotlight } from "@/components/ui/Spotlight";
+import { POSITIONS, SLOTS, TEN_GODS } from "@/constants/bazi";
+import { ChartBasis } from "./ChartBasis";
+import { ChartNotices } from "./ChartNotices";
+import { EmptySlot } from "./EmptySlot";
+import { gridLayoutFor, rowHeight } from "./gridLayout";
+import { PillarColumn } from "./PillarColumn";
+import { SlotHeading } from "./SlotHeading";
+import type { FilledSlot } from "./useFilledSlot";
+
+/** The abbreviations of the ten gods, in the languages that need any. */
+function GodKey(): ReactElement | null {
+  const { t } = useTranslation();
+  const entries = TEN_GODS.map((god) => [t(`bazi.godShort.${god}`), t(`bazi.god.${god}`)])
+    .filter(([short, full]) => short !== full)
+    .map((entry) => entry.join(" ").replaceAll(" ", "\u00a0"));
+  if (entries.length === 0) return null;
+  return (
+    <Label variant="caption" tone="inkSoft">
+      {entries.join(" · ")}
+    </Label>
+  );
+}
+
+/** Charts A and B in two columns, year against year, and what must be known to trust them. */
+export function ChartPair({ filled }: { filled: readonly FilledSlot[] }): ReactElement {
+  const { t } = useTranslation();
+  const { width, height } = useWindowDimensions();
+  const layout = useMemo(() => gridLayoutFor(width, height), [width, height]);
+  const rowHeights = POSITIONS.map((position) =>
+    Math.max(...filled.map(({ casting }) => rowHeight(layout, casting.chart[position]))),
+  );
+  const columns = SLOTS.map((id) => ({ id, slot: filled.find((slot) => slot.id === id) ?? null }));
+
+  return (
+    <>
+      <Card flush testID="charts">
+        <Spotlight flush className="flex-row">
+          {columns.map((column) => (
+            <SlotHeading key={column.id} {...column} />
+          ))}
+        </Spotlight>
+        <View className="flex-row gap-px bg-hairline">
+          {columns.map(({ id, slot }) => (
+            <View key={id} testID={`chart-${id}`} className="flex-1 bg-panel">
+              {slot ? (
+                <>
+                  <PillarColumn slot={slot} layout={layout} rowHeights={rowHeights} />
+                  <ChartBasis slot={slot} />
+                </>
+              ) : (
+                <EmptySlot id={id} />
+              )}
+            </View>
+          ))}
+        </View>
+      </Card>
+      {filled.map((slot) => (
+        <ChartNotices key={slot.id} slot={slot} />
+      ))}
+      {filled.length > 0 && (
+        <View className="gap-1.5">
+          {layout.hiddenLine === 0 && <GodKey />}
+          <Label variant="caption" tone="inkSoft">
+            {t("bazi.tapHint")}
+          </Label>
+        </View>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,27 @@
+import { useContext, type ReactElement } from "react";
+import { Text, type TextProps } from "react-native-svg";
+import type { Palette } from "@/constants/palette";
+import { FONTS } from "@/constants/scales";
+import { LookContext } from "@/lib/hooks/usePalette";
+
+interface LetteringProps extends Pick<TextProps, "x" | "textAnchor"> {
+  /** The middle of the line. */
+  y: number;
+  size: number;
+  face?: "inter" | "inter-bold" | "hanzi";
+  tone?: keyof Palette;
+  children: string;
+}
+
+/** From a line's middle to its baseline, in font sizes. `dominant-baseline` differs between platforms. */
+const BASELINE_DROP = 0.36;
+
+/** What `Label` is outside a drawing. */
+export function Lettering({ y, size, face = "inter", tone = "ink", ...props }: LetteringProps): ReactElement {
+  const { palette, systemFont } = useContext(LookContext);
+  const font =
+    systemFont && face !== "hanzi"
+      ? { fontFamily: "sans-serif", fontWeight: face === "inter" ? "normal" : "bold" }
+      : { fontFamily: FONTS[face] };
+  return <Text y={y + size * BASELINE_DROP} fontSize={size} fill={palette[tone]} {...font} {...props} />;
+}

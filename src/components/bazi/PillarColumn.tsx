@@ -1,0 +1,81 @@
+import { router } from "expo-router";
+import TriangleAlert from "lucide-react-native/icons/triangle-alert";
+import { memo, type ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { Pressable, View } from "react-native";
+import { Glyph } from "@/components/ui/Glyph";
+import { Label } from "@/components/ui/Label";
+import { POSITIONS } from "@/constants/bazi";
+import { isInDoubt } from "@/lib/core/bazi/casting";
+import type { GridLayout } from "./gridLayout";
+import { PillarFigure } from "./PillarFigure";
+import type { FilledSlot } from "./useFilledSlot";
+import { spokenPillar } from "./wording";
+
+interface PillarColumnProps {
+  slot: FilledSlot;
+  layout: GridLayout;
+  /** Year to hour, shared by both charts so that their rows line up. */
+  rowHeights: readonly number[];
+}
+
+/** One chart, from year to hour. */
+export const PillarColumn = memo(function PillarColumn({
+  slot: { id, casting },
+  layout,
+  rowHeights,
+}: PillarColumnProps): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <View role="group" aria-label={t("bazi.slot.title", { slot: id })}>
+      {POSITIONS.map((position, row) => {
+        const pillars = casting.chart[position];
+        const inDoubt = isInDoubt(casting, position);
+        const title = t(`terms.pillar.${position}`);
+        return (
+          <View
+            key={position}
+            testID={`pillar-${id}-${position}`}
+            className={`border-b border-hairline ${inDoubt ? "bg-caution/5" : "bg-transparent"}`}
+            style={{ height: rowHeights[row] }}
+          >
+            {pillars.map((pillar, choice) => (
+              <Pressable
+                key={choice}
+                role="button"
+                aria-label={[
+                  t("bazi.slot.named", { slot: id, text: title }),
+                  spokenPillar(t, pillar),
+                  ...(inDoubt ? [t("bazi.inDoubt")] : []),
+                ].join(". ")}
+                className="grow active:opacity-70"
+                onPress={() =>
+                  router.navigate({ pathname: "/bazi-pillar", params: { slot: id, position, choice } })
+                }
+              >
+                <PillarFigure
+                  title={choice === 0 ? title : t("bazi.or")}
+                  pillar={pillar}
+                  layout={layout}
+                  inDoubt={inDoubt}
+                />
+              </Pressable>
+            ))}
+            {inDoubt && (
+              <View pointerEvents="none" className="absolute right-1.5 top-1">
+                <Glyph icon={TriangleAlert} tone="caution" size="small" />
+              </View>
+            )}
+            {pillars.length === 0 && (
+              <View className="flex-1 justify-center px-2">
+                <Label variant="caption" tone="inkSoft" className="text-center" maxFontSizeMultiplier={1.2}>
+                  {t("bazi.noHour")}
+                </Label>
+              </View>
+            )}
+          </View>
+        );
+      })}
+    </View>
+  );
+});

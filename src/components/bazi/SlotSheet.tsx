@@ -1,0 +1,110 @@
+import Clock from "lucide-react-native/icons/clock";
+import Eraser from "lucide-react-native/icons/eraser";
+import { useState, type ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { Keyboard, View } from "react-native";
+import { BirthFields } from "@/components/fields/BirthFields";
+import { useBirthDraft, type BirthDraft } from "@/components/fields/useBirthDraft";
+import { RecordPicker } from "@/components/shell/RecordPicker";
+import { RouteSheet } from "@/components/shell/RouteSheet";
+import { Button } from "@/components/ui/Button";
+import { Chip } from "@/components/ui/Chip";
+import { ChipGroup } from "@/components/ui/ChipGroup";
+import { Label } from "@/components/ui/Label";
+import { FIRST_CHART_DATE, LAST_CHART_DATE } from "@/constants/limits";
+import { goBack } from "@/lib/hooks/goBack";
+import { clearSlot, fillSlot, keepTyped, useSlots } from "@/lib/stores/slots.store";
+import type { SlotId, SlotSource } from "@/types/bazi";
+import type { SlotView } from "./slotActions";
+
+const CHART_DATES = { first: FIRST_CHART_DATE, last: LAST_CHART_DATE };
+const VIEWS = ["record", "date"] as const;
+
+/** The form's draft, which starts from the slot's entered date and outlasts the sheet. */
+function useSlotDraft(id: SlotId): BirthDraft {
+  const [{ source, typed }] = useState(() => useSlots.getState()[id]);
+  const draft = useBirthDraft(source?.kind === "entered" ? source.birth : {}, CHART_DATES, typed);
+  return {
+    ...draft,
+    change(changes) {
+      draft.change(changes);
+      keepTyped(id, { ...draft.text, ...changes });
+    },
+  };
+}
+
+/** Fills a slot from a record, an entered date or the present, or clears it. */
+export function SlotSheet({ id, firstView }: { id: SlotId; firstView: SlotView }): ReactElement {
+  const { t } = useTranslation();
+  const [view, setView] = useState(firstView);
+  const isFilled = useSlots((slots) => slots[id].source !== null);
+  const draft = useSlotDraft(id);
+  const title = t("bazi.slot.title", { slot: id });
+
+  function finish(source: SlotSource | null): void {
+    if (source) fillSlot(id, source);
+    else clearSlot(id);
+    goBack();
+  }
+
+  function showChart(): void {
+    Keyboard.dismiss();
+    const birth = draft.submit();
+    if (birth) finish({ kind: "entered", birth });
+  }
+
+  const ways = (
+    <View className="flex-row flex-wrap gap-x-2">
+      <ChipGroup label={title}>
+        {VIEWS.map((option) => (
+          <Chip
+            key={option}
+            testID={`slot-view-${option}`}
+            label={t(`bazi.slot.${option}`)}
+            selected={option === view}
+            onPress={() => setView(option)}
+          />
+        ))}
+      </ChipGroup>
+      <Chip
+        role="button"
+        testID="slot-now"
+        icon={Clock}
+        label={t("common.now")}
+        onPress={() => finish({ kind: "now" })}
+      />
+      {isFilled && (
+        <Chip
+          role="button"
+          testID="slot-clear"
+          icon={Eraser}
+          label={t("bazi.slot.clear")}
+          onPress={() => finish(null)}
+        />
+      )}
+    </View>
+  );
+
+  const footer = (
+    <>
+      {draft.submitted && draft.birth === null && (
+        <Label variant="captionStrong" tone="alarm" role="alert">
+          {t("bazi.slot.invalid")}
+        </Label>
+      )}
+      <Button testID="show-chart" label={t("bazi.slot.show")} onPress={showChart} />
+    </>
+  );
+
+  return view === "date" ? (
+    <RouteSheet testID="slot-sheet" title={title} footer={footer}>
+      {ways}
+      <BirthFields draft={draft} />
+    </RouteSheet>
+  ) : (
+    <RouteSheet testID="slot-sheet" title={title} scroll={false}>
+      <View className="w-full max-w-[720px] self-center px-3.5 pt-3.5">{ways}</View>
+      <RecordPicker onPick={(record) => finish({ kind: "record", id: record.id })} />
+    </RouteSheet>
+  );
+}

@@ -1,0 +1,55 @@
+import { Fragment, type ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { Label } from "@/components/ui/Label";
+import { POSITIONS } from "@/constants/bazi";
+import { channelOfBranch, channelOfStem } from "@/lib/core/channels/channels";
+import { useChannelLabel } from "@/lib/hooks/useChannelLabel";
+import type { ChannelId } from "@/types/channel";
+import { SignTile } from "../SignTile";
+import { signOf, type Sign } from "../wording";
+import { Footnote, PairRow, SlotNames, type ExtraProps } from "./parts";
+
+/** The pillars as channels. */
+export function ChannelChart({ filled }: ExtraProps): ReactElement {
+  const { t } = useTranslation();
+  const channels = useChannelLabel();
+
+  const line = ({ hanzi, element }: Sign, channel: ChannelId): ReactElement => (
+    <View className="flex-row items-center gap-2">
+      <SignTile hanzi={hanzi} tone={element} />
+      <View className="flex-1">
+        <Label variant="captionStrong">{channels.abbr(channel)}</Label>
+        <Footnote>{channels.name(channel)}</Footnote>
+      </View>
+    </View>
+  );
+
+  return (
+    <>
+      <SlotNames filled={filled} />
+      {POSITIONS.map((position) => (
+        <PairRow key={position} title={t(`terms.pillar.${position}`)} sides={filled}>
+          {({ casting: { chart } }) =>
+            chart[position].length === 0 ? (
+              <Footnote>{t("bazi.noHour")}</Footnote>
+            ) : (
+              chart[position].map(({ stem, branch }, choice) => (
+                <Fragment key={choice}>
+                  {choice > 0 && (
+                    <Label variant="captionStrong" tone="caution">
+                      {t("bazi.or")}
+                    </Label>
+                  )}
+                  {line(signOf("stem", stem), channelOfStem(stem))}
+                  {line(signOf("branch", branch), channelOfBranch(branch))}
+                </Fragment>
+              ))
+            )
+          }
+        </PairRow>
+      ))}
+      <Footnote>{t("bazi.channels.text")}</Footnote>
+    </>
+  );
+}

@@ -1,0 +1,97 @@
+import type { TFunction } from "i18next";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { Label } from "@/components/ui/Label";
+import { Notice } from "@/components/ui/Notice";
+import { Tag } from "@/components/ui/Tag";
+import { POSITIONS } from "@/constants/bazi";
+import type { Casting } from "@/lib/core/bazi/casting";
+import { QI_ELEMENTS, seasonalQi, type SeasonalQi } from "@/lib/core/bazi/seasonalQi";
+import { clockTimeOf } from "@/lib/core/calendar/civil";
+import { momentAt } from "@/lib/core/calendar/moment";
+import { pillarHanzi } from "@/lib/core/calendar/sexagenary";
+import type { Division, Element } from "@/types/channel";
+import { pillarName } from "../wording";
+import { PairRow, SlotNames, type ExtraProps } from "./parts";
+import { StepTable } from "./StepTable";
+
+/** A date without a time is read at its end, so a step that began during it has to be named. */
+function notesOn(t: TFunction, casting: Casting, { qi, movements, aheadOfBazi }: SeasonalQi): string[] {
+  const notes = aheadOfBazi ? [t("bazi.qi.ahead")] : [];
+  const startMs = Math.max(qi.steps[qi.current].startMs, movements.steps[movements.current].startMs);
+  if (casting.timed || startMs <= casting.first.instantMs) return notes;
+  const time = clockTimeOf(momentAt(startMs, casting.first.basis).clock.msOfDay);
+  return [t(qi.current === 0 ? "bazi.qi.yearDay" : "bazi.qi.stepDay", { time }), ...notes];
+}
+
+/** The four pillars with the five movements and six qi of each date's year. */
+export function SeasonalQiChart({ filled }: ExtraProps): ReactElement {
+  const { t } = useTranslation();
+  const sides = filled.map(({ id, casting }) => {
+    const { instantMs, basis } = casting.timed ? casting.moment : casting.last;
+    return { id, casting, timeZone: basis.timeZone, ...seasonalQi(instantMs) };
+  });
+
+  const describeQi = (qi: Division): ReactElement => (
+    <View>
+      <Label variant="captionStrong" tone={QI_ELEMENTS[qi]}>
+        {t(`terms.division.${qi}`)}
+      </Label>
+      <Label variant="caption">{t(`bazi.qi.climate.${qi}`)}</Label>
+    </View>
+  );
+  const describeMovement = (element: Element): ReactElement => (
+    <Label variant="captionStrong" tone={element}>
+      {t(`terms.element.${element}`)}
+    </Label>
+  );
+
+  return (
+    <>
+      <SlotNames filled={filled} />
+      <PairRow title={t("bazi.qi.pillars")} sides={sides}>
+        {({ casting: { chart } }) => (
+          <Label hanzi>
+            {POSITIONS.map((position) => chart[position].map(pillarHanzi).join("/")).join(" ")}
+          </Label>
+        )}
+      </PairRow>
+      <PairRow title={t("bazi.qi.year")} sides={sides}>
+        {({ year, special }) => (
+          <View className="items-start gap-1">
+            <Label variant="strong">{pillarName(year)}</Label>
+            {special && <Tag label={t(`bazi.qi.special.${special}`)} />}
+          </View>
+        )}
+      </PairRow>
+      {sides.map((side) =>
+        notesOn(t, side.casting, side).map((text) => (
+          <Notice key={side.id + text} text={t("bazi.slot.named", { slot: side.id, text })} />
+        )),
+      )}
+      <PairRow title={t("bazi.qi.movement")} sides={sides}>
+        {({ movement, strength }) => (
+          <Label variant="strong" tone={movement}>
+            {t(`bazi.qi.${strength}`, { element: t(`terms.element.${movement}`) })}
+          </Label>
+        )}
+      </PairRow>
+      {(["heaven", "spring"] as const).map((half) => (
+        <PairRow key={half} title={t(`bazi.qi.${half}`)} sides={sides}>
+          {(side) => describeQi(side[half])}
+        </PairRow>
+      ))}
+      <StepTable
+        title={t("bazi.qi.sixQi")}
+        sides={sides.map(({ id, timeZone, qi }) => ({ id, timeZone, ...qi }))}
+        describe={describeQi}
+      />
+      <StepTable
+        title={t("bazi.qi.fiveMovements")}
+        sides={sides.map(({ id, timeZone, movements }) => ({ id, timeZone, ...movements }))}
+        describe={describeMovement}
+      />
+    </>
+  );
+}

@@ -1,0 +1,68 @@
+/** How stems, branches, pillars and slots are put into words. */
+import type { TFunction } from "i18next";
+import { BRANCHES, STEMS } from "@/constants/tradition";
+import type { Layer } from "@/lib/core/bazi/relations";
+import { clockTimeOf } from "@/lib/core/calendar/civil";
+import {
+  branchElement,
+  pillarHanzi,
+  pillarPinyin,
+  polarityOf,
+  stemElement,
+} from "@/lib/core/calendar/sexagenary";
+import { MS_PER_MINUTE, MS_PER_SECOND } from "@/lib/core/calendar/units";
+import type { ChartPillar } from "@/types/bazi";
+import type { Pillar, Reading } from "@/types/calendar";
+import type { Element, Polarity } from "@/types/channel";
+import type { FilledSlot } from "./useFilledSlot";
+
+/** A stem or a branch. */
+export interface Sign {
+  readonly hanzi: string;
+  readonly pinyin: string;
+  readonly element: Element;
+  readonly polarity: Polarity;
+}
+
+export function signOf(layer: Layer, index: number): Sign {
+  const polarity = polarityOf(index);
+  return layer === "stem"
+    ? { ...STEMS[index], element: stemElement(index), polarity }
+    : { ...BRANCHES[index], element: branchElement(index), polarity };
+}
+
+/** "Yang Wood". */
+export function natureOf(t: TFunction, { element, polarity }: Sign): string {
+  return t("bazi.nature", {
+    polarity: t(`terms.polarity.${polarity}`),
+    element: t(`terms.element.${element}`),
+  });
+}
+
+/** "甲子 Jia-Zi". */
+export function pillarName(pillar: Pillar): string {
+  return `${pillarHanzi(pillar)}\u00a0${pillarPinyin(pillar)}`;
+}
+
+/** Everything that the drawing of a pillar shows, for screen readers. */
+export function spokenPillar(t: TFunction, pillar: ChartPillar): string {
+  const sign = (layer: Layer, index: number): string =>
+    `${signOf(layer, index).pinyin}, ${natureOf(t, signOf(layer, index))}`;
+  const hidden = pillar.hidden.map(({ stem, god }) => `${sign("stem", stem)}, ${t(`bazi.god.${god}`)}`);
+  return [
+    pillarPinyin(pillar),
+    `${t("bazi.pillar.stem")} ${sign("stem", pillar.stem)}, ${t(`bazi.god.${pillar.god}`)}`,
+    `${t("bazi.pillar.branch")} ${sign("branch", pillar.branch)}`,
+    `${t("bazi.pillar.hidden")}: ${hidden.join("; ")}`,
+  ].join(". ");
+}
+
+export function slotName(t: TFunction, { label, source }: FilledSlot): string {
+  return label ?? t(source.kind === "now" ? "common.now" : "bazi.slot.entered");
+}
+
+/** "16:23:09". */
+export function timeWithSeconds({ msOfDay }: Reading): string {
+  const seconds = Math.floor((msOfDay % MS_PER_MINUTE) / MS_PER_SECOND);
+  return `${clockTimeOf(msOfDay)}:${String(seconds).padStart(2, "0")}`;
+}
