@@ -19,8 +19,9 @@ import type { OpenPoint, PointUse } from "@/types/method";
 
 const HOURLY = SLOT_METHOD_IDS.filter((method) => method !== "interGeneration");
 const MARKS: Partial<Record<PointUse, string>> = { reduce: "↓", tonify: "↑", fill: "*" };
-const TIME_CELL = "w-[3.25rem] pl-2";
-const POINT_CELL = "w-[2.75rem] grow text-center";
+const TIME_CELL = "w-[2.875rem] pl-1.5";
+const pointCell = (column: number): string =>
+  `${column === 0 ? "w-[3rem]" : "w-[2.4375rem]"} grow text-center`;
 /** Columns keep their widths, so text grows only this far. */
 const SCALING = { maxFontSizeMultiplier: 1.1 };
 
@@ -83,7 +84,7 @@ export function DayTable({ moment }: { moment: Moment }): ReactElement {
               key={column}
               variant={points.length > 0 && points[0].use !== "fill" ? "captionStrong" : "caption"}
               tone={isShown ? "onBrand" : "ink"}
-              className={POINT_CELL}
+              className={pointCell(column)}
               {...SCALING}
             >
               {points.map(written).join("\n") || "–"}
@@ -102,8 +103,8 @@ export function DayTable({ moment }: { moment: Moment }): ReactElement {
             <Label variant="caption" tone="inkSoft" className={TIME_CELL} {...SCALING}>
               {t("daily.table.from")}
             </Label>
-            {methods.map((method) => (
-              <Label key={method} variant="caption" tone="inkSoft" className={POINT_CELL} {...SCALING}>
+            {methods.map((method, column) => (
+              <Label key={method} variant="caption" tone="inkSoft" className={pointCell(column)} {...SCALING}>
                 {t(`daily.table.columns.${method}`)}
               </Label>
             ))}

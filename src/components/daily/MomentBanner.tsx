@@ -41,12 +41,12 @@ export function MomentBanner({ moment, isNow, hourEnds }: MomentBannerProps): Re
   ];
   return (
     <Spotlight>
-      <View className="flex-row items-start gap-2">
+      <View className="flex-row flex-wrap items-start gap-x-2">
         <Pressable
           role="button"
           accessibilityHint={t("daily.dateAndPlace")}
           testID="open-date-place"
-          className="flex-1 active:opacity-70"
+          className="min-w-[9rem] flex-1 active:opacity-70"
           onPress={() => router.navigate("/date-place")}
         >
           <View className="flex-row items-center gap-2">
@@ -62,7 +62,7 @@ export function MomentBanner({ moment, isNow, hourEnds }: MomentBannerProps): Re
             {place.filter(Boolean).join(" · ")}
           </Label>
         </Pressable>
-        <View className="max-w-[45%] items-end">
+        <View className="items-end">
           <Chip
             role="button"
             icon={mode === "clock" ? Clock : Sun}

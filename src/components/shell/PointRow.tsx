@@ -49,7 +49,7 @@ export const PointRow = memo(function PointRow({
         variant={prominent ? "display" : "figure"}
         testID={codeTestID}
         maxFontSizeMultiplier={1.2}
-        className="min-w-16"
+        className="min-w-20"
       >
         {labels.point(code)}
       </Label>

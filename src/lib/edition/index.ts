@@ -80,3 +80,10 @@ export function isMethodLocked(method: MethodId): boolean {
 export function unlockedPoints(points: readonly OpenPoint[]): readonly OpenPoint[] {
   return isLocked("methods") ? points.filter(({ use }) => use !== "paired") : points;
 }
+
+const FINDER_DAYS = 365;
+
+/** The last civil day that a search starting on `firstDay` covers: a year on, or the end of the free window. */
+export function lastFinderDay(firstDay: number, window: DayRange): number {
+  return Math.min(firstDay + FINDER_DAYS, window.lastDay);
+}

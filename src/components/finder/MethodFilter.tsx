@@ -1,0 +1,56 @@
+import Lock from "lucide-react-native/icons/lock";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { Chip } from "@/components/ui/Chip";
+import { ChipGroup } from "@/components/ui/ChipGroup";
+import { GroupHeading } from "@/components/ui/GroupHeading";
+import type { SlotMethodId } from "@/lib/core/methods/slotMethods";
+import { isLocked, isMethodLocked } from "@/lib/edition";
+import { openUpgrade, whenUnlocked } from "@/lib/hooks/paidGate";
+
+interface MethodFilterProps {
+  /** The methods that ever open the target. */
+  offered: readonly SlotMethodId[];
+  /** Null is all of them. */
+  chosen: SlotMethodId | null;
+  onChoose: (method: SlotMethodId | null) => void;
+  withPaired: boolean;
+  onPaired: (withPaired: boolean) => void;
+}
+
+export function MethodFilter({
+  offered,
+  chosen,
+  onChoose,
+  withPaired,
+  onPaired,
+}: MethodFilterProps): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <>
+      <GroupHeading minor title={t("finder.method")} />
+      <ChipGroup label={t("finder.method")}>
+        <Chip label={t("finder.allMethods")} selected={chosen === null} onPress={() => onChoose(null)} />
+        {offered.map((method) => {
+          const name = t(`daily.methods.${method}`);
+          const behaviour = isMethodLocked(method)
+            ? { icon: Lock, spoken: t("common.lockedItem", { name }), onPress: () => openUpgrade("methods") }
+            : { selected: chosen === method, onPress: () => onChoose(method) };
+          return <Chip key={method} label={name} testID={`method-${method}`} {...behaviour} />;
+        })}
+      </ChipGroup>
+      {offered.includes("lingGui") && (
+        <ChipGroup role="group" label={t("daily.pairedPoint")}>
+          <Chip
+            role="checkbox"
+            label={t("finder.withPaired")}
+            icon={isLocked("methods") ? Lock : undefined}
+            selected={withPaired}
+            testID="with-paired"
+            onPress={() => whenUnlocked("methods", () => onPaired(!withPaired))}
+          />
+        </ChipGroup>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,93 @@
+import CalendarX from "lucide-react-native/icons/calendar-x";
+import { memo, useMemo, type ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { BlankSlate } from "@/components/ui/BlankSlate";
+import { Button } from "@/components/ui/Button";
+import { Card } from "@/components/ui/Card";
+import { Label } from "@/components/ui/Label";
+import { momentAtWallClock } from "@/lib/core/calendar/moment";
+import { MS_PER_DAY } from "@/lib/core/calendar/units";
+import { epochDayAt } from "@/lib/core/calendar/zones";
+import type { Search, Target } from "@/lib/core/methods/finder";
+import { SLOT_METHOD_IDS, type SlotMethodId } from "@/lib/core/methods/slotMethods";
+import { isMethodLocked, lastFinderDay } from "@/lib/edition";
+import { useClockText } from "@/lib/hooks/useClockText";
+import { useFormat } from "@/lib/hooks/useFormat";
+import { useDateWindow, useMoment, useToday } from "@/lib/hooks/useMoment";
+import { useSetting } from "@/lib/stores/settings.store";
+import { OpeningRow } from "./OpeningRow";
+import { useOpenings } from "./useOpenings";
+
+interface OpeningListProps {
+  target: Target;
+  method: SlotMethodId | null;
+  withPaired: boolean;
+}
+
+/** The target's openings from the moment that Daily shows, a card to a day. */
+export const OpeningList = memo(function OpeningList({
+  target,
+  method,
+  withPaired,
+}: OpeningListProps): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { moment } = useMoment();
+  const clock = useClockText(moment);
+  const today = useToday();
+  const weekdays = useSetting("clinicWeekdays");
+  const hours = useSetting("clinicHours");
+  const { basis, instantMs } = moment;
+  const lastDay = lastFinderDay(moment.clock.epochDay, useDateWindow());
+  const search = useMemo(
+    (): Search => ({
+      target,
+      methods: method ? [method] : SLOT_METHOD_IDS.filter((id) => !isMethodLocked(id)),
+      withPaired,
+      clinic: { weekdays, hours },
+      basis,
+      period: { startMs: instantMs, endMs: momentAtWallClock((lastDay + 1) * MS_PER_DAY, basis).instantMs },
+    }),
+    [target, method, withPaired, weekdays, hours, basis, instantMs, lastDay],
+  );
+  const { openings, showMore } = useOpenings(search);
+  const days = openings.map(({ window }) => epochDayAt(basis.timeZone, window.startMs));
+  const period = {
+    from: `${format.date(moment.clock.epochDay, "long")} ${clock.time(instantMs)}`,
+    to: format.date(lastDay, "long"),
+  };
+  return (
+    <>
+      <Label variant="caption" tone="inkSoft" testID="finder-period">
+        {`${t("finder.period", period)} ${t(moment.solar ? "daily.bySolarTime" : "daily.byClockTime")}`}
+      </Label>
+      {openings.length === 0 && (
+        <BlankSlate icon={CalendarX} title={t("finder.none")} text={t("finder.widen")} />
+      )}
+      {[...new Set(days)].map((day) => (
+        <Card key={day} flush testID="opening-day">
+          <View className="flex-row flex-wrap items-center justify-between gap-x-2 bg-wash px-3.5 py-2">
+            <Label variant="strong" tone="brand" level={2}>
+              {format.date(day, "full")}
+            </Label>
+            {day >= today && (
+              <Label variant="caption" tone="inkSoft">
+                {day - today < 2
+                  ? t(day === today ? "finder.today" : "finder.tomorrow")
+                  : t("finder.inDays", { count: day - today })}
+              </Label>
+            )}
+          </View>
+          {openings.map(
+            (opening, index) =>
+              days[index] === day && <OpeningRow key={index} opening={opening} basis={basis} clock={clock} />,
+          )}
+        </Card>
+      ))}
+      {showMore && (
+        <Button variant="outline" label={t("finder.more")} testID="more-openings" onPress={showMore} />
+      )}
+    </>
+  );
+});
