@@ -21,6 +21,7 @@ interface PlaceSearchFieldProps {
   /** The field then empties; the form shows what was taken over. */
   onPick: (place: PlaceResult) => void;
   onFocus?: () => void;
+  autoFocus?: boolean;
   label?: string;
   /** The bundled list unless given. */
   source?: PlaceSearch;
@@ -49,7 +50,7 @@ const PlaceList = memo(function PlaceList({ places, onPick }: PlaceListProps): R
   );
 });
 
-function TownSearch({ onPick, onFocus, label, source }: PlaceSearchFieldProps): ReactElement {
+function TownSearch({ onPick, onFocus, autoFocus, label, source }: PlaceSearchFieldProps): ReactElement {
   const { t } = useTranslation();
   const { brand } = usePalette();
   const language = useSetting("language");
@@ -81,6 +82,7 @@ function TownSearch({ onPick, onFocus, label, source }: PlaceSearchFieldProps): 
         placeholder={t("fields.place.placeholder")}
         value={query}
         returnKeyType="search"
+        autoFocus={autoFocus}
         onFocus={prepare}
         onChangeText={setQuery}
         trailing={
