@@ -9,9 +9,9 @@ import { longitudeText, parseLongitude } from "@/lib/core/input/longitude";
 import { parseOptionalTime } from "@/lib/core/input/time";
 import type { PlaceResult } from "@/types/place";
 import { AmbiguityNotice } from "./AmbiguityNotice";
+import { BirthTownRow } from "./BirthTownRow";
 import { DateFields } from "./DateFields";
 import { LongitudeField } from "./LongitudeField";
-import { PlaceSearchField } from "./PlaceSearchField";
 import { TimeField } from "./TimeField";
 import type { BirthDraft } from "./useBirthDraft";
 import { ZoneField } from "./ZoneField";
@@ -31,7 +31,7 @@ export function BirthFields({ draft }: { draft: BirthDraft }): ReactElement {
       : resolveMoment({ date, time: time ?? "12:00", timeZone, longitude, secondOccurrence, mode: "solar" });
 
   function takePlace({ timezone, lng }: PlaceResult): void {
-    change({ timeZone: timezone, zoneQuery: "", longitude: longitudeText(lng, t("calendar.decimalMark")) });
+    change({ timeZone: timezone, longitude: longitudeText(lng, t("calendar.decimalMark")) });
   }
 
   return (
@@ -61,17 +61,8 @@ export function BirthFields({ draft }: { draft: BirthDraft }): ReactElement {
         />
       )}
       <GroupHeading minor title={t("records.form.where")} />
-      <PlaceSearchField onPick={takePlace} />
-      <ZoneField
-        // A zone taken from a town closes the search for one.
-        key={timeZone}
-        timeZone={timeZone}
-        query={text.zoneQuery}
-        moment={moment}
-        submitted={submitted}
-        onQuery={(zoneQuery) => change({ zoneQuery })}
-        onPick={(picked) => change({ timeZone: picked, zoneQuery: "" })}
-      />
+      <BirthTownRow onPick={takePlace} />
+      <ZoneField timeZone={timeZone} moment={moment} onChange={(picked) => change({ timeZone: picked })} />
       <LongitudeField
         label={t("records.form.longitude")}
         text={text.longitude}

@@ -1,4 +1,4 @@
-import fc from "fast-check";
+import * as fc from "fast-check";
 import { PAID_RECORD_LIMIT } from "@/constants/limits";
 import { currentUserData, replaceUserData } from "@/lib/hooks/userData";
 import { useBirths } from "@/lib/stores/births.store";

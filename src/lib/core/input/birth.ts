@@ -13,8 +13,6 @@ export interface BirthText {
   readonly time: string;
   readonly longitude: string;
   readonly timeZone: string;
-  /** A search for another zone. While it stands, `timeZone` is not the one that is meant. */
-  readonly zoneQuery: string;
   readonly secondOccurrence: boolean;
 }
 
@@ -27,7 +25,6 @@ export function birthText(
     time: birth.time ?? "",
     longitude: longitudeText(birth.longitude ?? null, decimalMark),
     timeZone: birth.timeZone,
-    zoneQuery: "",
     secondOccurrence: birth.secondOccurrence ?? false,
   };
 }
@@ -44,7 +41,6 @@ export function parseBirth(text: BirthText, range: DateRange): BirthData | null 
   const time = parseOptionalTime(text.time).value;
   const longitude = parseLongitude(text.longitude).value;
   if (date === undefined || time === undefined || longitude === undefined) return null;
-  if (text.zoneQuery.trim() !== "") return null;
   const secondOccurrence =
     text.secondOccurrence &&
     time !== null &&

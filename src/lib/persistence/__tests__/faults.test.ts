@@ -1,5 +1,5 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
-import fc from "fast-check";
+import * as fc from "fast-check";
 import { PAID_RECORD_LIMIT } from "@/constants/limits";
 import { currentUserData, isAllDataRead, replaceUserData } from "@/lib/hooks/userData";
 import { useBirths } from "@/lib/stores/births.store";

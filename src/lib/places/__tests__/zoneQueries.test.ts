@@ -1,4 +1,4 @@
-import fc from "fast-check";
+import * as fc from "fast-check";
 import { isTimeZone } from "@/lib/core/calendar/zones";
 import type { Language } from "@/types/settings";
 import { findZones } from "../cityQueries";
@@ -11,6 +11,11 @@ test.each<[string, Language, string]>([
   ["beijing time", "en", "Asia/Shanghai"],
   ["北京时间", "zh-Hans", "Asia/Shanghai"],
   ["中国", "zh-Hans", "Asia/Shanghai"],
+  ["Peking", "de", "Asia/Shanghai"],
+  ["Pékin", "fr", "Asia/Shanghai"],
+  ["Pechino", "it", "Asia/Shanghai"],
+  ["Пекин", "ru", "Asia/Shanghai"],
+  ["インド", "ja", "Asia/Kolkata"],
   ["München", "de", "Europe/Berlin"],
   ["  MUNCHEN ", "en", "Europe/Berlin"],
   ["Mumbai", "fr", "Asia/Kolkata"],

@@ -1,7 +1,8 @@
-import { useEffect, useMemo, type ReactElement } from "react";
+import { useEffect, useMemo, useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { ActivityIndicator } from "react-native";
 import { Label } from "@/components/ui/Label";
+import { LabelledInput } from "@/components/ui/LabelledInput";
 import { MenuRow } from "@/components/ui/MenuRow";
 import { parseOffset } from "@/lib/core/input/offset";
 import { useFormat } from "@/lib/hooks/useFormat";
@@ -10,18 +11,14 @@ import { usePlaceQuery } from "@/lib/hooks/usePlaceQuery";
 import { bundledZoneSearch } from "@/lib/places/placeSearch";
 import { useSetting } from "@/lib/stores/settings.store";
 
-interface ZoneMatchesProps {
-  query: string;
-  onPick: (timeZone: string) => void;
-}
-
-/** The zones that typed text can mean. In both editions: a match gives a zone, never a longitude. */
-export function ZoneMatches({ query, onPick }: ZoneMatchesProps): ReactElement {
+/** A field, and the zones that its text can mean. In both editions: a match gives a zone, never a longitude. */
+export function ZoneSearch({ onPick }: { onPick: (timeZone: string) => void }): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const { brand } = usePalette();
   const language = useSetting("language");
   const zones = useMemo(() => bundledZoneSearch(language), [language]);
+  const [query, setQuery] = useState("");
   const offset = parseOffset(query);
   const { status, places } = usePlaceQuery(zones, offset ? "" : query);
 
@@ -47,7 +44,19 @@ export function ZoneMatches({ query, onPick }: ZoneMatchesProps): ReactElement {
       }));
   return (
     <>
-      {status === "slow" && <ActivityIndicator color={brand} aria-label={t("fields.place.busy")} />}
+      <LabelledInput
+        testID="zone-search"
+        autoFocus
+        label={t("records.zone.search")}
+        hint={t("records.zone.examples")}
+        value={query}
+        maxLength={80}
+        enterKeyHint="search"
+        onChangeText={setQuery}
+        trailing={
+          status === "slow" && <ActivityIndicator color={brand} aria-label={t("fields.place.busy")} />
+        }
+      />
       {message !== undefined && <Label role="status">{message}</Label>}
       {rows.map(({ timeZone, ...row }, rank) => (
         <MenuRow key={rank} {...row} testID="zone-result" trailing={null} onPress={() => onPick(timeZone)} />

@@ -1,0 +1,37 @@
+import Search from "lucide-react-native/icons/search";
+import { useState, type ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { LockedRow } from "@/components/shell/LockedRow";
+import { MenuRow } from "@/components/ui/MenuRow";
+import { isLocked } from "@/lib/edition";
+import type { PlaceResult } from "@/types/place";
+import { PlaceSearchField } from "./PlaceSearchField";
+import { SearchPage } from "./SearchPage";
+
+/** Opens town search, or its lock in the free edition. */
+export function BirthTownRow({ onPick }: { onPick: (place: PlaceResult) => void }): ReactElement {
+  const { t } = useTranslation();
+  const [searching, setSearching] = useState(false);
+  const row = {
+    title: t("fields.place.label"),
+    subtitle: t("upgrade.features.places.text"),
+    testID: "birth-town",
+  };
+  if (isLocked("places")) return <LockedRow feature="places" {...row} />;
+
+  function choose(place: PlaceResult): void {
+    setSearching(false);
+    onPick(place);
+  }
+
+  return (
+    <>
+      <MenuRow {...row} icon={Search} trailing={null} onPress={() => setSearching(true)} />
+      {searching && (
+        <SearchPage title={t("records.form.where")} onClose={() => setSearching(false)}>
+          <PlaceSearchField autoFocus onPick={choose} />
+        </SearchPage>
+      )}
+    </>
+  );
+}
