@@ -14,6 +14,8 @@ jest.mock("@react-native-community/netinfo", () =>
 jest.mock("@gorhom/bottom-sheet", () => ({
   __esModule: true,
   ...jest.requireActual("@gorhom/bottom-sheet/mock"),
+  // A memo, like the real one: FlashList would call the mock's class as a function.
+  BottomSheetScrollView: jest.requireActual("react").memo(jest.requireActual("react-native").ScrollView),
 }));
 // The router's test helper swaps in Reanimated's mock, which lacks what sortables needs.
 jest.mock("react-native-reanimated/mock", () => jest.requireActual("react-native-reanimated"));
