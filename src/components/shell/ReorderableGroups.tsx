@@ -52,7 +52,7 @@ export function ReorderableGroups({ screen, groups, header }: ReorderableGroupsP
   );
 
   const locked = isLocked("reorder");
-  const entry = { icon: ArrowUpDown, title: t("arrange.title"), testID: "arrange" };
+  const entry = { icon: ArrowUpDown, title: t("arrange.title"), testID: `arrange-${screen}` };
   return (
     <Animated.ScrollView ref={scroller} testID={`groups-${screen}`} contentContainerStyle={SPACED_COLUMN}>
       {header}

@@ -3,6 +3,8 @@ const CLICK_WAIT_MS = 300;
 
 /** Keeps the finger that is down from tapping anything when it lifts. */
 export function swallowTap(): void {
+  // A scroll makes react-native-web let go of the button under the finger, as a gesture does on phones.
+  document.dispatchEvent(new Event("scroll"));
   const watch = new AbortController();
   const options = { capture: true, signal: watch.signal };
   const stop = (): void => watch.abort();

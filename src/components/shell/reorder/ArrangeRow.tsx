@@ -41,8 +41,8 @@ export function ArrangeRow({ id, title, index, total, onMove }: ArrangeRowProps)
             <Glyph icon={GripVertical} tone="inkSoft" size="large" />
           </View>
         </Sortable.Handle>
-        <Label
-          variant="strong"
+        <View
+          accessible
           className="flex-1 py-2"
           accessibilityHint={t("arrange.place", { position: index + 1, total })}
           accessibilityActions={possible.map(({ name }) => ({ name, label: t(`arrange.${name}`) }))}
@@ -51,8 +51,8 @@ export function ArrangeRow({ id, title, index, total, onMove }: ArrangeRowProps)
             if (move) onMove(index + move.by);
           }}
         >
-          {title}
-        </Label>
+          <Label variant="strong">{title}</Label>
+        </View>
         {MOVES.map((move) => (
           <Button
             key={move.name}

@@ -1,5 +1,3 @@
-import RotateCcw from "lucide-react-native/icons/rotate-ccw";
-import Undo2 from "lucide-react-native/icons/undo-2";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View, type ScrollView } from "react-native";
@@ -28,15 +26,14 @@ export function ArrangeScreen({ screen, groups }: ArrangeScreenProps): ReactElem
   const scroller = useAnimatedRef<ScrollView>();
   const { order, report, canUndo, isDefault, titleOf, reorder, reset, undo } = useArrangement(screen, groups);
   const footer = (
-    <View className="gap-2">
-      <Label role="status" variant="caption" tone="inkSoft" testID="arrange-report">
-        {report || t("arrange.hint")}
+    <View className={report ? "gap-2" : "gap-0"}>
+      <Label role="status" variant="caption" tone="inkSoft" testID="last-step">
+        {report}
       </Label>
       <View className="flex-row flex-wrap gap-2">
         <Button
           variant="outline"
           className="grow"
-          icon={Undo2}
           label={t("arrange.undo")}
           disabled={!canUndo}
           onPress={undo}
@@ -44,7 +41,6 @@ export function ArrangeScreen({ screen, groups }: ArrangeScreenProps): ReactElem
         <Button
           variant="outline"
           className="grow"
-          icon={RotateCcw}
           label={t("arrange.reset")}
           disabled={isDefault}
           onPress={reset}
@@ -77,6 +73,9 @@ export function ArrangeScreen({ screen, groups }: ArrangeScreenProps): ReactElem
             />
           )}
         />
+        <Label variant="caption" tone="inkSoft">
+          {t("arrange.hint")}
+        </Label>
       </Animated.ScrollView>
     </ScreenFrame>
   );

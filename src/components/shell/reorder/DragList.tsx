@@ -2,6 +2,7 @@ import { memo, useCallback, type ReactElement } from "react";
 import type { ScrollView } from "react-native";
 import { Extrapolation, type AnimatedRef } from "react-native-reanimated";
 import Sortable, {
+  type DragStartParams,
   type SortableGridDragEndParams,
   type SortableGridRenderItem,
 } from "react-native-sortables";
@@ -48,12 +49,17 @@ export const DragList = memo(function DragList({
   }, [rest, onHold]);
   const { generation, begin, end } = useDragLifetime(release);
 
-  const lift = useCallback(() => {
-    begin();
-    swallowTap();
-    nudge("medium");
-    onHold?.(true);
-  }, [begin, onHold]);
+  const lift = useCallback(
+    ({ fromIndex }: DragStartParams) => {
+      // The start is reported a frame late, and without an index if the drag has ended by then.
+      if (fromIndex < 0) return;
+      begin();
+      swallowTap();
+      nudge("medium");
+      onHold?.(true);
+    },
+    [begin, onHold],
+  );
 
   const drop = useCallback(
     ({ indexToKey, key, fromIndex, toIndex }: SortableGridDragEndParams<string>) => {

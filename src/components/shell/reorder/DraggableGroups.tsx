@@ -5,6 +5,7 @@ import { keepGroupOrder } from "@/lib/stores/groupOrder.store";
 import type { OrderedScreen } from "@/types/settings";
 import { DragList, type Scroller } from "./DragList";
 import { Tray } from "./Tray";
+import { usePromptHeight } from "./usePromptHeight";
 
 type Contents = ReadonlyMap<string, ReactNode>;
 
@@ -19,7 +20,12 @@ interface DraggableGroupsProps {
 const ContentsContext = createContext<Contents>(new Map());
 
 function Content({ id }: { id: string }): ReactElement {
-  return <View testID={`group-${id}`}>{useContext(ContentsContext).get(id)}</View>;
+  const content = useContext(ContentsContext).get(id);
+  return (
+    <View ref={usePromptHeight(id, content)} testID={`group-${id}`}>
+      {content}
+    </View>
+  );
 }
 
 const renderGroup = ({ item }: { item: string }): ReactElement => (
