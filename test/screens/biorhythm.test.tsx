@@ -1,0 +1,73 @@
+import AsyncStorage from "@react-native-async-storage/async-storage";
+import { act, fireEvent, screen } from "expo-router/testing-library";
+import { deleteBirth } from "@/lib/stores/births.store";
+import { refreshClock } from "@/lib/stores/clock.store";
+import { device } from "@test/stand-ins/device";
+import { renderApp } from "./renderApp";
+
+const SAVED = "2027-01-01T00:00:00.000Z";
+
+async function openWith(births: Record<string, string>, now?: string) {
+  const entries = Object.entries(births).map(([label, date]) => [
+    label,
+    label,
+    date,
+    "23:50",
+    null,
+    "Asia/Tokyo",
+    false,
+    SAVED,
+    SAVED,
+  ]);
+  await AsyncStorage.setItem("birthRecords", JSON.stringify({ version: 1, entries }));
+  await renderApp("/biorhythm", now);
+  await act(() => jest.advanceTimersByTimeAsync(100));
+}
+
+const values = () => screen.getAllByTestId(/^value-/).map(({ props }) => props.children);
+
+function setClock(time: string) {
+  jest.setSystemTime(new Date(time));
+  act(refreshClock);
+}
+
+test("with no record it asks for one", async () => {
+  await openWith({});
+  expect(screen.queryByTestId("group-chart")).toBeNull();
+  fireEvent.press(screen.getByRole("button", { name: /^Add/ }));
+  expect(screen).toHavePathname("/records/new");
+});
+
+test("it shows the newest record, then the chosen one, and survives its deletion", async () => {
+  // 10 March 2027 is 10,000 days after 23 October 1999.
+  await openWith({ Ada: "1999-10-23", Ben: "2027-03-03" });
+  expect(values()).toEqual(["+94%", "+100%", "+97%"]);
+
+  fireEvent.press(screen.getByLabelText("Choose a record"));
+  fireEvent.press(screen.getByText("Ada"));
+  expect(values()).toEqual(["−98%", "+78%", "+19%"]);
+  expect(screen.getByLabelText(/from 23 Feb to 25 Mar. Today: Physical −98%/)).toBeTruthy();
+  expect(screen.getAllByTestId("critical-day")[0]).toHaveTextContent("Mon 15 MarIn 5 daysPhysical · Rising");
+
+  await act(() => deleteBirth("Ada"));
+  expect(screen.getByText("Days since birth: 7")).toBeTruthy();
+});
+
+test("the count turns at local midnight, also after the clocks go forward", async () => {
+  // Berlin moves to summer time on 28 March 2027.
+  await openWith({ Ada: "2027-03-15" });
+  setClock("2027-03-28T21:59:00Z");
+  expect(screen.getByText("Days since birth: 13")).toBeTruthy();
+  setClock("2027-03-28T22:00:00Z");
+  expect(screen.getByText("Days since birth: 14")).toBeTruthy();
+  expect(values()[1]).toBe("0%");
+});
+
+test("a start that is reported after its drag has ended does not freeze the cards", async () => {
+  device.edition = "paid";
+  await openWith({ Ada: "2027-03-03" });
+  const list = screen.UNSAFE_getByProps({ screen: "biorhythm" }).findByProps({ customHandle: false });
+  act(() => list.props.onDragStart({ fromIndex: -1 }));
+  setClock("2027-03-17T09:30:00Z");
+  expect(values()[1]).toBe("0%");
+});
