@@ -11,17 +11,15 @@ import { useFormat } from "@/lib/hooks/useFormat";
 import type { Format } from "@/lib/i18n/format";
 import { editSource } from "./slotActions";
 import type { FilledSlot } from "./useFilledSlot";
-import { pillarName, slotName, timeWithSeconds } from "./wording";
+import { placedName, slotName, timeWithSeconds } from "./wording";
 
 function termParams(format: Format, { term, start }: MonthTerm): { term: string; time: string } {
   return { term: format.solarTerm(term), time: timeWithSeconds(start.clock) };
 }
 
 function otherSide(t: TFunction, { side, beyond }: Pick<NearBoundary, "side" | "beyond">): string {
-  const pillars = beyond.map(
-    ({ position, pillar }) => `${t(`terms.pillar.${position}`)} ${pillarName(pillar)}`,
-  );
-  return t(`bazi.note.${side}`, { pillars: pillars.join(", ") });
+  const pillars = beyond.map(({ position, pillar }) => `· ${placedName(t, position, pillar)}`);
+  return [t(`bazi.note.${side}`), ...pillars].join("\n");
 }
 
 function boundaryNote(t: TFunction, format: Format, boundary: NearBoundary): string {

@@ -22,7 +22,7 @@ function GodKey(): ReactElement | null {
   if (entries.length === 0) return null;
   return (
     <Label variant="caption" tone="inkSoft">
-      {entries.join(" · ")}
+      {entries.join("\u00a0· ")}
     </Label>
   );
 }

@@ -16,6 +16,7 @@ import { goBack } from "@/lib/hooks/goBack";
 import { clearSlot, fillSlot, keepTyped, useSlots } from "@/lib/stores/slots.store";
 import type { SlotId, SlotSource } from "@/types/bazi";
 import type { SlotView } from "./slotActions";
+import { useFilledSlot } from "./useFilledSlot";
 
 const CHART_DATES = { first: FIRST_CHART_DATE, last: LAST_CHART_DATE };
 const VIEWS = ["record", "date"] as const;
@@ -37,7 +38,7 @@ function useSlotDraft(id: SlotId): BirthDraft {
 export function SlotSheet({ id, firstView }: { id: SlotId; firstView: SlotView }): ReactElement {
   const { t } = useTranslation();
   const [view, setView] = useState(firstView);
-  const isFilled = useSlots((slots) => slots[id].source !== null);
+  const isFilled = useFilledSlot(id) !== null;
   const draft = useSlotDraft(id);
   const title = t("bazi.slot.title", { slot: id });
 

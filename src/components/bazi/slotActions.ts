@@ -8,9 +8,10 @@ export function openSlotSheet(slot: SlotId, view: SlotView): void {
   router.navigate({ pathname: "/bazi-slot", params: { slot, view } });
 }
 
-/** Opens the form in which a slot's time and place are set. */
+/** Opens the form in which a slot's time or place is put right. */
 export function editSource({ id, source }: FilledSlot): void {
   if (source.kind === "record") router.navigate({ pathname: "/records/[id]", params: { id: source.id } });
-  else if (source.kind === "now") router.navigate("/date-place");
+  else if (source.kind === "now")
+    router.navigate({ pathname: "/date-place", params: { focus: "longitude" } });
   else openSlotSheet(id, "date");
 }

@@ -11,7 +11,7 @@ import {
   stemElement,
 } from "@/lib/core/calendar/sexagenary";
 import { MS_PER_MINUTE, MS_PER_SECOND } from "@/lib/core/calendar/units";
-import type { ChartPillar } from "@/types/bazi";
+import type { ChartPillar, Position } from "@/types/bazi";
 import type { Pillar, Reading } from "@/types/calendar";
 import type { Element, Polarity } from "@/types/channel";
 import type { FilledSlot } from "./useFilledSlot";
@@ -42,6 +42,11 @@ export function natureOf(t: TFunction, { element, polarity }: Sign): string {
 /** "甲子 Jia-Zi". */
 export function pillarName(pillar: Pillar): string {
   return `${pillarHanzi(pillar)}\u00a0${pillarPinyin(pillar)}`;
+}
+
+/** "Year 甲子 Jia-Zi". */
+export function placedName(t: TFunction, position: Position, pillar: Pillar): string {
+  return `${t(`terms.pillar.${position}`)} ${pillarName(pillar)}`;
 }
 
 /** Everything that the drawing of a pillar shows, for screen readers. */

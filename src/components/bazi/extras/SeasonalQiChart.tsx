@@ -5,15 +5,16 @@ import { View } from "react-native";
 import { Label } from "@/components/ui/Label";
 import { Notice } from "@/components/ui/Notice";
 import { Tag } from "@/components/ui/Tag";
-import { POSITIONS } from "@/constants/bazi";
 import type { Casting } from "@/lib/core/bazi/casting";
+import { settledPillars } from "@/lib/core/bazi/chart";
 import { QI_ELEMENTS, seasonalQi, type SeasonalQi } from "@/lib/core/bazi/seasonalQi";
 import { clockTimeOf } from "@/lib/core/calendar/civil";
 import { momentAt } from "@/lib/core/calendar/moment";
-import { pillarHanzi } from "@/lib/core/calendar/sexagenary";
+import type { PlacedPillar } from "@/types/bazi";
 import type { Division, Element } from "@/types/channel";
-import { pillarName } from "../wording";
-import { PairRow, SlotNames, type ExtraProps } from "./parts";
+import { SignTile } from "../SignTile";
+import { pillarName, placedName, signOf } from "../wording";
+import { Footnote, PairRow, SlotNames, type ExtraProps } from "./parts";
 import { StepTable } from "./StepTable";
 
 /** A date without a time is read at its end, so a step that began during it has to be named. */
@@ -23,6 +24,23 @@ function notesOn(t: TFunction, casting: Casting, { qi, movements, aheadOfBazi }:
   if (casting.timed || startMs <= casting.first.instantMs) return notes;
   const time = clockTimeOf(momentAt(startMs, casting.first.basis).clock.msOfDay);
   return [t(qi.current === 0 ? "bazi.qi.yearDay" : "bazi.qi.stepDay", { time }), ...notes];
+}
+
+function PillarStrip({ pillars }: { pillars: readonly PlacedPillar[] }): ReactElement {
+  const { t } = useTranslation();
+  const spoken = pillars.map(({ position, pillar }) => placedName(t, position, pillar));
+  return (
+    <View accessible role="img" aria-label={spoken.join(", ")} className="flex-row flex-wrap gap-0.5">
+      {pillars.map(({ position, pillar }) => (
+        <View key={position} className="items-center gap-0.5">
+          <Footnote>{t(`bazi.relations.initial.${position}`)}</Footnote>
+          {[signOf("stem", pillar.stem), signOf("branch", pillar.branch)].map(({ hanzi, element }) => (
+            <SignTile key={hanzi} hanzi={hanzi} tone={element} />
+          ))}
+        </View>
+      ))}
+    </View>
+  );
 }
 
 /** The four pillars with the five movements and six qi of each date's year. */
@@ -51,11 +69,7 @@ export function SeasonalQiChart({ filled }: ExtraProps): ReactElement {
     <>
       <SlotNames filled={filled} />
       <PairRow title={t("bazi.qi.pillars")} sides={sides}>
-        {({ casting: { chart } }) => (
-          <Label hanzi>
-            {POSITIONS.map((position) => chart[position].map(pillarHanzi).join("/")).join(" ")}
-          </Label>
-        )}
+        {({ id, casting }) => <PillarStrip pillars={settledPillars(id, casting.chart)} />}
       </PairRow>
       <PairRow title={t("bazi.qi.year")} sides={sides}>
         {({ year, special }) => (

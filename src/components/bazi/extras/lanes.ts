@@ -1,18 +1,12 @@
-/** Gives each link, a list of columns, a lane in which it touches no other. Short links lie innermost. */
+/** Gives each link in turn, a list of columns, the innermost lane in which it touches no other. */
 export function assignLanes(links: readonly (readonly number[])[]): number[] {
-  const spans = links.map((columns, link) => ({
-    link,
-    from: Math.min(...columns),
-    to: Math.max(...columns),
-  }));
-  const lanes: number[] = [];
-  for (const span of [...spans].sort((a, b) => a.to - a.from - (b.to - b.from))) {
-    const taken = spans
-      .filter(({ from, to }) => from <= span.to && to >= span.from)
-      .map(({ link }) => lanes[link]);
+  const placed: { from: number; to: number; lane: number }[] = [];
+  for (const columns of links) {
+    const [from, to] = [Math.min(...columns), Math.max(...columns)];
+    const taken = placed.filter((other) => other.from <= to && other.to >= from).map(({ lane }) => lane);
     let lane = 0;
     while (taken.includes(lane)) lane += 1;
-    lanes[span.link] = lane;
+    placed.push({ from, to, lane });
   }
-  return lanes;
+  return placed.map(({ lane }) => lane);
 }
