@@ -7,7 +7,7 @@ const EMPTY = "Choose a record or enter a date";
 
 /** Summer time in China: at 120° E the sun stands at 10:28:35. */
 const SUMMER = birthRow(1, { label: "Mei", date: "1989-06-20", time: "11:30", longitude: 120 });
-const LATE = birthRow(2, { label: "Jun", date: "2024-05-20", time: "23:20" });
+const LATE = birthRow(2, { label: "Tao", date: "2024-05-20", time: "23:20" });
 const TERM_DAY = birthRow(3, { label: "Bo", date: "2024-02-04", time: null });
 
 const openBazi = (page: Page, start: Start = {}) =>
@@ -89,7 +89,7 @@ test("each slot has its own time mode, and only the present takes the clinic's l
 }) => {
   await openBazi(page, { settings: { longitude: 13.4 } });
   await pickRecord(page, "A", "Mei");
-  await pickRecord(page, "B", "Jun");
+  await pickRecord(page, "B", "Tao");
   await page.getByTestId("mode-A").tap();
   await expect(page.getByTestId("basis-A")).toContainText(/Solar time 10:28:3\d.*UTC\+09:00, summer time/);
   await expect(page.getByTestId("pillar-A-hour")).toContainText("Gui-Si");
@@ -110,7 +110,7 @@ test("each slot has its own time mode, and only the present takes the clinic's l
 
 test("slots swap, outlast a change of tab, and follow their record", async ({ page }) => {
   await openBazi(page);
-  await pickRecord(page, "A", "Jun");
+  await pickRecord(page, "A", "Tao");
   await page.getByTestId("fill-B-now").tap();
   await page.getByTestId("swap").tap();
   await expectPillars(page, "A", "Ding-Wei Gui-Mao Wu-Zi Ding-Si");
@@ -181,7 +181,7 @@ test("at 320 points in Russian, both charts are aligned, unclipped and in the fi
   await page.setViewportSize({ width: 320, height: 568 });
   await openBazi(page, { settings: { language: "ru" } });
   await pickRecord(page, "A", "Mei");
-  await pickRecord(page, "B", "Jun");
+  await pickRecord(page, "B", "Tao");
   for (const position of POSITIONS) {
     const [a, b] = ["A", "B"].map((slot) => page.getByTestId(`pillar-${slot}-${position}`));
     await expect(a).toBeInViewport({ ratio: 1 });

@@ -20,6 +20,16 @@ test("a slot on now follows the clock into the next double hour", async () => {
   expect(screen.getByLabelText(/^B: Hour\. Wu-Wu/)).toBeTruthy();
 });
 
+test("a double tap in the slot's sheet stays on the charts", async () => {
+  const app = await renderApp("/");
+  fireEvent.press(screen.getByTestId("tab-bazi"));
+  fireEvent.press(await screen.findByTestId("slot-A"));
+  const now = await screen.findByTestId("slot-now");
+  act(() => [now, now].forEach((chip) => fireEvent.press(chip)));
+  expect(app.getPathname()).toBe("/bazi");
+  expect(screen.getByLabelText(/^A: Day\. Wu-Zi/)).toBeTruthy();
+});
+
 test.each([
   ["2024-03-31", false, /skipped 02:30, so 03:30 is used/],
   ["2024-10-27", false, /02:30 twice.*UTC\+02:00/],

@@ -1,6 +1,6 @@
 import Clock from "lucide-react-native/icons/clock";
 import Eraser from "lucide-react-native/icons/eraser";
-import { useState, type ReactElement } from "react";
+import { useRef, useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { Keyboard, View } from "react-native";
 import { BirthFields } from "@/components/fields/BirthFields";
@@ -40,9 +40,13 @@ export function SlotSheet({ id, firstView }: { id: SlotId; firstView: SlotView }
   const [view, setView] = useState(firstView);
   const isFilled = useFilledSlot(id) !== null;
   const draft = useSlotDraft(id);
+  const finished = useRef(false);
   const title = t("bazi.slot.title", { slot: id });
 
   function finish(source: SlotSource | null): void {
+    // A second tap would go back once more, off the charts.
+    if (finished.current) return;
+    finished.current = true;
     if (source) fillSlot(id, source);
     else clearSlot(id);
     goBack();

@@ -14,7 +14,7 @@ import type { PlacedPillar } from "@/types/bazi";
 import type { Division, Element } from "@/types/channel";
 import { SignTile } from "../SignTile";
 import { pillarName, placedName, signOf } from "../wording";
-import { Footnote, PairRow, SlotNames, type ExtraProps } from "./parts";
+import { Footnote, LeftOutNote, PairRow, SlotNames, type ExtraProps } from "./parts";
 import { StepTable } from "./StepTable";
 
 /** A date without a time is read at its end, so a step that began during it has to be named. */
@@ -71,6 +71,7 @@ export function SeasonalQiChart({ filled }: ExtraProps): ReactElement {
       <PairRow title={t("bazi.qi.pillars")} sides={sides}>
         {({ id, casting }) => <PillarStrip pillars={settledPillars(id, casting.chart)} />}
       </PairRow>
+      <LeftOutNote filled={filled} />
       <PairRow title={t("bazi.qi.year")} sides={sides}>
         {({ year, special }) => (
           <View className="items-start gap-1">
