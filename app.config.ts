@@ -2,6 +2,8 @@ import "tsx/cjs";
 import type { ConfigContext, ExpoConfig } from "expo/config";
 import { LANGUAGES } from "./src/constants/choices";
 import { HERO, PALETTES } from "./src/constants/palette";
+import { CATALOGUES } from "./src/lib/i18n/catalogues";
+import type { Language } from "./src/types/settings";
 
 const IDENTITIES = {
   free: { name: "Acu Points", id: "org.acupuncturepointcalculator.free", scheme: "acupoints" },
@@ -10,6 +12,25 @@ const IDENTITIES = {
 
 const NEVER_NEEDED = ["READ_EXTERNAL_STORAGE", "WRITE_EXTERNAL_STORAGE", "SYSTEM_ALERT_WINDOW"];
 const LOCATION = ["ACCESS_COARSE_LOCATION", "ACCESS_FINE_LOCATION"];
+
+interface PermissionTexts {
+  location: string;
+  motion: string;
+}
+
+const permissionTexts = (language: Language): PermissionTexts =>
+  (CATALOGUES[language]() as { datePlace: { permission: PermissionTexts } }).datePlace.permission;
+
+/** iOS shows these in its prompts; Android words its own. */
+const LOCALES = Object.fromEntries(
+  LANGUAGES.map((language) => {
+    const { location, motion } = permissionTexts(language);
+    return [
+      language,
+      { ios: { NSLocationWhenInUseUsageDescription: location, NSMotionUsageDescription: motion } },
+    ];
+  }),
+);
 
 export default function configure({ config }: ConfigContext): Partial<ExpoConfig> {
   const edition = process.env.APP_EDITION ?? "free";
@@ -22,6 +43,7 @@ export default function configure({ config }: ConfigContext): Partial<ExpoConfig
     ...config,
     name,
     scheme,
+    locales: LOCALES,
     ios: { ...config.ios, bundleIdentifier: id },
     android: {
       ...config.android,
@@ -37,7 +59,16 @@ export default function configure({ config }: ConfigContext): Partial<ExpoConfig
         "expo-audio",
         { microphonePermission: false, recordAudioAndroid: false, enableBackgroundPlayback: true },
       ],
-      ["expo-location", { locationAlwaysAndWhenInUsePermission: false, locationAlwaysPermission: false }],
+      [
+        "expo-location",
+        {
+          locationWhenInUsePermission: permissionTexts("en").location,
+          locationAlwaysAndWhenInUsePermission: false,
+          locationAlwaysPermission: false,
+          // The library links Core Motion, and the App Store refuses a binary that lacks this text.
+          motionUsagePermission: permissionTexts("en").motion,
+        },
+      ],
       [
         "expo-splash-screen",
         {
