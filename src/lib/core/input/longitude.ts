@@ -9,7 +9,8 @@ const WEST = /^(?:w|west|westen|wl|oeste|ouest|ovest|з|зд|запад|西[经�
 const BARE_O = /^[oо]$/;
 const NORTH_OR_SOUTH = /^(?:n|s|north|south|nord|norte|süd|sud|sur|сш|юш|[北南][纬緯]?)$/;
 
-const WORD = "[a-zöüа-я东東西北南][a-zöüа-я经経經纬緯. ]*";
+/** A full stop belongs to the word only straight after a letter, so "W .5" is half a degree. */
+const WORD = String.raw`(?:[a-zöüа-я东東西北南经経經纬緯]\.? ?)+`;
 const NUMBER = String.raw`\d+(?:[.,]\d*)?|[.,]\d+`;
 const PARTS = new RegExp(String.raw`^(${WORD})?([+-])? ?([\d.,][\d.,°'": ]*)(${WORD})?$`);
 const DEGREES = new RegExp(`^(${NUMBER}) ?°?$`);
@@ -51,6 +52,7 @@ function readSide(sign: string | undefined, word: string): Parsed<1 | -1, Longit
 export function parseLongitude(typed: string): Parsed<number | null, LongitudeCause> {
   const text = withPlainMarks(tidy(typed)).replace(LETTER_BETWEEN, "$1 $3 $2");
   if (text === "") return { value: null };
+  if (BARE_O.test(text)) return { cause: "bareO" };
   if (PAIR.test(text)) return { cause: "latitude" };
   const [, before, sign, figures, after] = PARTS.exec(text) ?? [];
   if (figures === undefined || (before && after)) return { cause: "unreadable" };
