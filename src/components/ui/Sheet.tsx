@@ -25,7 +25,7 @@ export interface SheetProps {
   scroll?: boolean;
   /** For content that scrolls itself into view. */
   scroller?: { ref: Ref<BottomSheetScrollViewMethods>; onLayout: ViewProps["onLayout"] };
-  /** The sheet has slid in. Until then it holds its content at the top. */
+  /** The sheet has slid in. */
   onOpened?: () => void;
   children: ReactNode;
   testID?: string;
@@ -89,6 +89,10 @@ export function Sheet({
       snapPoints={SNAP_POINTS}
       enableDynamicSizing={false}
       enablePanDownToClose
+      // Dragging the content would lock its scroll position during the slide, and could discard a form.
+      enableContentPanningGesture={scroller === undefined}
+      // Otherwise the sheet has a margin below the screen, into which a browser scrolls on focus.
+      overDragResistanceFactor={0}
       animationConfigs={SLIDE}
       topInset={insets.top}
       keyboardBehavior="fillParent"
