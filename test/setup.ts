@@ -40,6 +40,11 @@ jest.mock("expo-localization", () => {
 
 jest.mock("expo-audio", () => jest.requireActual("./stand-ins/audio"));
 
+// Jest has no import().
+jest.mock("@/lib/places/loadCities", () => ({
+  loadCities: async () => jest.requireActual("@/lib/places/cityQueries"),
+}));
+
 jest.mock("expo-crypto", () => ({ randomUUID: () => jest.requireActual("node:crypto").randomUUID() }));
 
 beforeEach(async () => {
