@@ -6,7 +6,7 @@ import { LockedRow } from "@/components/shell/LockedRow";
 import { Notice } from "@/components/ui/Notice";
 import { FIRST_CHART_DATE, LAST_CHART_DATE } from "@/constants/limits";
 import { civilDateOf, epochDayOf } from "@/lib/core/calendar/civil";
-import { dateText } from "@/lib/core/input/date";
+import { dateText, type DateText } from "@/lib/core/input/date";
 import { dateWindow, isWithin } from "@/lib/edition";
 import { openUpgrade } from "@/lib/hooks/paidGate";
 import { useFormat } from "@/lib/hooks/useFormat";
@@ -21,6 +21,7 @@ export function DateSection({ form, sections }: SectionProps): ReactElement {
   const { date, today, changeWhen } = form;
   const { firstDay, lastDay } = dateWindow(today);
 
+  const typeDate = useCallback((text: DateText) => changeWhen({ date: text }), [changeWhen]);
   const pickDay = useCallback(
     (epochDay: number) => {
       if (isWithin(dateWindow(today), epochDay)) changeWhen({ date: dateText(civilDateOf(epochDay)) });
@@ -35,8 +36,8 @@ export function DateSection({ form, sections }: SectionProps): ReactElement {
         text={form.when.date}
         range={ANY_DATE}
         submitted={form.submitted}
-        onFocus={() => sections.enter("date")}
-        onChange={(text) => changeWhen({ date: text })}
+        onFocus={sections.enter.date}
+        onChange={typeDate}
       />
       {form.isDateLocked && (
         <LockedRow

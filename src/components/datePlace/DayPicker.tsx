@@ -7,13 +7,26 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { Button } from "@/components/ui/Button";
 import { useFormat } from "@/lib/hooks/useFormat";
-import { MonthGrid, type MonthGridProps } from "./MonthGrid";
+import { DaySelectionContext } from "./DayCell";
+import { MonthGrid } from "./MonthGrid";
 import { MonthJump } from "./MonthJump";
 import { daysOf, monthOf, MONTHS_PER_YEAR, stepMonths, yearOf } from "./months";
 
+interface DayPickerProps {
+  selectedDay?: number;
+  today: number;
+  timeZone: string;
+  /** Also for a locked day. */
+  onPick: (epochDay: number) => void;
+}
+
 /** The calendar. Its title opens the month and year jump, and it turns to a day that was typed. */
-export const DayPicker = memo(function DayPicker(props: Omit<MonthGridProps, "month">): ReactElement {
-  const { selectedDay, today } = props;
+export const DayPicker = memo(function DayPicker({
+  selectedDay,
+  today,
+  timeZone,
+  onPick,
+}: DayPickerProps): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const [month, setMonth] = useState(monthOf(selectedDay ?? today));
@@ -65,7 +78,9 @@ export const DayPicker = memo(function DayPicker(props: Omit<MonthGridProps, "mo
       {isJumping ? (
         <MonthJump month={month} onStep={setMonth} onPick={show} />
       ) : (
-        <MonthGrid {...props} month={month} />
+        <DaySelectionContext value={{ selectedDay, selectedWord: t("datePlace.selected"), onPick }}>
+          <MonthGrid month={month} today={today} timeZone={timeZone} />
+        </DaySelectionContext>
       )}
     </View>
   );

@@ -10,60 +10,67 @@ import type { TimeBasis } from "@/types/calendar";
 import { whenTextAt, type WhenText } from "./draft";
 import { GridChoice } from "./GridChoice";
 
+type PickedTime = Omit<WhenText, "date">;
+
+interface HourTileProps extends PickedTime {
+  branch: number;
+  times: string;
+  selected: boolean;
+  onPick: (time: PickedTime) => void;
+}
+
+const HourTile = memo(function HourTile({
+  branch,
+  times,
+  selected,
+  onPick,
+  ...picked
+}: HourTileProps): ReactElement {
+  const { hanzi, pinyin } = BRANCHES[branch];
+  const tone = selected ? "onBrand" : "ink";
+  return (
+    <GridChoice
+      testID={`hour-${pinyin}`}
+      spoken={`${pinyin}, ${times}`}
+      selected={selected}
+      onPress={() => onPick(picked)}
+    >
+      <Label variant="strong" tone={tone}>
+        <Label hanzi tone={tone}>
+          {hanzi}
+        </Label>
+        {` ${pinyin}`}
+      </Label>
+      <Label variant="caption" tone={selected ? "onBrand" : "inkSoft"} className="text-center">
+        {times}
+      </Label>
+    </GridChoice>
+  );
+});
+
 interface HourPickerProps {
   epochDay: number;
   basis: TimeBasis;
   selectedBranch?: number;
-  onPick: (time: Omit<WhenText, "date">) => void;
+  onPick: (time: PickedTime) => void;
 }
 
 /** The day's double hours with their times by the clock, also in solar mode. */
-export const HourPicker = memo(function HourPicker({
-  epochDay,
-  basis,
-  selectedBranch,
-  onPick,
-}: HourPickerProps): ReactElement {
+export function HourPicker({ epochDay, basis, selectedBranch, onPick }: HourPickerProps): ReactElement {
   const { t } = useTranslation();
-  const choices = useMemo(() => {
+  const tiles = useMemo(() => {
     const byClock = (instantMs: number): string => clockTimeOf(momentAt(instantMs, basis).clock.msOfDay);
-    return hourChoices(epochDay, basis).map((choice) => ({
-      ...choice,
-      times: `${byClock(choice.startMs)}–${byClock(choice.endMs)}`,
-    }));
+    return hourChoices(epochDay, basis).map(({ branch, startMs, endMs, middleMs }) => {
+      const { time, secondOccurrence } = whenTextAt(middleMs, basis.timeZone);
+      return { branch, time, secondOccurrence, times: `${byClock(startMs)}–${byClock(endMs)}` };
+    });
   }, [epochDay, basis]);
-
-  function pick(instantMs: number): void {
-    const { time, secondOccurrence } = whenTextAt(instantMs, basis.timeZone);
-    onPick({ time, secondOccurrence });
-  }
 
   return (
     <View role="radiogroup" aria-label={t("datePlace.doubleHour")} className="-mx-0.5 flex-row flex-wrap">
-      {choices.map(({ branch, times, middleMs }) => {
-        const { hanzi, pinyin } = BRANCHES[branch];
-        const selected = branch === selectedBranch;
-        const tone = selected ? "onBrand" : "ink";
-        return (
-          <GridChoice
-            key={branch}
-            testID={`hour-${pinyin}`}
-            spoken={`${pinyin}, ${times}`}
-            selected={selected}
-            onPress={() => pick(middleMs)}
-          >
-            <Label variant="strong" tone={tone}>
-              <Label hanzi tone={tone}>
-                {hanzi}
-              </Label>
-              {` ${pinyin}`}
-            </Label>
-            <Label variant="caption" tone={selected ? "onBrand" : "inkSoft"} className="text-center">
-              {times}
-            </Label>
-          </GridChoice>
-        );
-      })}
+      {tiles.map((tile) => (
+        <HourTile key={tile.branch} {...tile} selected={tile.branch === selectedBranch} onPick={onPick} />
+      ))}
     </View>
   );
-});
+}

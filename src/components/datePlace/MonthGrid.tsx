@@ -1,30 +1,37 @@
-import { useMemo, type ReactElement } from "react";
+import { memo, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import Calendar from "react-native-calendars/src/calendar";
 import { Label } from "@/components/ui/Label";
-import { cyclic, range } from "@/lib/core/arithmetic";
-import { civilDateOf, clockTimeOf } from "@/lib/core/calendar/civil";
+import { cyclic, mod, range } from "@/lib/core/arithmetic";
+import { civilDateOf, clockTimeOf, epochDayOf } from "@/lib/core/calendar/civil";
 import { termsBetween } from "@/lib/core/calendar/dayChoices";
 import { dayPillar, pillarPinyin } from "@/lib/core/calendar/sexagenary";
-import { deviceWeekStart } from "@/lib/device/locale";
+import { deviceWeekStart } from "@/lib/device/weekStart";
 import { dateWindow, isWithin } from "@/lib/edition";
 import { useFormat } from "@/lib/hooks/useFormat";
-import { DayCell, PickDayContext, type DayMarking } from "./DayCell";
+import { DayCell, type DayMarking } from "./DayCell";
 import { daysOf } from "./months";
 
-export interface MonthGridProps {
+interface MonthGridProps {
   month: number;
-  selectedDay?: number;
   today: number;
   timeZone: string;
-  /** Also for a locked day. */
-  onPick: (epochDay: number) => void;
 }
 
 const DAYS_PER_WEEK = 7;
 const THEME = { calendarBackground: "transparent", weekVerticalMargin: 0 };
 const FLUSH = { paddingLeft: 0, paddingRight: 0 };
+
+const DAYS_PER_400_YEARS = 146_097;
+const FIRST_TWIN_DAY = epochDayOf("2100-01-01");
+
+/**
+ * The library counts a month's days in the device's zone, and so loses December 1994 in Kiritimati,
+ * which skipped its last day. It is given the same month of a future 400-year cycle, which has no history.
+ */
+const twinDate = (epochDay: number): string =>
+  civilDateOf(FIRST_TWIN_DAY + mod(epochDay - FIRST_TWIN_DAY, DAYS_PER_400_YEARS));
 
 function Weekdays({ firstDay }: { firstDay: number }): ReactElement {
   const { shortWeekdays } = useFormat();
@@ -39,29 +46,26 @@ function Weekdays({ firstDay }: { firstDay: number }): ReactElement {
   );
 }
 
-/** One month's days, and under them its solar terms. */
-export function MonthGrid({ month, selectedDay, today, timeZone, onPick }: MonthGridProps): ReactElement {
+/** One month's days, and under them its solar terms. It needs a `DaySelectionContext`. */
+export const MonthGrid = memo(function MonthGrid({ month, today, timeZone }: MonthGridProps): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
-  const { firstDay, lastDay } = useMemo(() => daysOf(month), [month]);
-  const terms = useMemo(() => termsBetween(firstDay, lastDay, timeZone), [firstDay, lastDay, timeZone]);
+  const { firstDay, lastDay } = daysOf(month);
+  const terms = termsBetween(firstDay, lastDay, timeZone);
 
   function markingOf(epochDay: number): DayMarking {
     const locked = !isWithin(dateWindow(today), epochDay);
-    const selected = epochDay === selectedDay && !locked;
     const term = terms.find(({ moment }) => moment.clock.epochDay === epochDay)?.term;
     const date = format.date(epochDay, "long");
     const spoken = [
       locked ? t("common.lockedItem", { name: date }) : `${date}, ${pillarPinyin(dayPillar(epochDay))}`,
       term !== undefined && format.solarTerm(term),
       epochDay === today && t("datePlace.today"),
-      selected && t("datePlace.selected"),
     ];
     const accessibilityLabel = spoken.filter(Boolean).join(", ");
     return {
       epochDay,
       locked,
-      selected,
       today: epochDay === today,
       marked: term !== undefined,
       accessibilityLabel,
@@ -73,21 +77,19 @@ export function MonthGrid({ month, selectedDay, today, timeZone, onPick }: Month
     <View className="gap-1.5">
       {/* Into the gutter, so that seven days are each 44 wide on the narrowest phone. */}
       <View className="-mx-2">
-        <PickDayContext value={onPick}>
-          <Calendar
-            // A new calendar for each month: the library would announce a change in English.
-            key={month}
-            testID="calendar"
-            current={civilDateOf(firstDay)}
-            firstDay={deviceWeekStart()}
-            hideExtraDays
-            customHeader={Weekdays}
-            dayComponent={DayCell}
-            markedDates={Object.fromEntries(days.map((day) => [civilDateOf(day), markingOf(day)]))}
-            theme={THEME}
-            style={FLUSH}
-          />
-        </PickDayContext>
+        <Calendar
+          // A new calendar for each month: the library would announce a change in English.
+          key={month}
+          testID="calendar"
+          current={twinDate(firstDay)}
+          firstDay={deviceWeekStart()}
+          hideExtraDays
+          customHeader={Weekdays}
+          dayComponent={DayCell}
+          markedDates={Object.fromEntries(days.map((day) => [twinDate(day), markingOf(day)]))}
+          theme={THEME}
+          style={FLUSH}
+        />
       </View>
       <View testID="month-terms" className="flex-row flex-wrap gap-x-4">
         {terms.map(({ term, moment: { clock } }) => (
@@ -101,4 +103,4 @@ export function MonthGrid({ month, selectedDay, today, timeZone, onPick }: Month
       </View>
     </View>
   );
-}
+});

@@ -1,6 +1,6 @@
 import Clock from "lucide-react-native/icons/clock";
 import Sun from "lucide-react-native/icons/sun";
-import { useCallback, type ReactElement } from "react";
+import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { LongitudeField } from "@/components/fields/LongitudeField";
@@ -23,19 +23,13 @@ export function PlaceSection({ form, sections }: SectionProps): ReactElement {
   const { place, basis, moment } = form;
   const choices = usePlaceChoices(form.changePlace);
 
-  // The matches need the room below the field.
-  const startSearch = useCallback(() => {
-    sections.enter("search");
-    sections.reveal("search");
-  }, [sections]);
-
   return (
     <>
       <GroupHeading minor title={t("datePlace.place")} />
       <View ref={sections.mark("search")} className="gap-2">
-        <PlaceSearchField onFocus={startSearch} onPick={choices.pickTown} />
+        <PlaceSearchField onFocus={sections.enter.search} onPick={choices.pickTown} />
         <LocateButton status={choices.locateStatus} onPress={choices.locate} />
-        <ZoneCard place={place} timeZone={basis.timeZone} onReturn={() => choices.returnToDevice(place)} />
+        <ZoneCard place={place} timeZone={basis.timeZone} onReturn={choices.returnToDevice} />
       </View>
       <GroupHeading minor title={t("datePlace.mode")} />
       <ChipGroup label={t("datePlace.mode")}>
@@ -54,7 +48,7 @@ export function PlaceSection({ form, sections }: SectionProps): ReactElement {
         <LongitudeField
           text={place.longitude}
           submitted={form.submitted}
-          onFocus={() => sections.enter("longitude")}
+          onFocus={sections.enter.longitude}
           onChange={choices.typeLongitude}
         />
         {moment && <SolarPreview moment={moment} />}

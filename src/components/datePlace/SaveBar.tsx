@@ -8,16 +8,19 @@ import { fourPillars, pillarPinyin } from "@/lib/core/calendar/sexagenary";
 import { useFormat } from "@/lib/hooks/useFormat";
 import type { Moment } from "@/types/calendar";
 
+/** The bar stands above the keyboard, where large text would leave no room for the field. */
+const MAX_GROWTH = 1.2;
+
 function Outcome({ moment }: { moment: Moment }): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const { day, hour } = fourPillars(moment);
   return (
     <>
-      <Label variant="strong">
+      <Label variant="strong" maxFontSizeMultiplier={MAX_GROWTH}>
         {`${format.date(moment.clock.epochDay, "full")} · ${clockTimeOf(moment.clock.msOfDay)}`}
       </Label>
-      <Label variant="caption" tone="inkSoft">
+      <Label variant="caption" tone="inkSoft" maxFontSizeMultiplier={MAX_GROWTH}>
         {t("datePlace.pillars", { day: pillarPinyin(day), hour: pillarPinyin(hour) })}
       </Label>
     </>
@@ -38,7 +41,7 @@ export function SaveBar({ moment, onSave }: SaveBarProps): ReactElement {
         {moment ? (
           <Outcome moment={moment} />
         ) : (
-          <Label variant="caption" tone="inkSoft">
+          <Label variant="caption" tone="inkSoft" maxFontSizeMultiplier={MAX_GROWTH}>
             {t("datePlace.incomplete")}
           </Label>
         )}

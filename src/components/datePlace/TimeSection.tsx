@@ -1,5 +1,5 @@
 import Clock from "lucide-react-native/icons/clock";
-import type { ReactElement } from "react";
+import { useDeferredValue, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { AmbiguityNotice } from "@/components/fields/AmbiguityNotice";
@@ -34,13 +34,16 @@ export function TimeSection({ form, sections }: SectionProps): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const { when, date, time, basis, moment, changeWhen } = form;
+  // The twelve tiles follow a moment later, so that they do not hold up a tap or a keystroke.
+  const hoursDay = useDeferredValue(date === undefined ? form.today : epochDayOf(date));
+  const hoursBasis = useDeferredValue(basis);
   return (
     <View ref={sections.mark("time")} className="gap-3">
       <TimeField
         label={t("datePlace.clockTime", { zone: form.place.placeName ?? format.zone(basis.timeZone) })}
         text={when.time}
         submitted={form.submitted}
-        onFocus={() => sections.enter("time")}
+        onFocus={sections.enter.time}
         onChange={(text) => changeWhen({ time: text })}
         trailing={
           <Button
@@ -63,8 +66,8 @@ export function TimeSection({ form, sections }: SectionProps): ReactElement {
         />
       )}
       <HourPicker
-        epochDay={date === undefined ? form.today : epochDayOf(date)}
-        basis={basis}
+        epochDay={hoursDay}
+        basis={hoursBasis}
         selectedBranch={moment ? hourPillar(doubleHourOf(moment.effective)).branch : undefined}
         onPick={changeWhen}
       />

@@ -1,6 +1,6 @@
 import MapPin from "lucide-react-native/icons/map-pin";
 import Smartphone from "lucide-react-native/icons/smartphone";
-import type { ReactElement } from "react";
+import { memo, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { Button } from "@/components/ui/Button";
@@ -12,11 +12,11 @@ import type { PlaceDraft } from "./draft";
 interface ZoneCardProps {
   place: PlaceDraft;
   timeZone: string;
-  onReturn: () => void;
+  onReturn: (place: PlaceDraft) => void;
 }
 
 /** Whose clock the date and time are read by. */
-export function ZoneCard({ place, timeZone, onReturn }: ZoneCardProps): ReactElement {
+export const ZoneCard = memo(function ZoneCard({ place, timeZone, onReturn }: ZoneCardProps): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const isChosen = place.timeZone !== null;
@@ -38,9 +38,9 @@ export function ZoneCard({ place, timeZone, onReturn }: ZoneCardProps): ReactEle
           testID="use-device-zone"
           variant="outline"
           label={t("datePlace.zone.back")}
-          onPress={onReturn}
+          onPress={() => onReturn(place)}
         />
       )}
     </View>
   );
-}
+});

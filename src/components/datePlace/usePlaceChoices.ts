@@ -39,6 +39,8 @@ export function usePlaceChoices(changePlace: (changes: Partial<PlaceDraft>) => v
     [changePlace],
   );
 
+  const typeLongitude = useCallback((longitude: string) => choose({ longitude }), [choose]);
+
   const pickTown = useCallback(
     ({ name, lng, timezone }: PlaceResult) =>
       choose({ placeName: name, longitude: longitudeText(lng, decimalMark), timeZone: timezone }),
@@ -62,18 +64,21 @@ export function usePlaceChoices(changePlace: (changes: Partial<PlaceDraft>) => v
     });
   }, [choose, decimalMark, language]);
 
-  function returnToDevice({ timeZone, placeName, useDeviceLocation }: PlaceDraft): void {
-    const { nowMs, deviceZone } = useClock.getState();
-    const offsetOf = (zone: string): number => zonePeriodAt(zone, nowMs).offsetMs;
-    // A far town's longitude under the device's clock would give a wrong solar time, and look right.
-    const isFarTown =
-      placeName !== null && !useDeviceLocation && offsetOf(timeZone ?? deviceZone) !== offsetOf(deviceZone);
-    choose(isFarTown ? { timeZone: null, longitude: "" } : { timeZone: null, useDeviceLocation });
-  }
+  const returnToDevice = useCallback(
+    ({ timeZone, placeName, useDeviceLocation }: PlaceDraft) => {
+      const { nowMs, deviceZone } = useClock.getState();
+      const offsetOf = (zone: string): number => zonePeriodAt(zone, nowMs).offsetMs;
+      // A far town's longitude under the device's clock would give a wrong solar time, and look right.
+      const isFarTown =
+        placeName !== null && !useDeviceLocation && offsetOf(timeZone ?? deviceZone) !== offsetOf(deviceZone);
+      choose(isFarTown ? { timeZone: null, longitude: "" } : { timeZone: null, useDeviceLocation });
+    },
+    [choose],
+  );
 
   return {
     locateStatus,
-    typeLongitude: (longitude) => choose({ longitude }),
+    typeLongitude,
     pickTown,
     locate,
     returnToDevice,

@@ -1,4 +1,4 @@
-import type { ReactElement } from "react";
+import { memo, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { Label } from "@/components/ui/Label";
@@ -32,7 +32,13 @@ function isBlamed(part: DatePart, cause: DateCause | undefined, text: DateText):
 }
 
 /** Day, month and year in the language's order. The form reads them with `parseDate`. */
-export function DateFields({ text, onChange, range, submitted, onFocus }: DateFieldsProps): ReactElement {
+export const DateFields = memo(function DateFields({
+  text,
+  onChange,
+  range,
+  submitted,
+  onFocus,
+}: DateFieldsProps): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const cause = useShownCause(parseDate(text, range).cause, text, submitted);
@@ -74,4 +80,4 @@ export function DateFields({ text, onChange, range, submitted, onFocus }: DateFi
       )}
     </View>
   );
-}
+});

@@ -1,5 +1,5 @@
 import ArrowLeftRight from "lucide-react-native/icons/arrow-left-right";
-import type { ReactElement } from "react";
+import { memo, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { Button } from "@/components/ui/Button";
 import { LabelledInput } from "@/components/ui/LabelledInput";
@@ -19,7 +19,7 @@ interface LongitudeFieldProps {
 }
 
 /** May stay empty. The form reads it with `parseLongitude`, and starts it with `longitudeText`. */
-export function LongitudeField({
+export const LongitudeField = memo(function LongitudeField({
   text,
   onChange,
   submitted,
@@ -58,4 +58,4 @@ export function LongitudeField({
       }
     />
   );
-}
+});

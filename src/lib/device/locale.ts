@@ -1,6 +1,5 @@
 /** What the device says about its language and time zone. */
 import { getCalendars, getLocales } from "expo-localization";
-import { Platform } from "react-native";
 import { LANGUAGES } from "@/constants/choices";
 import { MS_PER_MINUTE } from "@/lib/core/calendar/units";
 import { isTimeZone, offsetName } from "@/lib/core/calendar/zones";
@@ -18,13 +17,4 @@ export function deviceLanguage(): Language {
 export function deviceTimeZone(): string {
   const named = getCalendars()[0]?.timeZone;
   return isTimeZone(named) ? named : offsetName(-new Date().getTimezoneOffset() * MS_PER_MINUTE);
-}
-
-const MONDAY = 1;
-
-/** The first day of the week; 0 is Sunday. Phones count from Sunday as 1, browsers from Monday. */
-export function deviceWeekStart(): number {
-  const first = getCalendars()[0]?.firstWeekday;
-  if (!first) return MONDAY;
-  return Platform.OS === "web" ? first % 7 : first - 1;
 }
