@@ -1,10 +1,13 @@
 import { useMemo, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { useWindowDimensions, View } from "react-native";
+import { useShallow } from "zustand/react/shallow";
 import { Card } from "@/components/ui/Card";
 import { Label } from "@/components/ui/Label";
 import { Spotlight } from "@/components/ui/Spotlight";
-import { POSITIONS, SLOTS, TEN_GODS } from "@/constants/bazi";
+import { SLOTS, TEN_GODS } from "@/constants/bazi";
+import { useSlots } from "@/lib/stores/slots.store";
+import type { Position } from "@/types/bazi";
 import { ChartBasis } from "./ChartBasis";
 import { ChartNotices } from "./ChartNotices";
 import { EmptySlot } from "./EmptySlot";
@@ -32,9 +35,15 @@ export function ChartPair({ filled }: { filled: readonly FilledSlot[] }): ReactE
   const { t } = useTranslation();
   const { width, height } = useWindowDimensions();
   const layout = useMemo(() => gridLayoutFor(width, height), [width, height]);
-  const rowHeights = POSITIONS.map((position) =>
-    Math.max(...filled.map(({ casting }) => rowHeight(layout, casting.chart[position]))),
-  );
+  const tallest = (position: Position): number =>
+    Math.max(...filled.map(({ casting }) => rowHeight(layout, casting.chart[position])));
+  const rowHeights = {
+    year: tallest("year"),
+    month: tallest("month"),
+    day: tallest("day"),
+    hour: tallest("hour"),
+  };
+  const keys = useSlots(useShallow((slots) => SLOTS.map((id) => slots[id].key)));
   const columns = SLOTS.map((id) => ({ id, slot: filled.find((slot) => slot.id === id) ?? null }));
 
   return (
@@ -46,11 +55,11 @@ export function ChartPair({ filled }: { filled: readonly FilledSlot[] }): ReactE
           ))}
         </Spotlight>
         <View className="flex-row gap-px bg-hairline">
-          {columns.map(({ id, slot }) => (
-            <View key={id} testID={`chart-${id}`} className="flex-1 bg-panel">
+          {columns.map(({ id, slot }, column) => (
+            <View key={keys[column]} testID={`chart-${id}`} className="flex-1 bg-panel">
               {slot ? (
                 <>
-                  <PillarColumn slot={slot} layout={layout} rowHeights={rowHeights} />
+                  <PillarColumn slot={slot} layout={layout} {...rowHeights} />
                   <ChartBasis slot={slot} />
                 </>
               ) : (

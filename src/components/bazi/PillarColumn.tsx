@@ -7,28 +7,28 @@ import { Glyph } from "@/components/ui/Glyph";
 import { Label } from "@/components/ui/Label";
 import { POSITIONS } from "@/constants/bazi";
 import { isInDoubt } from "@/lib/core/bazi/casting";
+import type { Position } from "@/types/bazi";
 import type { GridLayout } from "./gridLayout";
 import { PillarFigure } from "./PillarFigure";
 import type { FilledSlot } from "./useFilledSlot";
 import { spokenPillar } from "./wording";
 
-interface PillarColumnProps {
+/** Each position takes the height of its row, which both charts share so that they line up. */
+interface PillarColumnProps extends Record<Position, number> {
   slot: FilledSlot;
   layout: GridLayout;
-  /** Year to hour, shared by both charts so that their rows line up. */
-  rowHeights: readonly number[];
 }
 
 /** One chart, from year to hour. */
 export const PillarColumn = memo(function PillarColumn({
   slot: { id, casting },
   layout,
-  rowHeights,
+  ...rowHeights
 }: PillarColumnProps): ReactElement {
   const { t } = useTranslation();
   return (
     <View role="group" aria-label={t("bazi.slot.title", { slot: id })}>
-      {POSITIONS.map((position, row) => {
+      {POSITIONS.map((position) => {
         const pillars = casting.chart[position];
         const inDoubt = isInDoubt(casting, position);
         const title = t(`terms.pillar.${position}`);
@@ -37,7 +37,7 @@ export const PillarColumn = memo(function PillarColumn({
             key={position}
             testID={`pillar-${id}-${position}`}
             className={`border-b border-hairline ${inDoubt ? "bg-caution/5" : "bg-transparent"}`}
-            style={{ height: rowHeights[row] }}
+            style={{ height: rowHeights[position] }}
           >
             {pillars.map((pillar, choice) => (
               <Pressable

@@ -1,5 +1,5 @@
 import ChevronDown from "lucide-react-native/icons/chevron-down";
-import type { ReactElement } from "react";
+import { memo, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { Pressable, View } from "react-native";
 import { Glyph } from "@/components/ui/Glyph";
@@ -12,7 +12,13 @@ import type { FilledSlot } from "./useFilledSlot";
 import { slotName } from "./wording";
 
 /** Whose chart stands below, on the hero's ground. Opens the sheet that fills the slot. */
-export function SlotHeading({ id, slot }: { id: SlotId; slot: FilledSlot | null }): ReactElement {
+export const SlotHeading = memo(function SlotHeading({
+  id,
+  slot,
+}: {
+  id: SlotId;
+  slot: FilledSlot | null;
+}): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const chart = t("bazi.slot.title", { slot: id });
@@ -59,4 +65,4 @@ export function SlotHeading({ id, slot }: { id: SlotId; slot: FilledSlot | null 
       )}
     </Pressable>
   );
-}
+});

@@ -4,6 +4,8 @@ import type { SlotId, SlotSource } from "@/types/bazi";
 import type { TimeMode } from "@/types/calendar";
 
 interface Slot {
+  /** Goes along in a swap, so that a drawn chart is moved rather than drawn again. */
+  readonly key: number;
   readonly source: SlotSource | null;
   /** Null follows the app's time mode. */
   readonly mode: TimeMode | null;
@@ -11,13 +13,13 @@ interface Slot {
   readonly typed?: BirthText;
 }
 
-const EMPTY: Slot = { source: null, mode: null };
+const empty = (key: number): Slot => ({ key, source: null, mode: null });
 
 /** BaZi's two slots. Never stored, so the next launch shows nobody's birth. */
-export const useSlots = create<Readonly<Record<SlotId, Slot>>>(() => ({ A: EMPTY, B: EMPTY }));
+export const useSlots = create<Readonly<Record<SlotId, Slot>>>(() => ({ A: empty(0), B: empty(1) }));
 
 export function fillSlot(id: SlotId, source: SlotSource): void {
-  useSlots.setState((slots) => ({ [id]: { source, mode: slots[id].mode } }));
+  useSlots.setState((slots) => ({ [id]: { ...slots[id], source, typed: undefined } }));
 }
 
 export function setSlotMode(id: SlotId, mode: TimeMode): void {
@@ -29,7 +31,7 @@ export function keepTyped(id: SlotId, typed: BirthText): void {
 }
 
 export function clearSlot(id: SlotId): void {
-  useSlots.setState({ [id]: EMPTY });
+  useSlots.setState((slots) => ({ [id]: empty(slots[id].key) }));
 }
 
 export function swapSlots(): void {

@@ -37,29 +37,37 @@ const ExtraCards = memo(function ExtraCards({ filled }: ExtraProps): ReactElemen
   ));
 });
 
-/** The paid charts, or their locks. */
-export function Extras({ filled }: ExtraProps): ReactElement {
+const LockedExtras = memo(function LockedExtras(): ReactElement[] {
+  const { t } = useTranslation();
+  return EXTRAS.map(({ id, icon }) => (
+    <LockedRow
+      key={id}
+      testID={`locked-${id}`}
+      feature="baziExtras"
+      icon={icon}
+      title={t(`bazi.${id}.title`)}
+    />
+  ));
+});
+
+function OpenExtras({ filled }: ExtraProps): ReactElement {
   const { t } = useTranslation();
   // They lie below the fold, so the pillars are painted first.
   const deferred = useDeferredValue(filled, NONE);
+  return deferred.length > 0 ? (
+    <ExtraCards filled={deferred} />
+  ) : (
+    <Label tone="inkSoft">{t("bazi.extras.waiting")}</Label>
+  );
+}
+
+/** The paid charts, or their locks. */
+export function Extras({ filled }: ExtraProps): ReactElement {
+  const { t } = useTranslation();
   return (
     <>
       <GroupHeading title={t("bazi.extras.title")} />
-      {isLocked("baziExtras") ? (
-        EXTRAS.map(({ id, icon }) => (
-          <LockedRow
-            key={id}
-            testID={`locked-${id}`}
-            feature="baziExtras"
-            icon={icon}
-            title={t(`bazi.${id}.title`)}
-          />
-        ))
-      ) : deferred.length > 0 ? (
-        <ExtraCards filled={deferred} />
-      ) : (
-        <Label tone="inkSoft">{t("bazi.extras.waiting")}</Label>
-      )}
+      {isLocked("baziExtras") ? <LockedExtras /> : <OpenExtras filled={filled} />}
     </>
   );
 }
