@@ -1,0 +1,52 @@
+import { expect, openApp, test } from "./support/app";
+
+test("check 6: in the free Yi Jing the Lung shows points and the Stomach a lock", async ({ page }) => {
+  await openApp(page, { path: "/yi-jing" });
+  // 110110 against 111000, and against the Mao month's 111100.
+  await expect(page.getByTestId("favourable-main")).toHaveText(["LU9", "LU7", "LU8"]);
+  await expect(page.getByTestId("favourable-additional")).toHaveText(["LI3", "LI4", "LI5"]);
+  await expect(page.getByTestId("seasonal-main")).toHaveText(["LU9", "LU8"]);
+  await page.getByRole("radio", { name: "Large Intestine" }).tap();
+  await expect(page.getByTestId("seasonal-main")).toHaveText(["LI3", "LI5"]);
+
+  const stomach = page.getByRole("radio", { name: "Stomach, in the paid edition" });
+  await expect(stomach.locator("svg")).toBeVisible();
+  await stomach.tap();
+  await expect(page.getByTestId("wanted-yiJing")).toBeVisible();
+  await expect(page.getByTestId("seasonal-main")).toHaveText(["LI3", "LI5"]);
+});
+
+test("a link to a locked channel's hexagram leads to the Upgrade sheet", async ({ page }) => {
+  await openApp(page, { path: "/hexagram?channel=ST" });
+  await expect(page.getByTestId("wanted-yiJing")).toBeVisible();
+  await expect(page.getByTestId("hexagram-picker")).toHaveCount(0);
+});
+
+test("both hexagrams can be chosen, are kept, and can be reset", async ({ page }) => {
+  await openApp(page, { edition: "paid", path: "/yi-jing" });
+  await page.getByRole("radio", { name: "Stomach" }).tap();
+  await page.getByRole("button", { name: "Choose the favourable hexagram" }).tap();
+  await page.getByRole("radio", { name: "12 Pǐ" }).tap();
+  // 001001 against 000111.
+  await expect(page.getByTestId("favourable-main")).toHaveText(["ST43", "ST42", "ST41"]);
+  await page.getByTestId("yijing-own").tap();
+  await page.getByRole("radio", { name: "12 Pǐ" }).tap();
+  await expect(page.getByTestId("yijing-favourable")).toContainText("no line gives a point");
+
+  await page.reload();
+  await expect(page.getByTestId("yijing-own")).toContainText("58 Duì");
+  await page.getByRole("radio", { name: "Stomach" }).tap();
+  await expect(page.getByTestId("yijing-favourable")).toContainText("no line gives a point");
+  await page.getByTestId("yijing-own").tap();
+  await page.getByRole("button", { name: "Reset to 52 Gèn" }).tap();
+  await expect(page.getByTestId("favourable-additional")).toHaveText(["SP3", "SP4", "SP5"]);
+});
+
+test("the seasonal hexagram turns at the solar term, not at midnight", async ({ page }) => {
+  // Minor Cold fell at 08:23:09 UTC.
+  await openApp(page, { path: "/yi-jing", now: "2026-01-05T08:10:00Z" });
+  await expect(page.getByTestId("yijing-seasonal")).toContainText("24 Fù");
+  await page.clock.fastForward("15:00");
+  await expect(page.getByTestId("yijing-seasonal")).toContainText("19 Lín");
+  await expect(page.getByTestId("yijing-seasonal")).toContainText("Chou 丑 month, from Minor Cold");
+});
