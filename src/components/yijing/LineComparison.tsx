@@ -34,12 +34,12 @@ export function LineComparison({ channel, own, target, changes }: LineComparison
     <View accessible role="img" aria-label={spoken} className="w-full max-w-[340px] gap-1.5 self-center">
       <View className="flex-row justify-between gap-3 pl-7 pr-2">
         <View className="flex-1">
-          <Label variant="caption" tone="inkSoft">
+          <Label variant="caption" tone="inkSoft" numberOfLines={1}>
             {labels.name(channel)}
           </Label>
           <HexagramName hexagram={own} />
         </View>
-        <View className="flex-1">
+        <View className="max-w-[55%]">
           <Label variant="caption" tone="inkSoft" className="text-right">
             {t("yijing.target")}
           </Label>
