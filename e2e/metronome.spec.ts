@@ -59,6 +59,8 @@ test("the slider reaches 30 and 240, and the buttons step by one", async ({ page
   await openMetronome(page);
   const slider = page.getByRole("slider", { name: "Tempo" });
   const { width } = (await slider.boundingBox())!;
+  // The library's track has no width until it has been measured.
+  await expect(slider.locator("[role=slider]")).toHaveCSS("width", `${width}px`);
   await slider.tap({ position: { x: width - 2, y: 6 } });
   await expect(slider).toHaveAttribute("aria-valuenow", "240");
   await expect(button(page, "Faster")).toBeDisabled();

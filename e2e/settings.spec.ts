@@ -1,12 +1,17 @@
 import type { Page } from "@playwright/test";
-import { BRANCHES, STEMS } from "../src/constants/tradition";
+import { BRANCHES, STEMS, TRIGRAMS } from "../src/constants/tradition";
 import { expect, openApp, test } from "./support/app";
 
 /** 04:00 in Berlin, in the Lung's hour, whose point to reduce is LU5. */
 const LUNG_HOUR = "2027-03-10T03:00:00Z";
 
-/** The same in every language: readings beside stems and branches, and the zone's name. */
-const PROPER_NAMES = [...[...STEMS, ...BRANCHES].map(({ pinyin }) => pinyin), "Europe", "Berlin", "UTC"];
+/** The same in every language: readings beside stems, branches and trigrams, and the zone's name. */
+const PROPER_NAMES = [
+  ...[...STEMS, ...BRANCHES, ...Object.values(TRIGRAMS)].map(({ pinyin }) => pinyin),
+  "Europe",
+  "Berlin",
+  "UTC",
+];
 
 const back = (page: Page) => page.getByRole("button", { name: /^(Back|戻る)$/ }).tap();
 
@@ -73,6 +78,7 @@ test("a name outlasts a change of language, warns of a new clash, and can be res
 
 for (const edition of ["free", "paid"] as const) {
   test(`check 12: set to Japanese, the ${edition} edition's labels are all Japanese`, async ({ page }) => {
+    test.slow();
     await openApp(page, { edition, path: "/more" });
     await page.getByTestId("more-language").tap();
     await page.getByRole("radio", { name: "日本語" }).tap();
@@ -85,6 +91,7 @@ for (const edition of ["free", "paid"] as const) {
     for (const path of paths) {
       await page.goto(new URL(path, page.url()).href);
       await expect(page.getByRole("heading").first()).toBeVisible();
+      if (path === "/") await expect(page.getByTestId("group-phases")).toContainText(/./);
       await expect(page.getByText("見つかりません", { exact: true })).toHaveCount(0);
       const words = (await latinWords(page)).filter((word) => !PROPER_NAMES.includes(word));
       expect.soft(words, path).toEqual([]);

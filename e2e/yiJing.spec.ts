@@ -50,3 +50,14 @@ test("the seasonal hexagram turns at the solar term, not at midnight", async ({ 
   await expect(page.getByTestId("yijing-seasonal")).toContainText("19 Lín");
   await expect(page.getByTestId("yijing-seasonal")).toContainText("Chou 丑 month, from Minor Cold");
 });
+
+test("a date chosen on Date & Place shows on Yi Jing, until Now", async ({ page }) => {
+  await openApp(page, { path: "/yi-jing" });
+  await page.getByTestId("yijing-date").tap();
+  await page.getByTestId("calendar.day_2027-03-04").tap();
+  await page.getByTestId("save-date-place").tap();
+  await expect(page.getByTestId("yijing-date")).toHaveText("Thu 4 Mar 2027 · 10:30");
+  await expect(page.getByTestId("yijing-seasonal")).toContainText("11 Tài");
+  await page.getByRole("button", { name: "Now", exact: true }).tap();
+  await expect(page.getByTestId("yijing-seasonal")).toContainText("34 Dàzhuàng");
+});

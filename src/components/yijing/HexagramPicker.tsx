@@ -121,6 +121,7 @@ export function HexagramPicker({
           data={balancedFirst ? BALANCED_FIRST : IN_ORDER}
           renderItem={renderRow}
           initialNumToRender={3}
+          maxToRenderPerBatch={2}
           contentContainerStyle={COLUMN}
         />
       </View>
