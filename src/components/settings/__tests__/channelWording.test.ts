@@ -1,4 +1,4 @@
-import fc from "fast-check";
+import * as fc from "fast-check";
 import { LANGUAGES } from "@/constants/choices";
 import { i18n, speak } from "@/lib/i18n";
 import { channelNameSchema } from "@/lib/persistence/schemas";

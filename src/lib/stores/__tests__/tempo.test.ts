@@ -1,6 +1,6 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { Directory, File, Paths } from "expo-file-system";
-import fc from "fast-check";
+import * as fc from "fast-check";
 import { clickTimesMs } from "@test/clickTimes";
 import { audio, resetAudio } from "@test/stand-ins/audio";
 import { installClickAsset } from "@test/stand-ins/clickAsset";

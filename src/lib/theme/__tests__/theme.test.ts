@@ -1,4 +1,4 @@
-import fc from "fast-check";
+import * as fc from "fast-check";
 import { PALETTES, THEME_COLORS, TONES, type Palette, type Scheme } from "@/constants/palette";
 import { blend, contrastRatio } from "../contrast";
 import { resolvePalette } from "../resolvePalette";

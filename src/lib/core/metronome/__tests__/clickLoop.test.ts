@@ -1,5 +1,5 @@
 import { readFileSync } from "node:fs";
-import fc from "fast-check";
+import * as fc from "fast-check";
 import { clickTimesMs, readWav } from "@test/clickTimes";
 import { CHANNELS } from "@/constants/tradition";
 import { clickLoop } from "../clickLoop";

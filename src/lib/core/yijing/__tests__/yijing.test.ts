@@ -1,4 +1,4 @@
-import fc from "fast-check";
+import * as fc from "fast-check";
 import expected from "@test/fixtures/hexagrams.json";
 import { BRANCHES, CHANNELS } from "@/constants/tradition";
 import { changingLines } from "../changingLines";
