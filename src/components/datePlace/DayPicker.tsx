@@ -2,7 +2,7 @@ import ChevronDown from "lucide-react-native/icons/chevron-down";
 import ChevronLeft from "lucide-react-native/icons/chevron-left";
 import ChevronRight from "lucide-react-native/icons/chevron-right";
 import ChevronUp from "lucide-react-native/icons/chevron-up";
-import { memo, useState, type ReactElement } from "react";
+import { memo, useDeferredValue, useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { Button } from "@/components/ui/Button";
@@ -32,6 +32,8 @@ export const DayPicker = memo(function DayPicker({
   const [month, setMonth] = useState(monthOf(selectedDay ?? today));
   const [isJumping, setJumping] = useState(false);
   const [followedDay, setFollowedDay] = useState(selectedDay);
+  // The title answers a tap at once, and quick taps skip the months between.
+  const drawnMonth = useDeferredValue(month);
 
   function show(chosen: number): void {
     setMonth(chosen);
@@ -79,7 +81,7 @@ export const DayPicker = memo(function DayPicker({
         <MonthJump month={month} onStep={setMonth} onPick={show} />
       ) : (
         <DaySelectionContext value={{ selectedDay, selectedWord: t("datePlace.selected"), onPick }}>
-          <MonthGrid month={month} today={today} timeZone={timeZone} />
+          <MonthGrid month={drawnMonth} today={today} timeZone={timeZone} />
         </DaySelectionContext>
       )}
     </View>

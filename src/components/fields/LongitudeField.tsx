@@ -14,8 +14,6 @@ interface LongitudeFieldProps {
   submitted?: boolean;
   onFocus?: () => void;
   label?: string;
-  /** Shown until there is a longitude to read back. */
-  hint?: string;
 }
 
 /** May stay empty. The form reads it with `parseLongitude`, and starts it with `longitudeText`. */
@@ -24,7 +22,6 @@ export const LongitudeField = memo(function LongitudeField({
   onChange,
   submitted,
   label,
-  hint,
   onFocus,
 }: LongitudeFieldProps): ReactElement {
   const { t } = useTranslation();
@@ -38,9 +35,7 @@ export const LongitudeField = memo(function LongitudeField({
       value={text}
       error={shown && t(`fields.longitude.error.${shown}`)}
       hint={
-        value === null
-          ? (hint ?? t("fields.longitude.hint"))
-          : t("fields.readAs", { value: format.longitude(value) })
+        value === null ? t("fields.longitude.hint") : t("fields.readAs", { value: format.longitude(value) })
       }
       keyboardType="numbers-and-punctuation"
       autoCapitalize="characters"

@@ -22,7 +22,6 @@ interface PlaceSearchFieldProps {
   onPick: (place: PlaceResult) => void;
   onFocus?: () => void;
   autoFocus?: boolean;
-  label?: string;
   /** The bundled list unless given. */
   source?: PlaceSearch;
 }
@@ -50,7 +49,7 @@ const PlaceList = memo(function PlaceList({ places, onPick }: PlaceListProps): R
   );
 });
 
-function TownSearch({ onPick, onFocus, autoFocus, label, source }: PlaceSearchFieldProps): ReactElement {
+function TownSearch({ onPick, onFocus, autoFocus, source }: PlaceSearchFieldProps): ReactElement {
   const { t } = useTranslation();
   const { brand } = usePalette();
   const language = useSetting("language");
@@ -78,7 +77,7 @@ function TownSearch({ onPick, onFocus, autoFocus, label, source }: PlaceSearchFi
     <View className="gap-2">
       <LabelledInput
         testID="place-search"
-        label={label ?? t("fields.place.label")}
+        label={t("fields.place.label")}
         placeholder={t("fields.place.placeholder")}
         value={query}
         returnKeyType="search"
@@ -108,5 +107,5 @@ function TownSearch({ onPick, onFocus, autoFocus, label, source }: PlaceSearchFi
 export const PlaceSearchField = memo(function PlaceSearchField(props: PlaceSearchFieldProps): ReactElement {
   const { t } = useTranslation();
   if (!isLocked("places")) return <TownSearch {...props} />;
-  return <LockedRow feature="places" icon={Search} title={props.label ?? t("fields.place.label")} />;
+  return <LockedRow feature="places" icon={Search} title={t("fields.place.label")} />;
 });
