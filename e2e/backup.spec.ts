@@ -51,7 +51,7 @@ test("a refusal names its cause, and a label in it stays text", async ({ page })
     [Buffer.alloc(8_000_001), "over 8 MB"],
     [
       JSON.stringify(FILE).replace("1900-01-01", "1900-02-29"),
-      "Birth record 3 (“Анна {{date}} $t(common.save) <b>”): the field “date”",
+      "Birth record 3 (“Анна {{date}} $t(common.save) <b>”): the field “date” is missing or not valid. It takes a date",
     ],
   ];
   for (const [content, message] of refusals) {

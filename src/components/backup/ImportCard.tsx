@@ -18,6 +18,9 @@ import type { Backup, BackupRefusal } from "@/types/backup";
 import { ConfirmImport } from "./ConfirmImport";
 import { useBackupTask } from "./useBackupTask";
 
+/** The fields that people edit by hand, for which a refusal also gives the right form. */
+const EDITED_FIELDS = ["label", "date", "time", "longitude", "timeZone"] as const;
+
 export function ImportCard(): ReactElement {
   const { t } = useTranslation();
   const { disabled, problem, run } = useBackupTask();
@@ -26,7 +29,9 @@ export function ImportCard(): ReactElement {
   function explain(refusal: BackupRefusal): string {
     const unnamed = refusal.reason === "badRecord" && refusal.label === null;
     const reason = unnamed ? "badUnnamedRecord" : refusal.reason;
-    return t(`backup.refusal.${reason}`, { ...refusal, megabytes: MAX_BACKUP_MEGABYTES });
+    const cause = t(`backup.refusal.${reason}`, { ...refusal, megabytes: MAX_BACKUP_MEGABYTES });
+    const field = refusal.reason === "badRecord" && EDITED_FIELDS.find((known) => known === refusal.field);
+    return field ? `${cause}\n${t(`backup.expected.${field}`)}` : cause;
   }
 
   async function choose(): Promise<string | null> {
