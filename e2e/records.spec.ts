@@ -116,3 +116,15 @@ test("5,000 records open, are searched, and take one more", async ({ page }) => 
   await page.getByLabel("Search by name or year").fill("zoe");
   await expect(rows(page).filter({ visible: true })).toHaveText([/Zoë/]);
 });
+
+test("the browser's back button asks too", async ({ page }) => {
+  await openApp(page, { path: "/records" });
+  await button(page, "Add a record").tap();
+  await page.getByTestId("record-label").fill("Ana");
+  // `page.goBack` would wait for the navigation that is being held up.
+  const browser = await page.context().newCDPSession(page);
+  const { currentIndex, entries } = await browser.send("Page.getNavigationHistory");
+  await browser.send("Page.navigateToHistoryEntry", { entryId: entries[currentIndex - 1].id });
+  await button(page, "Discard").tap();
+  await expect(page).toHaveURL(/\/records$/);
+});

@@ -20,13 +20,14 @@ export function ConfirmImport({ backup, ...answers }: ConfirmImportProps): React
   const exportDay = epochDayAt(useTimeZone(), Date.parse(backup.exportedAt));
   const { count, timeZone } = backup.assumedZone;
   const current = currentUserData();
+  const compare = (kind: "birthRecords" | "channelNames"): string =>
+    t(`backup.confirm.${kind}`, { here: current[kind].length, there: backup.data[kind].length });
   const paragraphs = [
     t("backup.confirm.from", { date: format.date(exportDay, "long") }),
-    ...(["birthRecords", "channelNames"] as const).map((kind) =>
-      t(`backup.confirm.${kind}`, { here: current[kind].length, there: backup.data[kind].length }),
-    ),
-    t("backup.confirm.rest"),
+    compare("birthRecords"),
     ...(count > 0 ? [t("backup.confirm.zone", { records: count, zone: format.zone(timeZone) })] : []),
+    compare("channelNames"),
+    t("backup.confirm.rest"),
   ];
   return (
     <ConfirmDialog

@@ -1,8 +1,10 @@
-import { useNavigation } from "expo-router";
+import { useFocusEffect, useNavigation } from "expo-router";
 import { usePreventRemove, type NavigationAction } from "expo-router/react-navigation";
-import { useState, type ReactElement } from "react";
+import { useCallback, useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { ConfirmDialog } from "@/components/ui/ConfirmDialog";
+import { catchBrowserBack } from "@/lib/device/browserBack";
+import { goBack } from "@/lib/hooks/goBack";
 
 /** While active, asks before its screen is left by the back button, a swipe or Android's back key. */
 export function DiscardGuard({ active }: { active: boolean }): ReactElement | null {
@@ -10,6 +12,7 @@ export function DiscardGuard({ active }: { active: boolean }): ReactElement | nu
   const navigation = useNavigation();
   const [leaving, setLeaving] = useState<NavigationAction | null>(null);
   usePreventRemove(active, ({ data }) => setLeaving(data.action));
+  useFocusEffect(useCallback(() => (active ? catchBrowserBack(goBack) : undefined), [active]));
   if (!leaving) return null;
   return (
     <ConfirmDialog
