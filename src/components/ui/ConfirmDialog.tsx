@@ -36,7 +36,7 @@ export function ConfirmDialog({
             <Label variant="heading" level={2}>
               {title}
             </Label>
-            <ScrollView className="grow-0">
+            <ScrollView tabIndex={0} className="grow-0">
               <Label>{text}</Label>
             </ScrollView>
             <Button variant="danger" label={confirmLabel} onPress={onConfirm} />
