@@ -8,6 +8,8 @@ export interface Start {
   path?: string;
   /** The clock starts here and runs; `page.clock` moves it. Null leaves the real clock alone. */
   now?: string | null;
+  /** False returns as soon as the page has loaded, without looking for its first screen. */
+  wait?: boolean;
   settings?: Record<string, unknown>;
   /** Stored entries by storage key, or raw text. They are written once, so a reload keeps later changes. */
   stored?: Record<string, unknown[] | string>;
@@ -18,7 +20,7 @@ export const NOW = "2027-03-10T09:30:00Z";
 
 export async function openApp(
   page: Page,
-  { edition = "free", path = "/", now = NOW, settings, stored }: Start = {},
+  { edition = "free", path = "/", now = NOW, settings, stored, wait = true }: Start = {},
 ): Promise<void> {
   const texts = Object.entries({ ...(settings && { settings: Object.entries(settings) }), ...stored }).map(
     ([key, entries]) => [
@@ -33,7 +35,7 @@ export async function openApp(
   }, texts);
   if (now) await page.clock.install({ time: new Date(now) });
   await page.goto(ADDRESSES[edition] + path);
-  await expect(page.getByRole("heading").first()).toBeVisible();
+  if (wait) await expect(page.getByRole("heading").first()).toBeVisible();
 }
 
 /** A stored birth record. */
