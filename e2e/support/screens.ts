@@ -24,7 +24,7 @@ export const SCREENS: [name: string, path: string, fill?: (page: Page) => Promis
   ["hexagrams", "/hexagram"],
   ["Channels", "/channels"],
   ["Channel Detail", "/channel/SJ"],
-  ["Arrange or Upgrade", "/", tap("arrange")],
+  ["Arrange or Upgrade", "/", tap("arrange-daily")],
   ["empty BaZi", "/bazi"],
   ["BaZi slot", "/bazi", tap("fill-A-date")],
   ["BaZi", "/bazi", bothCharts],

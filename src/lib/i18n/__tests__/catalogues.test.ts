@@ -47,7 +47,7 @@ test("every key is used", () => {
     .map((file) => readFileSync(file, "utf8"))
     .join("\n");
   const patterns = [...source.matchAll(/["`]([a-zA-Z]+\.(?:[\w.]|\$\{[^}]*\})+)["`]/g)].map(
-    ([, key]) => new RegExp(`^${key.replace(/\$\{[^}]*\}/g, "\\w+")}(_\\*)?$`),
+    ([, key]) => new RegExp(`^${key.replace(/\$\{[^}]*\}/g, "[\\w-]+")}(_\\*)?$`),
   );
   expect([...english.keys()].filter((key) => !patterns.some((pattern) => pattern.test(key)))).toEqual([]);
 });
