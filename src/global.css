@@ -7,3 +7,14 @@ html,
 body {
   overscroll-behavior: none;
 }
+
+/*
+ * The router puts other tabs behind the shown one, and takes covered screens out of the layout.
+ * Here both keep their layout, as on phones, and take no paint, touch or focus.
+ */
+[style*="z-index: -1"],
+[aria-hidden="true"][style*="display: none"] {
+  display: flex !important;
+  content-visibility: hidden;
+  pointer-events: none;
+}

@@ -1,10 +1,17 @@
 import { Tabs } from "expo-router/js-tabs";
 import type { ReactElement } from "react";
 import { TabBar, TABS } from "@/components/shell/TabBar";
+import { TabScene } from "@/components/shell/TabsAhead";
 
 export default function TabsLayout(): ReactElement {
   return (
-    <Tabs screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>
+    <Tabs
+      screenOptions={{ headerShown: false }}
+      screenLayout={({ navigation, children }) => (
+        <TabScene focused={navigation.isFocused()}>{children}</TabScene>
+      )}
+      tabBar={(props) => <TabBar {...props} />}
+    >
       {TABS.map(({ route }) => (
         <Tabs.Screen key={route} name={route} />
       ))}

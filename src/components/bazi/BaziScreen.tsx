@@ -1,18 +1,17 @@
 import ArrowLeftRight from "lucide-react-native/icons/arrow-left-right";
-import { useMemo, type ReactElement } from "react";
+import { memo, useMemo, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { ScreenFrame } from "@/components/shell/ScreenFrame";
 import { Button } from "@/components/ui/Button";
+import { useLaggingWhileHidden } from "@/lib/hooks/useLaggingWhileHidden";
 import { swapSlots } from "@/lib/stores/slots.store";
 import { ChartPair } from "./ChartPair";
 import { DaySchoolCard } from "./DaySchoolCard";
 import { Extras } from "./extras/Extras";
-import { useFilledSlot } from "./useFilledSlot";
+import { useFilledSlot, type FilledSlot } from "./useFilledSlot";
 
-export function BaziScreen(): ReactElement {
+const Charts = memo(function Charts({ filled }: { filled: readonly FilledSlot[] }): ReactElement {
   const { t } = useTranslation();
-  const [a, b] = [useFilledSlot("A"), useFilledSlot("B")];
-  const filled = useMemo(() => [a, b].filter((slot) => slot !== null), [a, b]);
   return (
     <ScreenFrame
       title={t("common.tabs.bazi")}
@@ -34,4 +33,10 @@ export function BaziScreen(): ReactElement {
       <Extras filled={filled} />
     </ScreenFrame>
   );
+});
+
+export function BaziScreen(): ReactElement {
+  const [a, b] = [useFilledSlot("A"), useFilledSlot("B")];
+  const filled = useMemo(() => [a, b].filter((slot) => slot !== null), [a, b]);
+  return <Charts filled={useLaggingWhileHidden(filled)} />;
 }

@@ -9,7 +9,8 @@ import { ScreenFrame } from "@/components/shell/ScreenFrame";
 import { Button } from "@/components/ui/Button";
 import { openPoints } from "@/lib/core/methods/openPoints";
 import { useClockText } from "@/lib/hooks/useClockText";
-import { useMoment } from "@/lib/hooks/useMoment";
+import { useLaggingWhileHidden } from "@/lib/hooks/useLaggingWhileHidden";
+import { useMoment, type ShownMoment } from "@/lib/hooks/useMoment";
 import { DAILY_GROUP_IDS, DAILY_GROUPS } from "./groups";
 import { MethodGroup } from "./MethodGroup";
 import { MomentBanner } from "./MomentBanner";
@@ -17,12 +18,10 @@ import { MomentNotices } from "./MomentNotices";
 import { NotNowBar } from "./NotNowBar";
 import { useLinkedMoment } from "./useLinkedMoment";
 
-const ShownMoment = memo(function ShownMoment(): ReactElement {
+const Cards = memo(function Cards({ moment, isNow }: ShownMoment): ReactElement {
   const { t } = useTranslation();
-  const { moment, isNow } = useMoment();
   const clock = useClockText(moment);
   const results = useMemo(() => openPoints(moment), [moment]);
-  useLinkedMoment(moment.basis);
   const groups = DAILY_GROUP_IDS.map((id) => ({
     id,
     title: t(`daily.methods.${DAILY_GROUPS[id].method}`),
@@ -41,6 +40,12 @@ const ShownMoment = memo(function ShownMoment(): ReactElement {
     </>
   );
 });
+
+function CurrentCards(): ReactElement {
+  const shown = useMoment();
+  useLinkedMoment(shown.moment.basis);
+  return <Cards {...useLaggingWhileHidden(shown)} />;
+}
 
 export function DailyScreen(): ReactElement {
   const { t } = useTranslation();
@@ -65,7 +70,7 @@ export function DailyScreen(): ReactElement {
   );
   return (
     <ScreenFrame scroll={false} title={t("common.tabs.daily")} actions={actions}>
-      <ShownMoment />
+      <CurrentCards />
     </ScreenFrame>
   );
 }

@@ -6,6 +6,7 @@ import { BlankSlate } from "@/components/ui/BlankSlate";
 import { Button } from "@/components/ui/Button";
 import { Card } from "@/components/ui/Card";
 import { Label } from "@/components/ui/Label";
+import { SecondPass } from "@/components/ui/SecondPass";
 import { momentAtWallClock } from "@/lib/core/calendar/moment";
 import { MS_PER_DAY } from "@/lib/core/calendar/units";
 import { epochDayAt } from "@/lib/core/calendar/zones";
@@ -24,6 +25,9 @@ interface OpeningListProps {
   method: SlotMethodId | null;
   withPaired: boolean;
 }
+
+/** The days that are painted first. */
+const FIRST_DAYS = 2;
 
 /** The target's openings from the moment that Daily shows, a card to a day. */
 export const OpeningList = memo(function OpeningList({
@@ -57,6 +61,27 @@ export const OpeningList = memo(function OpeningList({
     from: `${format.date(moment.clock.epochDay, "long")} ${clock.time(instantMs)}`,
     to: format.date(lastDay, "long"),
   };
+  const cards = [...new Set(days)].map((day, place) => (
+    <Card key={place} flush testID="opening-day">
+      <View className="flex-row flex-wrap items-center justify-between gap-x-2 bg-wash px-3.5 py-2">
+        <Label variant="strong" tone="brand" level={2}>
+          {format.date(day, "full")}
+        </Label>
+        {day >= today && (
+          <Label variant="caption" tone="inkSoft">
+            {day - today < 2
+              ? t(day === today ? "finder.today" : "finder.tomorrow")
+              : t("finder.inDays", { count: day - today })}
+          </Label>
+        )}
+      </View>
+      {openings
+        .filter((_, index) => days[index] === day)
+        .map((opening, row) => (
+          <OpeningRow key={row} opening={opening} basis={basis} clock={clock} />
+        ))}
+    </Card>
+  ));
   return (
     <>
       <Label variant="caption" tone="inkSoft" testID="finder-period">
@@ -65,29 +90,13 @@ export const OpeningList = memo(function OpeningList({
       {openings.length === 0 && (
         <BlankSlate icon={CalendarX} title={t("finder.none")} text={t("finder.widen")} />
       )}
-      {[...new Set(days)].map((day) => (
-        <Card key={day} flush testID="opening-day">
-          <View className="flex-row flex-wrap items-center justify-between gap-x-2 bg-wash px-3.5 py-2">
-            <Label variant="strong" tone="brand" level={2}>
-              {format.date(day, "full")}
-            </Label>
-            {day >= today && (
-              <Label variant="caption" tone="inkSoft">
-                {day - today < 2
-                  ? t(day === today ? "finder.today" : "finder.tomorrow")
-                  : t("finder.inDays", { count: day - today })}
-              </Label>
-            )}
-          </View>
-          {openings.map(
-            (opening, index) =>
-              days[index] === day && <OpeningRow key={index} opening={opening} basis={basis} clock={clock} />,
-          )}
-        </Card>
-      ))}
-      {showMore && (
-        <Button variant="outline" label={t("finder.more")} testID="more-openings" onPress={showMore} />
-      )}
+      {cards.slice(0, FIRST_DAYS)}
+      <SecondPass>
+        {cards.slice(FIRST_DAYS)}{" "}
+        {showMore && (
+          <Button variant="outline" label={t("finder.more")} testID="more-openings" onPress={showMore} />
+        )}
+      </SecondPass>
     </>
   );
 });

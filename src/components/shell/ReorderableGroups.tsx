@@ -30,7 +30,7 @@ interface ReorderableGroupsProps {
 
 const NO_GROUPS: readonly Group[] = [];
 /** One group for so many points of the window's height fills it, given the bars and the header. */
-const HEIGHT_PER_GROUP = 220;
+const HEIGHT_PER_GROUP = 280;
 
 /** A screen's scroller, its groups in the user's order, and the way to the Arrange view. */
 export function ReorderableGroups({ screen, groups, header }: ReorderableGroupsProps): ReactElement {
@@ -42,7 +42,7 @@ export function ReorderableGroups({ screen, groups, header }: ReorderableGroupsP
   );
 
   // Groups below the fold follow in a second pass, so that the top of the screen paints sooner.
-  const inView = Math.ceil(useWindowDimensions().height / HEIGHT_PER_GROUP);
+  const inView = Math.floor(useWindowDimensions().height / HEIGHT_PER_GROUP);
   const lagging = useDeferredValue(groups, NO_GROUPS);
   const contents = new Map(
     order.map((id, index) => [

@@ -12,7 +12,7 @@ type FlashTone = "good" | "alarm";
 
 function FlashCard({ tone, text }: { tone: FlashTone; text?: string }): ReactElement {
   return (
-    <View role="alert" className="w-[92%] max-w-[480px]">
+    <View role="alert" pointerEvents="none" className="w-[92%] max-w-[480px]">
       <Card rail={tone} className="flex-row items-center">
         <Glyph icon={tone === "good" ? CircleCheck : TriangleAlert} tone={tone} />
         <Label variant="strong" className="flex-1">
@@ -28,9 +28,19 @@ const CARDS: ToastConfig = {
   alarm: ({ text1, isVisible }) => isVisible && <FlashCard tone="alarm" text={text1} />,
 };
 
+/** Clears the top bar, and its back button. */
+const TOP_OFFSET = 64;
+
 /** Mounted once, above everything. */
 export function FlashMessage(): ReactElement {
-  return <Toast type="good" config={CARDS} topOffset={useSafeAreaInsets().top + 8} visibilityTime={3000} />;
+  return (
+    <Toast
+      type="good"
+      config={CARDS}
+      topOffset={useSafeAreaInsets().top + TOP_OFFSET}
+      visibilityTime={3000}
+    />
+  );
 }
 
 /** A toast for three seconds. What the user must act on belongs in a `Notice`. */

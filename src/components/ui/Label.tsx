@@ -1,4 +1,4 @@
-import { useContext, type ReactElement } from "react";
+import { memo, useContext, type ReactElement } from "react";
 import { Text, type TextProps } from "react-native";
 import type { Tone } from "@/constants/palette";
 import { LookContext } from "@/lib/hooks/usePalette";
@@ -32,7 +32,7 @@ export interface LabelProps extends TextProps {
 }
 
 /** All text in the app. `className` is for layout only. */
-export function Label({
+export const Label = memo(function Label({
   variant = "body",
   tone = "ink",
   hanzi,
@@ -52,4 +52,4 @@ export function Label({
       {...props}
     />
   );
-}
+});

@@ -5,6 +5,7 @@ import { Card } from "@/components/ui/Card";
 import { GroupHeading } from "@/components/ui/GroupHeading";
 import { Label } from "@/components/ui/Label";
 import { MenuRow } from "@/components/ui/MenuRow";
+import { SecondPass } from "@/components/ui/SecondPass";
 import { BRANCHES } from "@/constants/tradition";
 import { mod } from "@/lib/core/arithmetic";
 import { monthPillar } from "@/lib/core/calendar/sexagenary";
@@ -55,13 +56,21 @@ export const ChannelTargets = memo(function ChannelTargets({
         own={own}
         target={favourable}
       />
-      <TargetCard kind="seasonal" origin={month} channel={channel} own={own} target={monthHexagram(branch)} />
-      <Card>
-        <GroupHeading title={t("yijing.rule.title")} />
-        {RULE_PARTS.map((part) => (
-          <Label key={part}>{t(`yijing.rule.${part}`)}</Label>
-        ))}
-      </Card>
+      <SecondPass>
+        <TargetCard
+          kind="seasonal"
+          origin={month}
+          channel={channel}
+          own={own}
+          target={monthHexagram(branch)}
+        />
+        <Card>
+          <GroupHeading title={t("yijing.rule.title")} />
+          {RULE_PARTS.map((part) => (
+            <Label key={part}>{t(`yijing.rule.${part}`)}</Label>
+          ))}
+        </Card>
+      </SecondPass>
     </>
   );
 });

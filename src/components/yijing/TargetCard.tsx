@@ -58,9 +58,9 @@ export const TargetCard = memo(function TargetCard({ kind, origin, ...pair }: Ta
         POINT_LISTS.map(({ name, field }) => (
           <View key={name} className="gap-1.5">
             <GroupHeading minor title={t(`yijing.points.${name}`)} />
-            {changes.map((change) => (
+            {changes.map((change, index) => (
               <PointRow
-                key={change.line}
+                key={index}
                 code={change[field]}
                 tag={t("yijing.line", { line: change.line })}
                 tagTone={name === "main" ? "brand" : "inkSoft"}

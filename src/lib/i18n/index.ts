@@ -27,6 +27,9 @@ void i18n
     fallbackLng: false,
     load: "currentOnly",
     initAsync: false,
+    // Keys are plain paths, which spares each lookup two searches.
+    nsSeparator: false,
+    ignoreJSONStructure: false,
     postProcess: undisguise.name,
     interpolation: { escape: disguise },
     react: { useSuspense: false },

@@ -1,4 +1,4 @@
-import { memo, useCallback, type ReactElement } from "react";
+import { memo, useCallback, useState, type ReactElement } from "react";
 import type { ScrollView } from "react-native";
 import { Extrapolation, type AnimatedRef } from "react-native-reanimated";
 import Sortable, {
@@ -43,7 +43,9 @@ export const DragList = memo(function DragList({
   onReorder,
 }: DragListProps): ReactElement {
   const { speeds, follow, rest } = useEdgeSpeeds();
+  const [isLifted, setLifted] = useState(false);
   const release = useCallback(() => {
+    setLifted(false);
     rest();
     onHold?.(false);
   }, [rest, onHold]);
@@ -54,6 +56,7 @@ export const DragList = memo(function DragList({
       // The start is reported a frame late, and without an index if the drag has ended by then.
       if (fromIndex < 0) return;
       begin();
+      setLifted(true);
       swallowTap();
       nudge("medium");
       onHold?.(true);
@@ -91,6 +94,8 @@ export const DragList = memo(function DragList({
       // Groups grow and shrink with the date; only a drag makes them glide.
       itemsLayoutTransitionMode="reorder"
       scrollableRef={scroller}
+      // While it is enabled, the library asks for every frame.
+      autoScrollEnabled={isLifted}
       autoScrollActivationOffset={EDGES}
       autoScrollMaxVelocity={speeds}
       autoScrollExtrapolation={Extrapolation.CLAMP}
