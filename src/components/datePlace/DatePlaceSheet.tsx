@@ -1,4 +1,4 @@
-import type { ReactElement } from "react";
+import { useDeferredValue, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { RouteSheet } from "@/components/shell/RouteSheet";
@@ -14,6 +14,8 @@ export function DatePlaceSheet({ startAtLongitude }: { startAtLongitude: boolean
   const { t } = useTranslation();
   const form = useDatePlaceForm();
   const sections = useSections();
+  // The sheet starts off screen, so its frame paints first and its content follows during the slide.
+  const isFilled = useDeferredValue(true, startAtLongitude);
 
   function save(): void {
     const inTheWay = form.save();
@@ -25,14 +27,16 @@ export function DatePlaceSheet({ startAtLongitude }: { startAtLongitude: boolean
       testID="date-place"
       title={t("datePlace.title")}
       scroller={sections.scroller}
-      onOpened={startAtLongitude ? () => sections.startAt("longitude") : undefined}
+      onOpened={() => startAtLongitude && sections.startAt("longitude")}
       footer={<SaveBar moment={form.moment} onSave={save} />}
     >
-      <View ref={sections.mark("content")} className="gap-4">
-        <DateSection form={form} sections={sections} />
-        <TimeSection form={form} sections={sections} />
-        <PlaceSection form={form} sections={sections} />
-      </View>
+      {isFilled && (
+        <View ref={sections.mark("content")} className="gap-4">
+          <DateSection form={form} sections={sections} />
+          <TimeSection form={form} sections={sections} />
+          <PlaceSection form={form} sections={sections} />
+        </View>
+      )}
     </RouteSheet>
   );
 }

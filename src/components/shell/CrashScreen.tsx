@@ -1,10 +1,10 @@
 import type { ErrorBoundaryProps } from "expo-router";
 import TriangleAlert from "lucide-react-native/icons/triangle-alert";
-import { useMemo, type ReactElement } from "react";
+import type { ReactElement } from "react";
 import { View } from "react-native";
 import { BlankSlate } from "@/components/ui/BlankSlate";
 import { Button } from "@/components/ui/Button";
-import { i18n, speak } from "@/lib/i18n";
+import { textsIn } from "@/lib/i18n";
 import { showNow } from "@/lib/stores/moment.store";
 import { useSetting } from "@/lib/stores/settings.store";
 import { ThemeRoot } from "./ThemeRoot";
@@ -12,10 +12,7 @@ import { ThemeRoot } from "./ThemeRoot";
 /** Replaces the whole app after a render error, so it relies on nothing that start-up prepares. */
 export function CrashScreen({ retry }: ErrorBoundaryProps): ReactElement {
   const language = useSetting("language");
-  const t = useMemo(() => {
-    speak(language);
-    return i18n.getFixedT(language);
-  }, [language]);
+  const t = textsIn(language);
   function startOver(): void {
     showNow();
     void retry();

@@ -1,4 +1,4 @@
-import { useDeferredValue, useMemo, type ReactElement, type ReactNode } from "react";
+import { useMemo, type ReactElement, type ReactNode } from "react";
 import { KeyboardAvoidingView, ScrollView, View, type ViewStyle } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { CARD_GAP, CONTENT_MAX_WIDTH, GUTTER } from "@/constants/scales";
@@ -41,8 +41,6 @@ export function ScreenFrame({
     () => ({ paddingLeft: left, paddingRight: right, paddingBottom }),
     [left, right, paddingBottom],
   );
-  // A screen can start to slide in as soon as it has its top bar.
-  const content = useDeferredValue(true, !masthead.stacked) && children;
   return (
     <View className="flex-1 bg-canvas" style={insets}>
       <KeyboardAvoidingView behavior="padding" className="flex-1">
@@ -55,10 +53,10 @@ export function ScreenFrame({
               keyboardShouldPersistTaps="handled"
               contentContainerStyle={SPACED_COLUMN}
             >
-              {content}
+              {children}
             </ScrollView>
           ) : (
-            content
+            children
           )}
           {metronomeBar && <MetronomeBar />}
           {footer && (

@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from "react";
+import { memo, type ReactElement, type ReactNode } from "react";
 import { View } from "react-native";
 import { Label } from "./Label";
 
@@ -9,7 +9,11 @@ interface GroupHeadingProps {
   trailing?: ReactNode;
 }
 
-export function GroupHeading({ title, minor, trailing }: GroupHeadingProps): ReactElement {
+export const GroupHeading = memo(function GroupHeading({
+  title,
+  minor,
+  trailing,
+}: GroupHeadingProps): ReactElement {
   return (
     <View className="flex-row items-center gap-2">
       <Label
@@ -24,4 +28,4 @@ export function GroupHeading({ title, minor, trailing }: GroupHeadingProps): Rea
       {trailing}
     </View>
   );
-}
+});

@@ -5,7 +5,7 @@ import BottomSheet, {
   type BottomSheetScrollViewMethods,
 } from "@gorhom/bottom-sheet";
 import X from "lucide-react-native/icons/x";
-import { createContext, useDeferredValue, type ReactElement, type ReactNode, type Ref } from "react";
+import { createContext, type ReactElement, type ReactNode, type Ref } from "react";
 import { StyleSheet, View, type ViewProps } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { CARD_GAP, CONTENT_MAX_WIDTH, GUTTER } from "@/constants/scales";
@@ -25,7 +25,7 @@ export interface SheetProps {
   scroll?: boolean;
   /** For content that scrolls itself into view. */
   scroller?: { ref: Ref<BottomSheetScrollViewMethods>; onLayout: ViewProps["onLayout"] };
-  /** The sheet has slid in, with its content. */
+  /** The sheet has slid in. */
   onOpened?: () => void;
   children: ReactNode;
   testID?: string;
@@ -84,8 +84,6 @@ export function Sheet({
   testID,
 }: SheetProps): ReactElement {
   const insets = useSafeAreaInsets();
-  // The sheet starts off screen, so its frame paints first and its content follows during the slide.
-  const content = useDeferredValue(true, onOpened !== undefined) && children;
   return (
     <BottomSheet
       snapPoints={SNAP_POINTS}
@@ -131,10 +129,10 @@ export function Sheet({
               keyboardShouldPersistTaps="handled"
               contentContainerStyle={styles.content}
             >
-              {content}
+              {children}
             </BottomSheetScrollView>
           ) : (
-            <View className="flex-1">{content}</View>
+            <View className="flex-1">{children}</View>
           )}
           {footer && (
             <View className="border-t border-hairline">

@@ -1,4 +1,4 @@
-import type { ReactElement } from "react";
+import { memo, type ReactElement } from "react";
 import { View } from "react-native";
 import type { Tone } from "@/constants/palette";
 import { Glyph, type Icon } from "./Glyph";
@@ -11,7 +11,7 @@ interface TagProps {
 }
 
 /** A status. Square-cornered, since pills mean tappable. Put it in a row, or it stretches. */
-export function Tag({ label, tone = "brand", icon }: TagProps): ReactElement {
+export const Tag = memo(function Tag({ label, tone = "brand", icon }: TagProps): ReactElement {
   return (
     <View
       className={`max-w-full flex-row items-center gap-1 rounded-tag border px-1.5 py-0.5 bg-${tone}/10 border-${tone}/25`}
@@ -22,4 +22,4 @@ export function Tag({ label, tone = "brand", icon }: TagProps): ReactElement {
       </Label>
     </View>
   );
-}
+});

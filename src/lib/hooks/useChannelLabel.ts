@@ -1,7 +1,8 @@
 import { useMemo } from "react";
-import { useTranslation } from "react-i18next";
 import { pointOf } from "@/lib/core/channels/points";
+import { textsIn } from "@/lib/i18n";
 import { useChannelNames } from "@/lib/stores/channelNames.store";
+import { useSetting } from "@/lib/stores/settings.store";
 import type { ChannelId, PointCode } from "@/types/channel";
 
 export interface ChannelLabels {
@@ -13,9 +14,10 @@ export interface ChannelLabels {
 
 /** The user's own channel names, or else the language's. */
 export function useChannelLabel(): ChannelLabels {
-  const { t } = useTranslation();
+  const language = useSetting("language");
   const custom = useChannelNames(({ value }) => value);
   return useMemo(() => {
+    const t = textsIn(language);
     const wording = (field: "name" | "abbr") => (channel: ChannelId) =>
       custom.find(({ channelId }) => channelId === channel)?.[field] ??
       t(`terms.channel.${field}.${channel}`);
@@ -27,5 +29,5 @@ export function useChannelLabel(): ChannelLabels {
       return /[\d０-９]$/.test(prefix) ? `${prefix}-${number}` : `${prefix}${number}`;
     }
     return { name: wording("name"), abbr, point };
-  }, [custom, t]);
+  }, [custom, language]);
 }

@@ -1,9 +1,7 @@
-import { useMemo } from "react";
-import { useTranslation } from "react-i18next";
-import { createFormat, type Format } from "@/lib/i18n/format";
+import { formatIn, type Format } from "@/lib/i18n/format";
+import { useSetting } from "@/lib/stores/settings.store";
 
 /** Dates, numbers and places in the current language. */
 export function useFormat(): Format {
-  const { t } = useTranslation();
-  return useMemo(() => createFormat(t), [t]);
+  return formatIn(useSetting("language"));
 }

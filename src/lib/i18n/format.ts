@@ -2,6 +2,8 @@
 import type { TFunction } from "i18next";
 import { cyclic } from "@/lib/core/arithmetic";
 import { datePartsOf, weekdayOf } from "@/lib/core/calendar/civil";
+import type { Language } from "@/types/settings";
+import { textsIn } from ".";
 
 export type DateStyle = "full" | "long" | "short" | "dayMonth" | "monthYear" | "weekday";
 
@@ -26,7 +28,7 @@ export interface Format {
   readonly zone: (timeZone: string) => string;
 }
 
-export function createFormat(t: TFunction): Format {
+function createFormat(t: TFunction): Format {
   const names = (list: NameList): string[] => t(`calendar.${list}`).split("|");
   const [months, monthsInDate, shortMonths] = [names("months"), names("monthsInDate"), names("shortMonths")];
   const shortWeekdays = names("shortWeekdays");
@@ -53,4 +55,10 @@ export function createFormat(t: TFunction): Format {
     solarTerm: (term) => cyclic(names("solarTerms"), term),
     zone: (timeZone) => timeZone.replaceAll("_", " "),
   };
+}
+
+const formats: Partial<Record<Language, Format>> = {};
+
+export function formatIn(language: Language): Format {
+  return (formats[language] ??= createFormat(textsIn(language)));
 }

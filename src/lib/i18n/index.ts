@@ -1,6 +1,6 @@
 // Hermes has no Intl.PluralRules, without which Russian plurals come out wrong.
 import "intl-pluralrules";
-import { createInstance, type PostProcessorModule } from "i18next";
+import { createInstance, type PostProcessorModule, type TFunction } from "i18next";
 import { initReactI18next } from "react-i18next";
 import type { Language } from "@/types/settings";
 import { CATALOGUES } from "./catalogues";
@@ -35,11 +35,17 @@ void i18n
     react: { useSuspense: false },
   });
 
-/** Switches the interface's language, loading its texts on first use. */
-export function speak(language: Language): void {
-  if (i18n.language === language) return;
+/** A language's texts, which are loaded on first use. */
+export function textsIn(language: Language): TFunction {
   if (!i18n.hasResourceBundle(language, "translation")) {
     i18n.addResourceBundle(language, "translation", CATALOGUES[language](), false, true, { skipCopy: true });
   }
+  return i18n.getFixedT(language);
+}
+
+/** Switches the interface's language. */
+export function speak(language: Language): void {
+  if (i18n.language === language) return;
+  textsIn(language);
   void i18n.changeLanguage(language);
 }

@@ -2,7 +2,7 @@ import { readdirSync, readFileSync } from "node:fs";
 import { LANGUAGES } from "@/constants/choices";
 import { i18n, speak } from "..";
 import { CATALOGUES } from "../catalogues";
-import { createFormat } from "../format";
+import { formatIn } from "../format";
 
 const PLURAL = /_(zero|one|two|few|many|other)$/;
 
@@ -66,7 +66,6 @@ test.each([
   ["de", "Sa, 1. Jan. 2000", "73,99° West"],
   ["ja", "2000年1月1日(土)", "西経73.99°"],
 ])("dates and longitudes in %s", (language, date, longitude) => {
-  speak(language);
-  const format = createFormat(i18n.t);
+  const format = formatIn(language);
   expect([format.date(10_957, "full"), format.longitude(-73.99)]).toEqual([date, longitude]);
 });
