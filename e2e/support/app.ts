@@ -16,7 +16,7 @@ export interface Start {
 }
 
 /** Wednesday 10 March 2027, 10:30 in Berlin: a Wu-Zi day, Ding-Si hour. */
-export const NOW = "2027-03-10T09:30:00Z";
+const NOW = "2027-03-10T09:30:00Z";
 
 export async function openApp(
   page: Page,

@@ -31,7 +31,7 @@ const sourceHanzi = ["src/constants", "src/lib/core", "src/components"]
       join(folder, file),
     ),
   )
-  .filter((file) => /\.(tsx?|json)$/.test(file) && !/__tests__|cities|zone/i.test(file))
+  .filter((file) => /\.(tsx?|json)$/.test(file) && !/__tests__|cities|countries|zone/i.test(file))
   .flatMap((file) => readFileSync(join(PROJECT_ROOT, file), "utf8").match(/[\u4e00-\u9fff]/g) ?? [])
   .join("");
 

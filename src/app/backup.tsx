@@ -15,6 +15,7 @@ export default function BackupRoute(): ReactElement {
       {isLocked("backup") ? (
         <LockedRow
           feature="backup"
+          testID="locked-backup"
           icon={Archive}
           title={title}
           subtitle={t("upgrade.features.backup.text")}

@@ -5,3 +5,6 @@ export const TIME_MODES = ["clock", "solar"] as const;
 export const DAY_SCHOOLS = ["ziHour", "midnight"] as const;
 export const APPEARANCES = ["light", "dark", "system"] as const;
 export const ORDERED_SCREENS = ["daily", "channel", "biorhythm"] as const;
+
+/** Written with Chinese characters, so their readers need no pinyin, and Inter lacks their glyphs. */
+export const HAN_LANGUAGES: readonly string[] = ["ja", "zh-Hans"];

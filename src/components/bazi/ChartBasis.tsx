@@ -1,25 +1,23 @@
-import Clock from "lucide-react-native/icons/clock";
-import Sun from "lucide-react-native/icons/sun";
 import { memo, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { Chip } from "@/components/ui/Chip";
+import { TimeModeChip } from "@/components/shell/TimeModeChip";
 import { Label } from "@/components/ui/Label";
 import { clockTimeOf } from "@/lib/core/calendar/civil";
+import { withSeconds } from "@/lib/core/calendar/solarSum";
 import { offsetName } from "@/lib/core/calendar/zones";
 import { useFormat } from "@/lib/hooks/useFormat";
 import { setSlotMode } from "@/lib/stores/slots.store";
 import type { Moment } from "@/types/calendar";
 import { SaveAsRecord } from "./SaveAsRecord";
 import type { FilledSlot } from "./useFilledSlot";
-import { pillarName, timeWithSeconds } from "./wording";
+import { pillarName } from "./wording";
 
 /** What a chart was calculated from, under its Clock/Solar chip. */
 export const ChartBasis = memo(function ChartBasis({ slot }: { slot: FilledSlot }): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const { id, source, casting, mode, school } = slot;
-  const otherMode = mode === "clock" ? "solar" : "clock";
 
   function timeUsed({ clock, effective, solar, basis }: Moment): string {
     if (solar === null || basis.longitude === null) {
@@ -28,7 +26,7 @@ export const ChartBasis = memo(function ChartBasis({ slot }: { slot: FilledSlot 
     const day =
       effective.epochDay === clock.epochDay ? "" : ` (${format.date(effective.epochDay, "dayMonth")})`;
     return t("bazi.basis.solar", {
-      time: timeWithSeconds(effective) + day,
+      time: withSeconds(effective.msOfDay) + day,
       longitude: format.longitude(basis.longitude),
     });
   }
@@ -50,19 +48,11 @@ export const ChartBasis = memo(function ChartBasis({ slot }: { slot: FilledSlot 
   return (
     <View testID={`basis-${id}`} className={`items-start px-2 pb-2.5 ${casting.timed ? "" : "pt-2.5"}`}>
       {casting.timed && (
-        <Chip
-          role="button"
+        <TimeModeChip
+          mode={mode}
+          owner={id}
           testID={`mode-${id}`}
-          icon={mode === "clock" ? Clock : Sun}
-          label={t(`terms.timeMode.${mode}`)}
-          spoken={t("bazi.slot.named", {
-            slot: id,
-            text: t("bazi.basis.switchTo", {
-              mode: t(`terms.timeMode.${mode}`),
-              other: t(`terms.timeMode.${otherMode}`),
-            }),
-          })}
-          onPress={() => setSlotMode(id, otherMode)}
+          onSwitch={(other) => setSlotMode(id, other)}
         />
       )}
       {[...lines].map((line, index) => (

@@ -6,15 +6,16 @@ import { Notice } from "@/components/ui/Notice";
 import type { MonthTerm, NearBoundary, TimedCasting, UntimedCasting } from "@/lib/core/bazi/casting";
 import { clockTimeOf } from "@/lib/core/calendar/civil";
 import { isLongitudeSuspect } from "@/lib/core/calendar/moment";
+import { withSeconds } from "@/lib/core/calendar/solarSum";
 import { offsetName } from "@/lib/core/calendar/zones";
 import { useFormat } from "@/lib/hooks/useFormat";
 import type { Format } from "@/lib/i18n/format";
 import { editSource } from "./slotActions";
 import type { FilledSlot } from "./useFilledSlot";
-import { placedName, slotName, timeWithSeconds } from "./wording";
+import { placedName, slotName } from "./wording";
 
 function termParams(format: Format, { term, start }: MonthTerm): { term: string; time: string } {
-  return { term: format.solarTerm(term), time: timeWithSeconds(start.clock) };
+  return { term: format.solarTerm(term), time: withSeconds(start.clock.msOfDay) };
 }
 
 function otherSide(t: TFunction, { side, beyond }: Pick<NearBoundary, "side" | "beyond">): string {

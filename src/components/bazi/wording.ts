@@ -2,7 +2,6 @@
 import type { TFunction } from "i18next";
 import { BRANCHES, STEMS } from "@/constants/tradition";
 import type { Layer } from "@/lib/core/bazi/relations";
-import { clockTimeOf } from "@/lib/core/calendar/civil";
 import {
   branchElement,
   pillarHanzi,
@@ -10,9 +9,8 @@ import {
   polarityOf,
   stemElement,
 } from "@/lib/core/calendar/sexagenary";
-import { MS_PER_MINUTE, MS_PER_SECOND } from "@/lib/core/calendar/units";
 import type { ChartPillar, Position } from "@/types/bazi";
-import type { Pillar, Reading } from "@/types/calendar";
+import type { Pillar } from "@/types/calendar";
 import type { Element, Polarity } from "@/types/channel";
 import type { FilledSlot } from "./useFilledSlot";
 
@@ -64,10 +62,4 @@ export function spokenPillar(t: TFunction, pillar: ChartPillar): string {
 
 export function slotName(t: TFunction, { label, source }: FilledSlot): string {
   return label ?? t(source.kind === "now" ? "common.now" : "bazi.slot.entered");
-}
-
-/** "16:23:09". */
-export function timeWithSeconds({ msOfDay }: Reading): string {
-  const seconds = Math.floor((msOfDay % MS_PER_MINUTE) / MS_PER_SECOND);
-  return `${clockTimeOf(msOfDay)}:${String(seconds).padStart(2, "0")}`;
 }

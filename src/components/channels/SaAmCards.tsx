@@ -40,7 +40,7 @@ export function SaAmCards({ channel }: { channel: ChannelId }): ReactElement {
       <FormulaCard channel={channel} condition="deficiency" />
       <FormulaCard channel={channel} condition="excess" />
       {isLocked("saAm") ? (
-        <LockedRow feature="saAm" title={t("upgrade.features.saAm.title")} />
+        <LockedRow feature="saAm" testID="locked-saAm" title={t("upgrade.features.saAm.title")} />
       ) : (
         <>
           <FormulaCard channel={channel} condition="cold" />

@@ -6,21 +6,22 @@ import { LockedRow } from "@/components/shell/LockedRow";
 import { Label } from "@/components/ui/Label";
 import { pillarHanzi } from "@/lib/core/calendar/sexagenary";
 import { isLocked } from "@/lib/edition";
+import { useFormat } from "@/lib/hooks/useFormat";
 import type { CardProps } from "./cardProps";
-import { stemName, trigramName } from "./names";
 import { SlotCard } from "./SlotCard";
 
 const ADDENDS = ["dayStem", "dayBranch", "hourStem", "hourBranch"] as const;
 
 export function LingGuiCard({ results: { lingGui }, clock }: CardProps): ReactElement {
   const { t } = useTranslation();
+  const format = useFormat();
   const { day, hour, numbers, sum, polarity, divisor, palace, trigram } = lingGui.rule;
   const characters = pillarHanzi(day) + pillarHanzi(hour);
   const working = t(`daily.rules.remainder.${polarity}`, {
     addition: `${numbers.join(" + ")} = ${sum}`,
     division: `${sum} ÷ ${divisor} = ${Math.floor(sum / divisor)}`,
     remainder: sum % divisor === 0 ? t("daily.rules.noRemainder", { divisor }) : palace,
-    trigram: trigramName(trigram),
+    trigram: format.trigram(trigram),
   });
   return (
     <SlotCard group="lingGui" result={lingGui} clock={clock} working={working} vessels>
@@ -48,7 +49,11 @@ export function LingGuiCard({ results: { lingGui }, clock }: CardProps): ReactEl
 
 export function FeiTengCard({ results: { feiTeng }, clock }: CardProps): ReactElement {
   const { t } = useTranslation();
+  const format = useFormat();
   const { hourStem, trigram } = feiTeng.rule;
-  const working = t("daily.rules.stemTrigram", { stem: stemName(hourStem), trigram: trigramName(trigram) });
+  const working = t("daily.rules.stemTrigram", {
+    stem: format.stem(hourStem),
+    trigram: format.trigram(trigram),
+  });
   return <SlotCard group="feiTeng" result={feiTeng} clock={clock} working={working} vessels />;
 }

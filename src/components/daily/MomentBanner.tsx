@@ -1,11 +1,9 @@
 import { router } from "expo-router";
 import CalendarDays from "lucide-react-native/icons/calendar-days";
-import Clock from "lucide-react-native/icons/clock";
-import Sun from "lucide-react-native/icons/sun";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { Pressable, View } from "react-native";
-import { Chip } from "@/components/ui/Chip";
+import { TimeModeChip } from "@/components/shell/TimeModeChip";
 import { Glyph } from "@/components/ui/Glyph";
 import { Label } from "@/components/ui/Label";
 import { Spotlight } from "@/components/ui/Spotlight";
@@ -32,7 +30,6 @@ export function MomentBanner({ moment, isNow, hourEnds }: MomentBannerProps): Re
   const placeName = useSetting("placeName");
   const chosenZone = useSetting("timeZone");
   const { mode, longitude } = moment.basis;
-  const otherMode = mode === "clock" ? "solar" : "clock";
   const pillars = fourPillars(moment);
   const place = [
     placeName,
@@ -63,16 +60,10 @@ export function MomentBanner({ moment, isNow, hourEnds }: MomentBannerProps): Re
           </Label>
         </Pressable>
         <View className="items-end">
-          <Chip
-            role="button"
-            icon={mode === "clock" ? Clock : Sun}
-            label={t(`terms.timeMode.${mode}`)}
-            spoken={t("daily.switchMode", {
-              mode: t(`terms.timeMode.${mode}`),
-              other: t(`terms.timeMode.${otherMode}`),
-            })}
+          <TimeModeChip
+            mode={mode}
             testID="time-mode"
-            onPress={() => changeSettings({ timeMode: otherMode })}
+            onSwitch={(timeMode) => changeSettings({ timeMode })}
           />
           {moment.solar && (
             <Label variant="figure" tone="onHero" testID="solar-time" className="pr-1">

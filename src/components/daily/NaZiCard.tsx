@@ -2,8 +2,8 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { useChannelLabel } from "@/lib/hooks/useChannelLabel";
+import { useFormat } from "@/lib/hooks/useFormat";
 import type { CardProps } from "./cardProps";
-import { branchName } from "./names";
 import { PointCell } from "./PointCell";
 import { SlotCard } from "./SlotCard";
 
@@ -12,10 +12,11 @@ const FULL_ROWS = 2;
 
 export function NaZiCard({ results: { naZi }, clock }: CardProps): ReactElement {
   const { t } = useTranslation();
+  const format = useFormat();
   const labels = useChannelLabel();
   const { branch, channel, previousChannel } = naZi.rule;
   const working = t("daily.rules.branchHour", {
-    branch: branchName(branch),
+    branch: format.branch(branch),
     channel: labels.name(channel),
     previous: labels.name(previousChannel),
   });

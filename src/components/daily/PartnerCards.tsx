@@ -2,18 +2,19 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { useChannelLabel } from "@/lib/hooks/useChannelLabel";
+import { useFormat } from "@/lib/hooks/useFormat";
 import type { CardProps } from "./cardProps";
-import { stemName } from "./names";
 import { SlotCard } from "./SlotCard";
 
 export function SameClanCard({ results: { sameClan }, clock }: CardProps): ReactElement {
   const { t } = useTranslation();
+  const format = useFormat();
   const { dayStem, combinedStem } = sameClan.rule;
   const working = t(
     sameClan.points.length > 0 ? "daily.rules.combinedDay" : "daily.rules.combinedDayClosed",
     {
-      stem: stemName(dayStem),
-      other: stemName(combinedStem),
+      stem: format.stem(dayStem),
+      other: format.stem(combinedStem),
     },
   );
   return <SlotCard group="sameClan" result={sameClan} clock={clock} working={working} />;

@@ -10,14 +10,15 @@ import { channelOfStem } from "@/lib/core/channels/channels";
 import { CLOSING_STEP } from "@/lib/core/methods/chain";
 import type { EbbFlowRule } from "@/lib/core/methods/ziWuLiuZhu";
 import { useChannelLabel } from "@/lib/hooks/useChannelLabel";
+import { useFormat } from "@/lib/hooks/useFormat";
+import type { Format } from "@/lib/i18n/format";
 import type { CardProps } from "./cardProps";
-import { stemName } from "./names";
 import { OpeningStrip, type StripCell } from "./OpeningStrip";
 import { SlotCard } from "./SlotCard";
 
-function describe(t: TFunction, rule: EbbFlowRule): string {
+function describe(t: TFunction, format: Format, rule: EbbFlowRule): string {
   if (rule.id === "closed") return t(rule.fill ? "daily.rules.closedWithFill" : "daily.rules.closed");
-  const stem = stemName(rule.stem);
+  const stem = format.stem(rule.stem);
   if (rule.step === CLOSING_STEP) return t(`daily.rules.closing.${polarityOf(rule.stem)}`, { stem });
   return t("daily.rules.chainStep", {
     stem,
@@ -28,6 +29,7 @@ function describe(t: TFunction, rule: EbbFlowRule): string {
 
 export function ZiWuLiuZhuCard({ results: { ebbFlow, adoptingStems }, clock }: CardProps): ReactElement {
   const { t } = useTranslation();
+  const format = useFormat();
   const labels = useChannelLabel();
   const chain = adoptingStems.rule;
   const mark = adoptingStems.points.length > 0 ? "now" : "next";
@@ -42,14 +44,14 @@ export function ZiWuLiuZhuCard({ results: { ebbFlow, adoptingStems }, clock }: C
       group="ziWuLiuZhu"
       result={ebbFlow}
       clock={clock}
-      working={describe(t, ebbFlow.rule)}
+      working={describe(t, format, ebbFlow.rule)}
       lead={<GroupHeading minor title={t("daily.ebbFlow")} />}
     >
       {fill && <PointRow code={fill} tag={t("daily.use.fill")} tagTone="caution" codeTestID="fill-ebbFlow" />}
       <GroupHeading minor title={t("daily.adoptingStems")} />
       <Label variant="strong">
         {t(`daily.rules.${chain.id}`, {
-          stem: stemName(chain.stem),
+          stem: format.stem(chain.stem),
           channel: labels.name(channelOfStem(chain.stem)),
         })}
       </Label>

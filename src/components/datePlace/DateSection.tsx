@@ -2,9 +2,8 @@ import { useCallback, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { DateFields } from "@/components/fields/DateFields";
+import { ExtrapolatedNotice } from "@/components/shell/ExtrapolatedNotice";
 import { LockedRow } from "@/components/shell/LockedRow";
-import { Notice } from "@/components/ui/Notice";
-import { FIRST_CHART_DATE, LAST_CHART_DATE } from "@/constants/limits";
 import { civilDateOf, epochDayOf } from "@/lib/core/calendar/civil";
 import { dateText, type DateText } from "@/lib/core/input/date";
 import { dateWindow, isWithin } from "@/lib/edition";
@@ -55,9 +54,7 @@ export function DateSection({ form, sections }: SectionProps): ReactElement {
         timeZone={form.basis.timeZone}
         onPick={pickDay}
       />
-      {date !== undefined && !form.isDateLocked && (date < FIRST_CHART_DATE || date > LAST_CHART_DATE) && (
-        <Notice text={t("calendar.extrapolated")} />
-      )}
+      {date !== undefined && !form.isDateLocked && <ExtrapolatedNotice epochDay={epochDayOf(date)} />}
     </View>
   );
 }

@@ -22,7 +22,8 @@ export const LocateButton = memo(function LocateButton({ status, onPress }: Loca
   const { t } = useTranslation();
   const { brand } = usePalette();
   const title = t("datePlace.locate.action");
-  if (isLocked("places")) return <LockedRow feature="places" icon={LocateFixed} title={title} />;
+  if (isLocked("places"))
+    return <LockedRow feature="places" testID="use-location" icon={LocateFixed} title={title} />;
 
   const isBusy = status === "locating";
   return (

@@ -6,7 +6,7 @@ import { Label } from "@/components/ui/Label";
 import { cyclic, mod, range } from "@/lib/core/arithmetic";
 import { civilDateOf, clockTimeOf, epochDayOf } from "@/lib/core/calendar/civil";
 import { termsBetween } from "@/lib/core/calendar/dayChoices";
-import { dayPillar, pillarPinyin } from "@/lib/core/calendar/sexagenary";
+import { dayPillar } from "@/lib/core/calendar/sexagenary";
 import { deviceWeekStart } from "@/lib/device/weekStart";
 import { dateWindow, isWithin } from "@/lib/edition";
 import { useFormat } from "@/lib/hooks/useFormat";
@@ -58,7 +58,7 @@ export const MonthGrid = memo(function MonthGrid({ month, today, timeZone }: Mon
     const term = terms.find(({ moment }) => moment.clock.epochDay === epochDay)?.term;
     const date = format.date(epochDay, "long");
     const spoken = [
-      locked ? t("common.lockedItem", { name: date }) : `${date}, ${pillarPinyin(dayPillar(epochDay))}`,
+      locked ? t("common.lockedItem", { name: date }) : `${date}, ${format.pillar(dayPillar(epochDay))}`,
       term !== undefined && format.solarTerm(term),
       epochDay === today && t("datePlace.today"),
     ];

@@ -1,10 +1,9 @@
-import Clock from "lucide-react-native/icons/clock";
-import Sun from "lucide-react-native/icons/sun";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { LongitudeField } from "@/components/fields/LongitudeField";
 import { PlaceSearchField } from "@/components/fields/PlaceSearchField";
+import { MODE_ICONS } from "@/components/shell/TimeModeChip";
 import { Chip } from "@/components/ui/Chip";
 import { ChipGroup } from "@/components/ui/ChipGroup";
 import { GroupHeading } from "@/components/ui/GroupHeading";
@@ -14,8 +13,6 @@ import { SolarPreview } from "./SolarPreview";
 import { usePlaceChoices } from "./usePlaceChoices";
 import type { SectionProps } from "./useSections";
 import { ZoneCard } from "./ZoneCard";
-
-const MODE_ICONS = { clock: Clock, solar: Sun };
 
 /** The place, and the solar time that follows from it. */
 export function PlaceSection({ form, sections }: SectionProps): ReactElement {

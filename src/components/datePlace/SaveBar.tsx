@@ -4,7 +4,7 @@ import { View } from "react-native";
 import { Button } from "@/components/ui/Button";
 import { Label } from "@/components/ui/Label";
 import { clockTimeOf } from "@/lib/core/calendar/civil";
-import { fourPillars, pillarPinyin } from "@/lib/core/calendar/sexagenary";
+import { fourPillars } from "@/lib/core/calendar/sexagenary";
 import { useFormat } from "@/lib/hooks/useFormat";
 import type { Moment } from "@/types/calendar";
 
@@ -21,7 +21,7 @@ function Outcome({ moment }: { moment: Moment }): ReactElement {
         {`${format.date(moment.clock.epochDay, "full")} · ${clockTimeOf(moment.clock.msOfDay)}`}
       </Label>
       <Label variant="caption" tone="inkSoft" maxFontSizeMultiplier={MAX_GROWTH}>
-        {t("datePlace.pillars", { day: pillarPinyin(day), hour: pillarPinyin(hour) })}
+        {t("datePlace.pillars", { day: format.pillar(day), hour: format.pillar(hour) })}
       </Label>
     </>
   );

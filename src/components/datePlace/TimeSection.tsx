@@ -7,13 +7,7 @@ import { TimeField } from "@/components/fields/TimeField";
 import { Button } from "@/components/ui/Button";
 import { Notice } from "@/components/ui/Notice";
 import { epochDayOf } from "@/lib/core/calendar/civil";
-import {
-  dayPillar,
-  doubleHourOf,
-  epochDayOfHour,
-  hourPillar,
-  pillarPinyin,
-} from "@/lib/core/calendar/sexagenary";
+import { dayPillar, doubleHourOf, epochDayOfHour, hourPillar } from "@/lib/core/calendar/sexagenary";
 import { useFormat } from "@/lib/hooks/useFormat";
 import type { Moment } from "@/types/calendar";
 import { HourPicker } from "./HourPicker";
@@ -25,7 +19,7 @@ function DayTurnNotice({ moment }: { moment: Moment }): ReactElement | null {
   const format = useFormat();
   const epochDay = epochDayOfHour(doubleHourOf(moment.effective));
   if (epochDay === moment.clock.epochDay) return null;
-  const day = { date: format.date(epochDay, "dayMonth"), pillar: pillarPinyin(dayPillar(epochDay)) };
+  const day = { date: format.date(epochDay, "dayMonth"), pillar: format.pillar(dayPillar(epochDay)) };
   return <Notice text={t("datePlace.dayTurn", day)} />;
 }
 

@@ -107,5 +107,5 @@ function TownSearch({ onPick, onFocus, autoFocus, source }: PlaceSearchFieldProp
 export const PlaceSearchField = memo(function PlaceSearchField(props: PlaceSearchFieldProps): ReactElement {
   const { t } = useTranslation();
   if (!isLocked("places")) return <TownSearch {...props} />;
-  return <LockedRow feature="places" icon={Search} title={t("fields.place.label")} />;
+  return <LockedRow feature="places" testID="locked-search" icon={Search} title={t("fields.place.label")} />;
 });

@@ -1,13 +1,13 @@
 import X from "lucide-react-native/icons/x";
 import type { ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { KeyboardAvoidingView, Modal, ScrollView, View, type ViewStyle } from "react-native";
+import { KeyboardAvoidingView, ScrollView, View, type ViewStyle } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { COLUMN } from "@/components/shell/ScreenFrame";
 import { Button } from "@/components/ui/Button";
 import { Label } from "@/components/ui/Label";
 import { InSheetContext } from "@/components/ui/Sheet";
-import { ThemeScope } from "@/components/ui/ThemeScope";
+import { Overlay } from "@/components/ui/Overlay";
 
 interface SearchPageProps {
   title: string;
@@ -27,28 +27,20 @@ export function SearchPage({ title, onClose, children }: SearchPageProps): React
   const { top, bottom, left, right } = useSafeAreaInsets();
   const insets = { paddingTop: top, paddingBottom: bottom, paddingLeft: left, paddingRight: right };
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={title}
-      onRequestClose={onClose}
-    >
-      <ThemeScope>
-        <View className="flex-1 bg-panel" style={insets}>
-          <KeyboardAvoidingView behavior="padding" className="flex-1">
-            <View className="min-h-14 flex-row items-center gap-2 border-b border-hairline pl-3.5 pr-1.5">
-              <Label variant="heading" level={1} className="flex-1">
-                {title}
-              </Label>
-              <Button variant="bare" icon={X} iconOnly label={t("common.cancel")} onPress={onClose} />
-            </View>
-            <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={CONTENT}>
-              <InSheetContext value={false}>{children}</InSheetContext>
-            </ScrollView>
-          </KeyboardAvoidingView>
-        </View>
-      </ThemeScope>
-    </Modal>
+    <Overlay title={title} onClose={onClose}>
+      <View className="flex-1 bg-panel" style={insets}>
+        <KeyboardAvoidingView behavior="padding" className="flex-1">
+          <View className="min-h-14 flex-row items-center gap-2 border-b border-hairline pl-3.5 pr-1.5">
+            <Label variant="heading" level={1} className="flex-1">
+              {title}
+            </Label>
+            <Button variant="bare" icon={X} iconOnly label={t("common.cancel")} onPress={onClose} />
+          </View>
+          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={CONTENT}>
+            <InSheetContext value={false}>{children}</InSheetContext>
+          </ScrollView>
+        </KeyboardAvoidingView>
+      </View>
+    </Overlay>
   );
 }

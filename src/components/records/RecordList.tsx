@@ -27,6 +27,7 @@ export function RecordList(): ReactElement {
           <Button
             icon={Plus}
             iconOnly
+            testID="add-record"
             label={t("records.add")}
             onPress={() => router.navigate("/records/new")}
           />

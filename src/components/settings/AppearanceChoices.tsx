@@ -30,6 +30,7 @@ export function AppearanceChoices(): ReactElement {
     return (
       <LockedRow
         feature="theme"
+        testID="locked-theme"
         icon={Palette}
         title={t("upgrade.features.theme.title")}
         subtitle={t("upgrade.features.theme.text")}

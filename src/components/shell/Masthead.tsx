@@ -27,7 +27,14 @@ export function Masthead({ title, subtitle, stacked, actions }: MastheadProps): 
         className={`min-h-14 flex-row items-center py-1 pr-3.5 ${stacked ? "gap-1 pl-1" : "gap-2.5 pl-3.5"}`}
       >
         {stacked ? (
-          <Button variant="bare" icon={ChevronLeft} iconOnly label={t("common.back")} onPress={goBack} />
+          <Button
+            variant="bare"
+            icon={ChevronLeft}
+            iconOnly
+            testID="back"
+            label={t("common.back")}
+            onPress={goBack}
+          />
         ) : (
           <BrandTile />
         )}

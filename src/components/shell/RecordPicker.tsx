@@ -38,7 +38,12 @@ export function RecordPicker({ onPick }: RecordPickerProps): ReactElement {
     return (
       <View style={COLUMN}>
         <BlankSlate icon={UserRound} title={t("records.empty.title")} text={t("records.empty.text")}>
-          <Button icon={Plus} label={t("records.add")} onPress={() => router.navigate("/records/new")} />
+          <Button
+            icon={Plus}
+            testID="add-record"
+            label={t("records.add")}
+            onPress={() => router.navigate("/records/new")}
+          />
         </BlankSlate>
       </View>
     );

@@ -4,6 +4,7 @@ import { setBackgroundColorAsync } from "expo-system-ui";
 import { useEffect, useMemo, type ReactElement, type ReactNode } from "react";
 import { Appearance, Platform, useColorScheme } from "react-native";
 import { ThemeScope } from "@/components/ui/ThemeScope";
+import { HAN_LANGUAGES } from "@/constants/choices";
 import { THEME_COLORS } from "@/constants/palette";
 import { isLocked } from "@/lib/edition";
 import { LookContext } from "@/lib/hooks/usePalette";
@@ -22,7 +23,7 @@ export function ThemeRoot({ children }: { children: ReactNode }): ReactElement {
   const scheme = appearance === "system" ? systemScheme : appearance;
 
   const palette = useMemo(() => resolvePalette(scheme, themeColor), [scheme, themeColor]);
-  const systemFont = language === "ja" || language === "zh-Hans";
+  const systemFont = HAN_LANGUAGES.includes(language);
   const look = useMemo(() => ({ palette, systemFont }), [palette, systemFont]);
   const navigationTheme = useMemo(() => {
     const base = scheme === "dark" ? DarkTheme : DefaultTheme;

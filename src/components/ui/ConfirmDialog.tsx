@@ -1,8 +1,8 @@
 import type { ReactElement } from "react";
-import { Modal, ScrollView, View } from "react-native";
+import { ScrollView, View } from "react-native";
 import { Button } from "./Button";
 import { Label } from "./Label";
-import { ThemeScope } from "./ThemeScope";
+import { Overlay } from "./Overlay";
 
 interface ConfirmDialogProps {
   title: string;
@@ -23,27 +23,19 @@ export function ConfirmDialog({
   onCancel,
 }: ConfirmDialogProps): ReactElement {
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={title}
-      onRequestClose={onCancel}
-    >
-      <ThemeScope>
-        <View className="flex-1 items-center justify-center bg-scrim/45 px-5 py-14">
-          <View className="max-h-full w-full max-w-[420px] gap-3 rounded-sheet bg-panel p-5">
-            <Label variant="heading" level={2}>
-              {title}
-            </Label>
-            <ScrollView tabIndex={0} className="grow-0">
-              <Label>{text}</Label>
-            </ScrollView>
-            <Button variant="danger" label={confirmLabel} onPress={onConfirm} />
-            <Button variant="outline" label={cancelLabel} onPress={onCancel} />
-          </View>
+    <Overlay title={title} onClose={onCancel}>
+      <View className="flex-1 items-center justify-center bg-scrim/45 px-5 py-14">
+        <View className="max-h-full w-full max-w-[420px] gap-3 rounded-sheet bg-panel p-5">
+          <Label variant="heading" level={2}>
+            {title}
+          </Label>
+          <ScrollView tabIndex={0} className="grow-0">
+            <Label>{text}</Label>
+          </ScrollView>
+          <Button variant="danger" testID="confirm" label={confirmLabel} onPress={onConfirm} />
+          <Button variant="outline" label={cancelLabel} onPress={onCancel} />
         </View>
-      </ThemeScope>
-    </Modal>
+      </View>
+    </Overlay>
   );
 }

@@ -6,7 +6,6 @@ import { GroupHeading } from "@/components/ui/GroupHeading";
 import { Label } from "@/components/ui/Label";
 import { MenuRow } from "@/components/ui/MenuRow";
 import { SecondPass } from "@/components/ui/SecondPass";
-import { BRANCHES } from "@/constants/tradition";
 import { mod } from "@/lib/core/arithmetic";
 import { monthPillar } from "@/lib/core/calendar/sexagenary";
 import { hexagramOf, monthHexagram } from "@/lib/core/yijing/hexagrams";
@@ -37,7 +36,7 @@ export const ChannelTargets = memo(function ChannelTargets({
   const favourable = hexagramOf(useSetting("favourableHexagram"));
   const { branch } = monthPillar(term);
   const month = t("yijing.origin.seasonal", {
-    ...BRANCHES[branch],
+    branch: format.branch(branch),
     term: format.solarTerm(term - mod(term, 2)),
   });
   return (

@@ -2,9 +2,9 @@ import type { ReactElement } from "react";
 import { Label, type LabelProps } from "@/components/ui/Label";
 import type { Hexagram } from "@/types/hexagram";
 
-/** "11 Tài 泰", where only plain text will do. It does not break across lines. */
+/** "11 Tài 泰", where only plain text will do. The number stays with the name. */
 export function nameOf({ number, pinyin, hanzi }: Hexagram): string {
-  return [number, pinyin, hanzi].join("\u00a0");
+  return `${number}\u00a0${pinyin} ${hanzi}`;
 }
 
 export function HexagramName({ hexagram, ...label }: { hexagram: Hexagram } & LabelProps): ReactElement {

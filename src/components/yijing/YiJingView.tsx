@@ -1,8 +1,5 @@
 import { useState, type ReactElement } from "react";
-import { useTranslation } from "react-i18next";
-import { Notice } from "@/components/ui/Notice";
-import { FIRST_CHART_DATE, LAST_CHART_DATE } from "@/constants/limits";
-import { civilDateOf } from "@/lib/core/calendar/civil";
+import { ExtrapolatedNotice } from "@/components/shell/ExtrapolatedNotice";
 import { termAt } from "@/lib/core/calendar/solarTerms";
 import { useMoment } from "@/lib/hooks/useMoment";
 import type { ChannelId } from "@/types/channel";
@@ -11,14 +8,12 @@ import { ChannelPicker } from "./ChannelPicker";
 import { ChannelTargets } from "./ChannelTargets";
 
 export function YiJingView(): ReactElement {
-  const { t } = useTranslation();
   const [channel, setChannel] = useState<ChannelId>("LU");
   const { moment, isNow } = useMoment();
-  const date = civilDateOf(moment.clock.epochDay);
   return (
     <>
       <ChannelBanner channel={channel} moment={moment} isNow={isNow} />
-      {(date < FIRST_CHART_DATE || date > LAST_CHART_DATE) && <Notice text={t("calendar.extrapolated")} />}
+      <ExtrapolatedNotice epochDay={moment.clock.epochDay} />
       <ChannelPicker selected={channel} onSelect={setChannel} />
       <ChannelTargets channel={channel} term={termAt(moment.instantMs)} />
     </>

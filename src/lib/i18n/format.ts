@@ -1,7 +1,11 @@
 /** Dates and numbers from the translation files. `Intl` is left out: phones differ on old dates. */
-import type { TFunction } from "i18next";
+import { HAN_LANGUAGES } from "@/constants/choices";
+import { BRANCHES, STEMS, TRIGRAMS } from "@/constants/tradition";
 import { cyclic } from "@/lib/core/arithmetic";
 import { datePartsOf, weekdayOf } from "@/lib/core/calendar/civil";
+import { pillarHanzi, pillarPinyin } from "@/lib/core/calendar/sexagenary";
+import type { Pillar } from "@/types/calendar";
+import type { TrigramId } from "@/types/channel";
 import type { Language } from "@/types/settings";
 import { textsIn } from ".";
 
@@ -26,9 +30,19 @@ export interface Format {
   readonly solarTerm: (term: number) => string;
   /** "Europe/Berlin" or "America/New York". */
   readonly zone: (timeZone: string) => string;
+  /** For running text: "戊 Wu". The character tells the stem Wu from the branch Wu. */
+  readonly stem: (stem: number) => string;
+  readonly branch: (branch: number) => string;
+  readonly trigram: (trigram: TrigramId) => string;
+  /** For running text: "Wu-Zi", or "戊子". */
+  readonly pillar: (pillar: Pillar) => string;
 }
 
-function createFormat(t: TFunction): Format {
+function createFormat(language: Language): Format {
+  const t = textsIn(language);
+  const readsHan = HAN_LANGUAGES.includes(language);
+  const sign = ({ hanzi, pinyin }: { hanzi: string; pinyin: string }): string =>
+    readsHan ? hanzi : `${hanzi}\u00a0${pinyin}`;
   const names = (list: NameList): string[] => t(`calendar.${list}`).split("|");
   const [months, monthsInDate, shortMonths] = [names("months"), names("monthsInDate"), names("shortMonths")];
   const shortWeekdays = names("shortWeekdays");
@@ -54,11 +68,15 @@ function createFormat(t: TFunction): Format {
       }),
     solarTerm: (term) => cyclic(names("solarTerms"), term),
     zone: (timeZone) => timeZone.replaceAll("_", " "),
+    stem: (stem) => sign(STEMS[stem]),
+    branch: (branch) => sign(BRANCHES[branch]),
+    trigram: (trigram) => sign(TRIGRAMS[trigram]),
+    pillar: readsHan ? pillarHanzi : pillarPinyin,
   };
 }
 
 const formats: Partial<Record<Language, Format>> = {};
 
 export function formatIn(language: Language): Format {
-  return (formats[language] ??= createFormat(textsIn(language)));
+  return (formats[language] ??= createFormat(language));
 }

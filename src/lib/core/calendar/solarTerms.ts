@@ -14,7 +14,7 @@ const meanTermMs = (term: number): number =>
   MEAN_SPRING_2000_MS + (term / TERMS_PER_YEAR - 2000) * MS_PER_TROPICAL_YEAR;
 
 /** Term 24 × Y is the start of spring of Gregorian year Y; even terms change the month. */
-export function termLongitudeDeg(term: number): number {
+function termLongitudeDeg(term: number): number {
   return mod(START_OF_SPRING_DEG + term * DEGREES_PER_TERM, 360);
 }
 

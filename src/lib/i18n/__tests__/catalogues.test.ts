@@ -62,6 +62,15 @@ test("Russian counts days in three forms", () => {
 });
 
 test.each([
+  ["en", "戊\u00a0Wu", "午\u00a0Wu", "Wu-Wu"],
+  ["ja", "戊", "午", "戊午"],
+  ["zh-Hans", "戊", "午", "戊午"],
+])("stems and branches in running text in %s", (language, ...names) => {
+  const format = formatIn(language);
+  expect([format.stem(4), format.branch(6), format.pillar({ index: 54, stem: 4, branch: 6 })]).toEqual(names);
+});
+
+test.each([
   ["en", "Sat 1 Jan 2000", "73.99° W"],
   ["de", "Sa, 1. Jan. 2000", "73,99° West"],
   ["ja", "2000年1月1日(土)", "西経73.99°"],

@@ -1,0 +1,99 @@
+import type { Page } from "@playwright/test";
+import { expect, openApp, test } from "./support/app";
+import { shownOrder } from "./support/finger";
+
+const SETUPS = [
+  { width: 320, height: 568, language: "de", appearance: "dark", textPercent: 100, lu7: "Lu7" },
+  { width: 390, height: 844, language: "ru", appearance: "light", textPercent: 150, lu7: "P7" },
+  { width: 820, height: 1180, language: "ja", appearance: "light", textPercent: 100, lu7: "LU7" },
+];
+
+const shown = (page: Page, testId: string) => page.getByTestId(testId).filter({ visible: true }).first();
+
+async function tap(page: Page, ...testIds: string[]) {
+  for (const testId of testIds) await shown(page, testId).tap();
+}
+
+async function expectChart(page: Page, slot: string, pillars: Record<string, string>) {
+  for (const [position, name] of Object.entries(pillars)) {
+    await expect(page.getByTestId(`pillar-${slot}-${position}`)).toContainText(name);
+  }
+}
+
+/** 15 July 1988, 11:30 summer time, as tyme4ts gives it. */
+const BIRTH = { year: "Wu-Chen", month: "Ji-Wei", day: "Xin-Wei", hour: "Jia-Wu" };
+
+for (const { width, height, textPercent, lu7, ...settings } of SETUPS) {
+  test(`a clinic day at ${width}×${height} in ${settings.language}`, async ({ page }) => {
+    test.slow();
+    await page.setViewportSize({ width, height });
+    await openApp(page, { edition: "paid", settings });
+    await page.addStyleTag({ content: `html { font-size: ${textPercent}% }` });
+
+    await test.step("see what is open", async () => {
+      await expect(page.getByTestId("open-naZi")).toBeInViewport();
+      await expect(page.getByTestId("open-naZi")).toHaveText(/5$/);
+    });
+
+    await test.step("book LU7 in clinic hours", async () => {
+      await tap(
+        page,
+        "open-finder",
+        "target-LU7",
+        "finder-filters",
+        "method-lingGui",
+        "clinic-hours",
+        "opening",
+      );
+      await expect(page.getByTestId("open-lingGui")).toHaveText(lu7);
+      await expect(page.getByTestId("moment-time")).toHaveText(/^(09|1[0-6]):/);
+      await tap(page, "now");
+    });
+
+    await test.step("chart a birth in Shanghai beside today", async () => {
+      await tap(page, "tab-more", "more-records", "add-record", "birth-town");
+      await shown(page, "place-search").fill("Shanghai");
+      await tap(page, "place-result");
+      const typed = {
+        "record-label": "Mei",
+        "date-day": "15",
+        "date-month": "7",
+        "date-year": "1988",
+        time: "1130",
+      };
+      for (const [testId, text] of Object.entries(typed)) await shown(page, testId).fill(text);
+      await tap(page, "save-record");
+      await expect(shown(page, "record-row")).toContainText("Mei");
+      await tap(page, "back", "tab-bazi", "fill-B-now", "fill-A-record", "record-row");
+      await expectChart(page, "A", BIRTH);
+      await expectChart(page, "B", { day: "Wu-Zi", hour: "Ding-Si" });
+      // By the sun it was 10:30, which is still the Si hour.
+      await tap(page, "mode-A");
+      await expectChart(page, "A", { ...BIRTH, hour: "Gui-Si" });
+    });
+
+    await test.step("move a group to the top", async () => {
+      await tap(page, "tab-daily", "arrange-daily");
+      await page.getByTestId("row-ziWuLiuZhu").getByRole("button").first().tap();
+      await tap(page, "back");
+      await expect.poll(async () => (await shownOrder(page))[0]).toBe("ziWuLiuZhu");
+    });
+
+    await test.step("back up, and restore on a clean install", async () => {
+      const download = page.waitForEvent("download");
+      await tap(page, "tab-more", "more-backup", "export-backup");
+      const file = await (await download).path();
+      await page.evaluate(() => localStorage.clear());
+      await page.reload();
+      const chooser = page.waitForEvent("filechooser");
+      await tap(page, "import-backup");
+      await (await chooser).setFiles(file);
+      await tap(page, "confirm");
+      await expect(page.locator("html")).toHaveAttribute("lang", settings.language);
+      await tap(page, "back", "tab-daily");
+      await expect.poll(async () => (await shownOrder(page))[0]).toBe("ziWuLiuZhu");
+      await tap(page, "tab-bazi", "fill-A-record", "record-row");
+      await expectChart(page, "A", BIRTH);
+    });
+  });
+}

@@ -1,0 +1,34 @@
+import Clock from "lucide-react-native/icons/clock";
+import Sun from "lucide-react-native/icons/sun";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { Chip } from "@/components/ui/Chip";
+import type { TimeMode } from "@/types/calendar";
+
+export const MODE_ICONS = { clock: Clock, solar: Sun };
+
+interface TimeModeChipProps {
+  mode: TimeMode;
+  onSwitch: (mode: TimeMode) => void;
+  /** Spoken first, where a screen has more than one. */
+  owner?: string;
+  testID: string;
+}
+
+/** Shows Clock or Solar, and switches to the other. */
+export function TimeModeChip({ mode, onSwitch, owner, testID }: TimeModeChipProps): ReactElement {
+  const { t } = useTranslation();
+  const other = mode === "clock" ? "solar" : "clock";
+  const label = t(`terms.timeMode.${mode}`);
+  const spoken = t("daily.switchMode", { mode: label, other: t(`terms.timeMode.${other}`) });
+  return (
+    <Chip
+      role="button"
+      icon={MODE_ICONS[mode]}
+      label={label}
+      spoken={owner ? `${owner}. ${spoken}` : spoken}
+      testID={testID}
+      onPress={() => onSwitch(other)}
+    />
+  );
+}
