@@ -5,6 +5,8 @@ import { expect, openApp, test, type Start } from "./support/app";
 async function openSheet(page: Page, start: Start = {}) {
   await openApp(page, { edition: "paid", ...start });
   await page.getByTestId("open-date-place").tap();
+  // The sheet has slid in, so nothing moves under a tap.
+  await expect(page.getByTestId("save-date-place")).toBeInViewport({ ratio: 1 });
 }
 
 async function typeDate(page: Page, date: string) {

@@ -56,7 +56,7 @@ const FEATURES: [name: string, wanted: string, ways: Way[]][] = [
     "Ling Gui's paired point",
     "methods",
     [
-      { path: "/", lock: "locked-paired", result: '"Zhàohǎi"' },
+      { path: "/", lock: "locked-paired", result: '"Nèiguān"' },
       { path: "/finder?point=LU7", taps: ["finder-filters", "with-paired"], result: '"LU7 (Paired)"' },
     ],
   ],

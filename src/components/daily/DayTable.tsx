@@ -104,7 +104,13 @@ export function DayTable({ moment }: { moment: Moment }): ReactElement {
               {t("daily.table.from")}
             </Label>
             {methods.map((method, column) => (
-              <Label key={method} variant="caption" tone="inkSoft" className={pointCell(column)} {...SCALING}>
+              <Label
+                key={method}
+                variant="caption"
+                tone="inkSoft"
+                className={`${pointCell(column)} px-0.5`}
+                {...SCALING}
+              >
                 {t(`daily.table.columns.${method}`)}
               </Label>
             ))}

@@ -4,7 +4,6 @@ import type { ReactElement } from "react";
 import { AccessibilityInfo, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import Toast, { type ToastConfig } from "react-native-toast-message";
-import { Card } from "./Card";
 import { Glyph } from "./Glyph";
 import { Label } from "./Label";
 
@@ -12,13 +11,15 @@ type FlashTone = "good" | "alarm";
 
 function FlashCard({ tone, text }: { tone: FlashTone; text?: string }): ReactElement {
   return (
-    <View role="alert" pointerEvents="none" className="w-[92%] max-w-[480px]">
-      <Card rail={tone} className="flex-row items-center">
-        <Glyph icon={tone === "good" ? CircleCheck : TriangleAlert} tone={tone} />
-        <Label variant="strong" className="flex-1">
-          {text}
-        </Label>
-      </Card>
+    <View
+      role="alert"
+      pointerEvents="none"
+      className={`w-[92%] max-w-[480px] flex-row items-center gap-2.5 rounded-card p-3.5 bg-${tone}`}
+    >
+      <Glyph icon={tone === "good" ? CircleCheck : TriangleAlert} tone="onBrand" />
+      <Label variant="strong" tone="onBrand" className="flex-1">
+        {text}
+      </Label>
     </View>
   );
 }
