@@ -117,6 +117,27 @@ test("5,000 records open, are searched, and take one more", async ({ page }) => 
   await expect(rows(page).filter({ visible: true })).toHaveText([/Zoë/]);
 });
 
+for (const [path, opener] of [
+  ["/bazi", "fill-A-record"],
+  ["/biorhythm", "choose-record"],
+  ["/more", "more-records"],
+]) {
+  test(`of 5,000 records, the list behind ${path} never draws more than a few screens`, async ({ page }) => {
+    await openApp(page, { edition: "paid", path, stored: { birthRecords: patients(5000) } });
+    const drawn = await page.evaluateHandle(() => {
+      const seen = new Set();
+      new MutationObserver(() =>
+        document.querySelectorAll('[data-testid="record-row"]').forEach((row) => seen.add(row)),
+      ).observe(document, { subtree: true, childList: true });
+      return seen;
+    });
+    await page.getByTestId(opener).tap();
+    await rows(page).filter({ hasText: "Patient 4999", visible: true }).tap();
+    await expect(rows(page).filter({ visible: true })).toHaveCount(0);
+    expect(await drawn.evaluate((seen) => seen.size)).toBeLessThan(80);
+  });
+}
+
 test("the browser's back button asks too", async ({ page }) => {
   await openApp(page, { path: "/records" });
   await button(page, "Add a record").tap();

@@ -21,6 +21,9 @@ const ROWS: ViewStyle = { ...COLUMN, paddingTop: 0 };
 /** New results start at their top. */
 const NO_ANCHOR = { disabled: true };
 
+/** The default of two rows at a time lays the screen out again for each pair. */
+const FIRST_BATCH = { initialDrawBatchSize: 12 };
+
 function Gap(): ReactElement {
   return <View className="h-2" />;
 }
@@ -55,6 +58,7 @@ export function SearchList<Item>({
         contentContainerStyle={ROWS}
         keyboardShouldPersistTaps="handled"
         maintainVisibleContentPosition={NO_ANCHOR}
+        overrideProps={FIRST_BATCH}
         ItemSeparatorComponent={Gap}
         ListEmptyComponent={
           <Label tone="inkSoft" role="status">

@@ -6,7 +6,7 @@ import BottomSheet, {
 } from "@gorhom/bottom-sheet";
 import X from "lucide-react-native/icons/x";
 import { createContext, type ReactElement, type ReactNode, type Ref } from "react";
-import { StyleSheet, View, type ViewProps } from "react-native";
+import { StyleSheet, useWindowDimensions, View, type ViewProps } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { CARD_GAP, CONTENT_MAX_WIDTH, GUTTER } from "@/constants/scales";
 import { Button } from "./Button";
@@ -84,6 +84,8 @@ export function Sheet({
   testID,
 }: SheetProps): ReactElement {
   const insets = useSafeAreaInsets();
+  // Until the sheet has measured itself it has no height, and a list in it would draw every row.
+  const { height: maxHeight } = useWindowDimensions();
   return (
     <BottomSheet
       snapPoints={SNAP_POINTS}
@@ -113,7 +115,7 @@ export function Sheet({
         aria-label={title}
         testID={testID}
         className="flex-1"
-        style={{ paddingBottom: insets.bottom }}
+        style={{ maxHeight, paddingBottom: insets.bottom }}
       >
         <View className="flex-row items-center gap-2 border-b border-hairline pb-1 pl-3.5 pr-1.5">
           <Label variant="heading" level={1} className="flex-1">
