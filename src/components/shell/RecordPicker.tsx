@@ -1,7 +1,7 @@
 import { router } from "expo-router";
 import Plus from "lucide-react-native/icons/plus";
 import UserRound from "lucide-react-native/icons/user-round";
-import { useDeferredValue, useMemo, useState, type ReactElement } from "react";
+import { memo, useCallback, useDeferredValue, useMemo, useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { ActivityIndicator, View } from "react-native";
 import { BlankSlate } from "@/components/ui/BlankSlate";
@@ -22,16 +22,39 @@ interface RecordPickerProps {
 
 const idOf = (record: BirthRecord): string => record.id;
 
+const RecordRow = memo(function RecordRow({
+  record,
+  onPick,
+}: RecordPickerProps & { record: BirthRecord }): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const time = record.time ?? t("records.timeUnknown");
+  return (
+    <MenuRow
+      testID="record-row"
+      icon={UserRound}
+      title={record.label}
+      subtitle={[format.date(epochDayOf(record.date), "long"), time, format.zone(record.timeZone)].join(
+        " · ",
+      )}
+      onPress={() => onPick(record)}
+    />
+  );
+});
+
 /** The birth records, newest first, under a search field. It fills a screen or sheet that does not scroll. */
 export function RecordPicker({ onPick }: RecordPickerProps): ReactElement {
   const { t } = useTranslation();
-  const format = useFormat();
   const { brand } = usePalette();
   const records = useBirths(({ value }) => value);
   const loaded = useBirths((state) => state.loaded);
   const [query, setQuery] = useState("");
   const sought = useDeferredValue(query);
   const found = useMemo(() => searchBirths(records, sought), [records, sought]);
+  const renderRow = useCallback(
+    ({ item }: { item: BirthRecord }) => <RecordRow record={item} onPick={onPick} />,
+    [onPick],
+  );
 
   if (!loaded) return <ActivityIndicator className="p-8" color={brand} aria-label={t("records.loading")} />;
   if (records.length === 0) {
@@ -56,19 +79,7 @@ export function RecordPicker({ onPick }: RecordPickerProps): ReactElement {
       emptyText={t("records.noMatch")}
       data={found}
       keyExtractor={idOf}
-      renderItem={({ item }) => (
-        <MenuRow
-          testID="record-row"
-          icon={UserRound}
-          title={item.label}
-          subtitle={[
-            format.date(epochDayOf(item.date), "long"),
-            item.time ?? t("records.timeUnknown"),
-            format.zone(item.timeZone),
-          ].join(" · ")}
-          onPress={() => onPick(item)}
-        />
-      )}
+      renderItem={renderRow}
     />
   );
 }
