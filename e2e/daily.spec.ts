@@ -85,3 +85,15 @@ test("Now follows the clock over 23:00, and at once on return from the backgroun
   await page.evaluate(() => document.dispatchEvent(new Event("visibilitychange")));
   await expect(page.getByTestId("open-naZi")).toHaveText("LU5");
 });
+
+test("tabs drawn ahead stay out of sight, and show the chosen date when they are opened", async ({
+  page,
+}) => {
+  await openApp(page);
+  await expect(page.getByTestId("more-about")).toBeAttached({ timeout: 30_000 });
+  await expect(page.getByTestId("yijing-date")).toBeHidden();
+  await page.getByTestId("nextDay").tap();
+  await page.getByTestId("tab-yiJing").tap();
+  await expect(page.getByTestId("yijing-date")).toHaveText("Thu 11 Mar 2027 · 10:30");
+  await expect(page.getByTestId("open-naZi")).toBeHidden();
+});

@@ -110,13 +110,36 @@ test("a drag outlasts the turn of the hour, and the cards catch up when it ends"
   await expectKept(page, swapped(DAILY));
 });
 
-test("a drag works after a change of tab", async ({ page }) => {
-  await openApp(page, ON_BIORHYTHM);
+test("Daily asks for no frames while it is idle, before a drag and after one", async ({ page }) => {
+  const framesInASecond = () =>
+    page.evaluate(async () => {
+      const original = window.requestAnimationFrame;
+      let frames = 0;
+      window.requestAnimationFrame = (callback) => (frames++, original(callback));
+      await new Promise((done) => setTimeout(done, 1000));
+      window.requestAnimationFrame = original;
+      return frames;
+    });
+  await openApp(page, { edition: "paid" });
+  await untilDraggable(page);
+  await expect.poll(framesInASecond, { timeout: 30_000 }).toBe(0);
+  const finger = await Finger.hold(page, page.getByTestId("group-naZi"));
+  expect(await framesInASecond()).toBeGreaterThan(0);
+  await finger.lift();
+  await expect.poll(framesInASecond, { timeout: 30_000 }).toBe(0);
+});
+
+test("a drag works on a tab that was drawn ahead, and after a change of tab", async ({ page }) => {
+  await openApp(page, { ...ON_BIORHYTHM, path: "/bazi" });
+  await expect(page.getByTestId("group-chart")).toBeAttached();
+  await page.getByTestId("tab-biorhythm").tap();
+  await (await carryAbove(page, "today", "chart")).lift();
+  await expectOrder(page, swapped(BIORHYTHM));
   await page.getByTestId("tab-daily").tap();
   await expectOrder(page, DAILY);
   await page.getByTestId("tab-biorhythm").tap();
-  await (await carryAbove(page, "today", "chart")).lift();
-  await expectKept(page, swapped(BIORHYTHM));
+  await (await carryAbove(page, "chart", "today")).lift();
+  await expectOrder(page, BIORHYTHM);
 });
 
 test("leaving the screen calls a drag off, and a cancelled touch drops the group where it is", async ({

@@ -5,12 +5,13 @@ import { expect, openApp, test } from "./support/app";
 /** 04:00 in Berlin, in the Lung's hour, whose point to reduce is LU5. */
 const LUNG_HOUR = "2027-03-10T03:00:00Z";
 
-/** The same in every language: readings beside stems, branches and trigrams, and the zone's name. */
+/** The same in every language: readings beside stems, branches and trigrams, the zone's name and book titles. */
 const PROPER_NAMES = [
   ...[...STEMS, ...BRANCHES, ...Object.values(TRIGRAMS)].map(({ pinyin }) => pinyin),
   "Europe",
   "Berlin",
   "UTC",
+  ..."Zhenjiu Dacheng Juying".split(" "),
 ];
 
 const back = (page: Page) => page.getByRole("button", { name: /^(Back|戻る)$/ }).tap();
@@ -87,7 +88,7 @@ for (const edition of ["free", "paid"] as const) {
 
     const paths = `/ /yi-jing /channels /channel/LU /bazi /biorhythm /more /date-place /day-table /finder
       /hexagram /metronome /records /records/new /backup /settings/channel-names /settings/channel-name/LU
-      /settings/appearance /upgrade`.split(/\s+/);
+      /settings/appearance /upgrade /method?id=naZi /finder?point=LU7`.split(/\s+/);
     for (const path of paths) {
       await page.goto(new URL(path, page.url()).href);
       await expect(page.getByRole("heading").first()).toBeVisible();

@@ -1,5 +1,6 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { configureGlobal } from "fast-check";
+import { ScrollView } from "react-native";
 import { resetAudio } from "./stand-ins/audio";
 import { device as mockDevice, resetDevice } from "./stand-ins/device";
 
@@ -46,6 +47,9 @@ jest.mock("@/lib/places/loadCities", () => ({
 }));
 
 jest.mock("expo-crypto", () => ({ randomUUID: () => jest.requireActual("node:crypto").randomUUID() }));
+
+// Reanimated warns of a scroll view without a native tag.
+jest.mocked(ScrollView.prototype.getScrollableNode).mockReturnValue(1);
 
 beforeEach(async () => {
   resetAudio();

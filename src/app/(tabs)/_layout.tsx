@@ -1,15 +1,13 @@
 import { Tabs } from "expo-router/js-tabs";
 import type { ReactElement } from "react";
 import { TabBar, TABS } from "@/components/shell/TabBar";
-import { TabScene } from "@/components/shell/TabsAhead";
+import { TabScene } from "@/components/shell/TabScene";
 
 export default function TabsLayout(): ReactElement {
   return (
     <Tabs
       screenOptions={{ headerShown: false }}
-      screenLayout={({ navigation, children }) => (
-        <TabScene focused={navigation.isFocused()}>{children}</TabScene>
-      )}
+      screenLayout={(props) => <TabScene {...props} />}
       tabBar={(props) => <TabBar {...props} />}
     >
       {TABS.map(({ route }) => (

@@ -1,5 +1,5 @@
 import ArrowUpDown from "lucide-react-native/icons/arrow-up-down";
-import { useDeferredValue, useMemo, type ReactElement, type ReactNode } from "react";
+import { useDeferredValue, type ReactElement, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { useWindowDimensions, type ScrollView } from "react-native";
 import Animated, { useAnimatedRef } from "react-native-reanimated";
@@ -44,10 +44,8 @@ export function ReorderableGroups({ screen, groups, header }: ReorderableGroupsP
   // Groups below the fold follow in a second pass, so that the top of the screen paints sooner.
   const inView = Math.floor(useWindowDimensions().height / HEIGHT_PER_GROUP);
   const lagging = useDeferredValue(groups, NO_GROUPS);
-  const isWhole = lagging !== NO_GROUPS;
-  const drawn = useMemo(() => (isWhole ? order : order.slice(0, inView)), [isWhole, order, inView]);
   const contents = new Map(
-    drawn.map((id, index) => [
+    order.map((id, index) => [
       id,
       (index < inView ? groups : lagging).find((group) => group.id === id)?.content,
     ]),
@@ -61,9 +59,9 @@ export function ReorderableGroups({ screen, groups, header }: ReorderableGroupsP
       {locked ? (
         <FixedGroups contents={contents} />
       ) : (
-        <DraggableGroups screen={screen} order={drawn} contents={contents} scroller={scroller} />
+        <DraggableGroups screen={screen} order={order} contents={contents} scroller={scroller} />
       )}
-      {isWhole &&
+      {lagging !== NO_GROUPS &&
         (locked ? (
           <LockedRow feature="reorder" {...entry} />
         ) : (

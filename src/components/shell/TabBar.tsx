@@ -11,7 +11,6 @@ import { Pressable, View } from "react-native";
 import { Frost } from "@/components/ui/Frost";
 import { Glyph } from "@/components/ui/Glyph";
 import { Label } from "@/components/ui/Label";
-import { useTabsAhead } from "./TabsAhead";
 
 export const TABS = [
   { route: "index", label: "daily", icon: Clock },
@@ -22,12 +21,9 @@ export const TABS = [
   { route: "more", label: "more", icon: Ellipsis },
 ] as const;
 
-const AHEAD = TABS.slice(1).map(({ route }) => route);
-
 /** Tabs take the width that their labels need, so that six fit on a narrow phone in every language. */
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
   const { t } = useTranslation();
-  useTabsAhead(navigation, AHEAD);
   const current = state.routes[state.index].name;
   return (
     <Frost role="navigation" className="border-t" style={{ paddingBottom: insets.bottom }}>

@@ -43,25 +43,24 @@ export const DragList = memo(function DragList({
   onReorder,
 }: DragListProps): ReactElement {
   const { speeds, follow, rest } = useEdgeSpeeds();
-  const [isLifted, setLifted] = useState(false);
   const release = useCallback(() => {
-    setLifted(false);
     rest();
     onHold?.(false);
   }, [rest, onHold]);
   const { generation, begin, end } = useDragLifetime(release);
+  const [draggedGeneration, setDraggedGeneration] = useState<number>();
 
   const lift = useCallback(
     ({ fromIndex }: DragStartParams) => {
       // The start is reported a frame late, and without an index if the drag has ended by then.
       if (fromIndex < 0) return;
       begin();
-      setLifted(true);
+      setDraggedGeneration(generation);
       swallowTap();
       nudge("medium");
       onHold?.(true);
     },
-    [begin, onHold],
+    [begin, generation, onHold],
   );
 
   const drop = useCallback(
@@ -94,8 +93,8 @@ export const DragList = memo(function DragList({
       // Groups grow and shrink with the date; only a drag makes them glide.
       itemsLayoutTransitionMode="reorder"
       scrollableRef={scroller}
-      // While it is enabled, the library asks for every frame.
-      autoScrollEnabled={isLifted}
+      // Once enabled, the library asks for every frame until a drag has ended.
+      autoScrollEnabled={draggedGeneration === generation}
       autoScrollActivationOffset={EDGES}
       autoScrollMaxVelocity={speeds}
       autoScrollExtrapolation={Extrapolation.CLAMP}
