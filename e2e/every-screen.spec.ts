@@ -33,9 +33,7 @@ function layoutFaults(recordLabel) {
     'input, [role="button"], [role="radio"], [role="checkbox"], [role="tab"], [role="slider"]',
   )) {
     const { width, height } = control.getBoundingClientRect();
-    // Seven days, or eight pillars, share a small phone's width.
-    const sharesRow = control.closest('[data-testid="calendar"], [data-testid^="pillar-"]');
-    if (height < 43.5 || width < (sharesRow ? 32 : 43.5))
+    if (height < 43.5 || width < 43.5)
       faults.push(`${Math.round(width)}×${Math.round(height)}: ${describe(control)}`);
   }
   return faults;

@@ -1,10 +1,9 @@
-import { FlashList } from "@shopify/flash-list";
 import { router } from "expo-router";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
 import { COLUMN, ScreenFrame } from "@/components/shell/ScreenFrame";
 import { MenuRow } from "@/components/ui/MenuRow";
+import { RowList } from "@/components/ui/RowList";
 import { CHANNELS } from "@/constants/tradition";
 import { useChannelLabel } from "@/lib/hooks/useChannelLabel";
 import type { ChannelId } from "@/types/channel";
@@ -23,7 +22,6 @@ function ChannelRow({ channel }: { channel: ChannelId }): ReactElement {
   );
 }
 
-const Gap = (): ReactElement => <View className="h-2" />;
 const renderRow = ({ item }: { item: ChannelId }): ReactElement => <ChannelRow channel={item} />;
 
 /** The twelve channels in their order of flow. */
@@ -31,13 +29,7 @@ export function ChannelList(): ReactElement {
   const { t } = useTranslation();
   return (
     <ScreenFrame scroll={false} title={t("common.tabs.channels")} subtitle={t("reference.inFlowOrder")}>
-      <FlashList
-        data={CHANNELS}
-        keyExtractor={String}
-        renderItem={renderRow}
-        ItemSeparatorComponent={Gap}
-        contentContainerStyle={COLUMN}
-      />
+      <RowList data={CHANNELS} keyExtractor={String} renderItem={renderRow} contentContainerStyle={COLUMN} />
     </ScreenFrame>
   );
 }

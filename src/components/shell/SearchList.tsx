@@ -1,9 +1,10 @@
 import { BottomSheetScrollView } from "@gorhom/bottom-sheet";
-import { FlashList, type FlashListProps } from "@shopify/flash-list";
+import type { FlashListProps } from "@shopify/flash-list";
 import { useContext, type ReactElement } from "react";
 import { View, type ViewStyle } from "react-native";
 import { Label } from "@/components/ui/Label";
 import { LabelledInput } from "@/components/ui/LabelledInput";
+import { RowList } from "@/components/ui/RowList";
 import { InSheetContext } from "@/components/ui/Sheet";
 import { COLUMN } from "./ScreenFrame";
 
@@ -20,13 +21,6 @@ interface SearchListProps<Item> extends Pick<ListProps<Item>, "data" | "renderIt
 const ROWS: ViewStyle = { ...COLUMN, paddingTop: 0 };
 /** New results start at their top. */
 const NO_ANCHOR = { disabled: true };
-
-/** The default of two rows at a time lays the screen out again for each pair. */
-const FIRST_BATCH = { initialDrawBatchSize: 12 };
-
-function Gap(): ReactElement {
-  return <View className="h-2" />;
-}
 
 /** A search field over a long list, which fills a screen or a sheet. */
 export function SearchList<Item>({
@@ -50,7 +44,7 @@ export function SearchList<Item>({
           maxLength={80}
         />
       </View>
-      <FlashList
+      <RowList
         {...list}
         renderScrollComponent={
           inSheet ? (BottomSheetScrollView as ListProps<Item>["renderScrollComponent"]) : undefined
@@ -58,8 +52,6 @@ export function SearchList<Item>({
         contentContainerStyle={ROWS}
         keyboardShouldPersistTaps="handled"
         maintainVisibleContentPosition={NO_ANCHOR}
-        overrideProps={FIRST_BATCH}
-        ItemSeparatorComponent={Gap}
         ListEmptyComponent={
           <Label tone="inkSoft" role="status">
             {emptyText}

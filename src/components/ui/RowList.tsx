@@ -1,0 +1,15 @@
+import { FlashList, type FlashListProps } from "@shopify/flash-list";
+import type { ReactElement } from "react";
+import { View } from "react-native";
+
+/** The default of two rows at a time lays the screen out again for each pair. */
+const FIRST_BATCH = { initialDrawBatchSize: 12 };
+
+function Gap(): ReactElement {
+  return <View className="h-2" />;
+}
+
+/** A scrolling list of `MenuRow`s. */
+export function RowList<Item>(props: FlashListProps<Item>): ReactElement {
+  return <FlashList overrideProps={FIRST_BATCH} ItemSeparatorComponent={Gap} {...props} />;
+}
