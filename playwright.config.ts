@@ -18,6 +18,7 @@ export default defineConfig({
   projects: [
     { name: "e2e", testDir: "e2e", fullyParallel: true, retries: 1 },
     { name: "bench", testDir: "scripts/bench", testMatch: "*.bench.ts", timeout: 1_800_000 },
+    { name: "screenshots", testDir: "scripts", testMatch: "screenshots.spec.ts" },
   ],
   webServer: EDITIONS.map((edition) => ({
     command: `serve --single --no-clipboard --no-compression --no-request-logging -l tcp://${new URL(ADDRESSES[edition]).host} dist/${edition}`,
