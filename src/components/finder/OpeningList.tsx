@@ -92,7 +92,7 @@ export const OpeningList = memo(function OpeningList({
       )}
       {cards.slice(0, FIRST_DAYS)}
       <SecondPass>
-        {cards.slice(FIRST_DAYS)}{" "}
+        {cards.slice(FIRST_DAYS)}
         {showMore && (
           <Button variant="outline" label={t("finder.more")} testID="more-openings" onPress={showMore} />
         )}
