@@ -1,4 +1,4 @@
-import { useFocusEffect } from "expo-router";
+import { useFocusEffect, useNavigation } from "expo-router";
 import { useCallback, useRef, useState } from "react";
 import { AppState, Platform } from "react-native";
 
@@ -14,7 +14,8 @@ interface DragLifetime {
 export function useDragLifetime(onCalledOff: () => void): DragLifetime {
   const [generation, setGeneration] = useState(0);
   const underWay = useRef(false);
-  const beenAway = useRef(false);
+  // A tab that is drawn ahead starts out detached.
+  const beenAway = useRef(!useNavigation().isFocused());
 
   const begin = useCallback(() => {
     underWay.current = true;
