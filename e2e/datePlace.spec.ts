@@ -1,12 +1,12 @@
 import { AxeBuilder } from "@axe-core/playwright";
 import type { Page } from "@playwright/test";
 import { expect, openApp, test, type Start } from "./support/app";
+import { untilSlidIn } from "./support/finger";
 
 async function openSheet(page: Page, start: Start = {}) {
   await openApp(page, { edition: "paid", ...start });
   await page.getByTestId("open-date-place").tap();
-  // The sheet has slid in, so nothing moves under a tap.
-  await expect(page.getByTestId("save-date-place")).toBeInViewport({ ratio: 1 });
+  await untilSlidIn(page.getByTestId("date-place"));
 }
 
 async function typeDate(page: Page, date: string) {
@@ -30,6 +30,7 @@ const day = (page: Page, date: string) => page.getByTestId(`day-${date}`);
 const upgradeSheet = (page: Page) => page.getByRole("dialog", { name: "Upgrade to the paid edition" });
 
 async function dismissUpgrade(page: Page) {
+  await untilSlidIn(upgradeSheet(page));
   await upgradeSheet(page).getByRole("button", { name: "Close" }).tap();
   await expect(upgradeSheet(page)).toBeHidden();
 }

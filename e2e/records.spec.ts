@@ -1,5 +1,6 @@
 import type { Page } from "@playwright/test";
 import { birthRow, expect, openApp, test } from "./support/app";
+import { untilSlidIn } from "./support/finger";
 
 const rows = (page: Page) => page.getByTestId("record-row");
 const button = (page: Page, name: string) => page.getByRole("button", { name, exact: true });
@@ -24,6 +25,7 @@ test("check 4: with 3 records, the free edition blocks a fourth and shows the Up
   await fillBirth(page, "Fourth");
   await page.getByTestId("save-record").tap();
   await expect(page.getByTestId("upgrade-sheet")).toContainText("keeps three birth records");
+  await untilSlidIn(page.getByTestId("upgrade-sheet"));
   await button(page, "Close").tap();
   await expect(page.getByTestId("record-problem")).toContainText("at most 3 records");
   await expect(page.getByTestId("record-label")).toHaveValue("Fourth");

@@ -12,6 +12,11 @@ export async function boxOf(target: Locator) {
   return (await target.boundingBox())!;
 }
 
+/** A tap on a sheet that is still sliding can land beside its target. */
+export function untilSlidIn(sheet: Locator): Promise<void> {
+  return expect(sheet).toBeInViewport({ ratio: 0.999 });
+}
+
 /** The ids of the visible elements whose test id starts with `prefix`, from top to bottom. */
 export function shownOrder(page: Page, prefix = "group-"): Promise<string[]> {
   return page
