@@ -205,6 +205,7 @@ test("the free edition ignores a stored order, and offers the upgrade", async ({
 
 test("the Arrange view moves by handle and by button, resets and undoes", async ({ page }) => {
   await openApp(page, ON_CHANNEL);
+  await untilDraggable(page);
   await page.getByTestId("arrange-channel").tap();
   await expect(
     page.locator('[style*="position: absolute"] > * > [data-testid="row-organPair"]'),
