@@ -14,6 +14,8 @@ export default {
   content: ["./src/**/*.tsx"],
   presets: [nativewind],
   darkMode: "class",
+  // Otherwise the browser works out some fifty unused variables for every element.
+  experimental: { optimizeUniversalDefaults: true },
   // Components build these from a tone's name.
   safelist: TONES.flatMap((tone) => [`text-${tone}`, `bg-${tone}`, `bg-${tone}/10`, `border-${tone}/25`]),
   theme: {

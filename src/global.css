@@ -16,5 +16,4 @@ body {
 [aria-hidden="true"][style*="display: none"] {
   display: flex !important;
   content-visibility: hidden;
-  pointer-events: none;
 }
