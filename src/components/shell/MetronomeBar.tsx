@@ -7,6 +7,7 @@ import { Pressable, View } from "react-native";
 import { Button } from "@/components/ui/Button";
 import { Glyph } from "@/components/ui/Glyph";
 import { Label } from "@/components/ui/Label";
+import { useLaggingWhileHidden } from "@/lib/hooks/useLaggingWhileHidden";
 import { useTempoName } from "@/lib/hooks/useTempoName";
 import { stopMetronome, useChosenTempo, useMetronome } from "@/lib/stores/tempo.store";
 
@@ -46,5 +47,6 @@ function RunningBar(): ReactElement {
 
 /** While the metronome runs: its tempo, the way back to it, and Stop. */
 export const MetronomeBar = memo(function MetronomeBar(): ReactElement | null {
-  return useMetronome(({ run }) => run !== null) ? <RunningBar /> : null;
+  const isRunning = useMetronome(({ run }) => run !== null);
+  return useLaggingWhileHidden(isRunning) ? <RunningBar /> : null;
 });

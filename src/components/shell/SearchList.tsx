@@ -1,10 +1,11 @@
 import { BottomSheetScrollView } from "@gorhom/bottom-sheet";
 import type { FlashListProps } from "@shopify/flash-list";
-import { useContext, type ReactElement } from "react";
+import { useContext, useMemo, type ReactElement } from "react";
 import { View, type ViewStyle } from "react-native";
 import { Label } from "@/components/ui/Label";
 import { LabelledInput } from "@/components/ui/LabelledInput";
 import { RowList } from "@/components/ui/RowList";
+import { SecondPass } from "@/components/ui/SecondPass";
 import { InSheetContext } from "@/components/ui/Sheet";
 import { COLUMN } from "./ScreenFrame";
 
@@ -22,15 +23,38 @@ const ROWS: ViewStyle = { ...COLUMN, paddingTop: 0 };
 /** New results start at their top. */
 const NO_ANCHOR = { disabled: true };
 
-/** A search field over a long list, which fills a screen or a sheet. */
+/** A search field over a long list, which fills a screen or a sheet. The rows follow the field by a pass. */
 export function SearchList<Item>({
   label,
   query,
   onQuery,
   emptyText,
-  ...list
+  data,
+  renderItem,
+  keyExtractor,
 }: SearchListProps<Item>): ReactElement {
   const inSheet = useContext(InSheetContext);
+  const rows = useMemo(
+    () => (
+      <RowList
+        data={data}
+        renderItem={renderItem}
+        keyExtractor={keyExtractor}
+        renderScrollComponent={
+          inSheet ? (BottomSheetScrollView as ListProps<Item>["renderScrollComponent"]) : undefined
+        }
+        contentContainerStyle={ROWS}
+        keyboardShouldPersistTaps="handled"
+        maintainVisibleContentPosition={NO_ANCHOR}
+        ListEmptyComponent={
+          <Label tone="inkSoft" role="status">
+            {emptyText}
+          </Label>
+        }
+      />
+    ),
+    [data, renderItem, keyExtractor, inSheet, emptyText],
+  );
   return (
     <View className="flex-1">
       <View style={COLUMN}>
@@ -44,20 +68,7 @@ export function SearchList<Item>({
           maxLength={80}
         />
       </View>
-      <RowList
-        {...list}
-        renderScrollComponent={
-          inSheet ? (BottomSheetScrollView as ListProps<Item>["renderScrollComponent"]) : undefined
-        }
-        contentContainerStyle={ROWS}
-        keyboardShouldPersistTaps="handled"
-        maintainVisibleContentPosition={NO_ANCHOR}
-        ListEmptyComponent={
-          <Label tone="inkSoft" role="status">
-            {emptyText}
-          </Label>
-        }
-      />
+      <SecondPass>{rows}</SecondPass>
     </View>
   );
 }
