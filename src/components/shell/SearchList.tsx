@@ -1,11 +1,10 @@
 import { BottomSheetScrollView } from "@gorhom/bottom-sheet";
 import type { FlashListProps } from "@shopify/flash-list";
-import { useContext, useMemo, type ReactElement } from "react";
+import { useContext, useDeferredValue, useMemo, type ReactElement } from "react";
 import { View, type ViewStyle } from "react-native";
 import { Label } from "@/components/ui/Label";
 import { LabelledInput } from "@/components/ui/LabelledInput";
 import { RowList } from "@/components/ui/RowList";
-import { SecondPass } from "@/components/ui/SecondPass";
 import { InSheetContext } from "@/components/ui/Sheet";
 import { COLUMN } from "./ScreenFrame";
 
@@ -23,7 +22,7 @@ const ROWS: ViewStyle = { ...COLUMN, paddingTop: 0 };
 /** New results start at their top. */
 const NO_ANCHOR = { disabled: true };
 
-/** A search field over a long list, which fills a screen or a sheet. The rows follow the field by a pass. */
+/** A search field over a long list, which fills a screen or a sheet. */
 export function SearchList<Item>({
   label,
   query,
@@ -55,6 +54,8 @@ export function SearchList<Item>({
     ),
     [data, renderItem, keyExtractor, inSheet, emptyText],
   );
+  // New rows follow the key or the save that caused them. A sheet starts off screen, and needs none at first.
+  const laggingRows = useDeferredValue(rows, inSheet ? null : rows);
   return (
     <View className="flex-1">
       <View style={COLUMN}>
@@ -68,7 +69,7 @@ export function SearchList<Item>({
           maxLength={80}
         />
       </View>
-      <SecondPass>{rows}</SecondPass>
+      {laggingRows}
     </View>
   );
 }
