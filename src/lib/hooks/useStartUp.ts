@@ -5,6 +5,7 @@ import inter from "@assets/fonts/Inter-Regular.ttf";
 import { loadAsync } from "expo-font";
 import { useEffect, useState } from "react";
 import { FONTS } from "@/constants/scales";
+import { prepareFinder } from "@/lib/core/methods/finder";
 import { isLocked } from "@/lib/edition";
 import { removeCachedBackups } from "@/lib/backup/files";
 import { speak } from "@/lib/i18n";
@@ -46,7 +47,11 @@ export function useStartUp(): boolean {
       void useBirths.load().then(removeCachedBackups);
       if (!isLocked("places")) fetchCitiesAhead();
     }, 50);
-    return () => clearTimeout(afterFirstPaint);
+    const onceSettled = setTimeout(() => prepareFinder(), 3000);
+    return () => {
+      clearTimeout(afterFirstPaint);
+      clearTimeout(onceSettled);
+    };
   }, [ready]);
 
   return ready;
