@@ -1,6 +1,7 @@
 import { AxeBuilder } from "@axe-core/playwright";
 import type { Page } from "@playwright/test";
 import { birthRow, expect, openApp, test, type Start } from "./support/app";
+import { tapAtRest } from "./support/finger";
 
 const POSITIONS = ["year", "month", "day", "hour"];
 const EMPTY = "Choose a record or enter a date";
@@ -15,7 +16,7 @@ const openBazi = (page: Page, start: Start = {}) =>
 
 async function pickRecord(page: Page, slot: string, label: string) {
   await page.getByTestId(`fill-${slot}-record`).tap();
-  await page.getByTestId("record-row").filter({ hasText: label }).tap();
+  await tapAtRest(page.getByTestId("record-row").filter({ hasText: label }));
   await expect(page.getByTestId(`slot-${slot}`)).toContainText(label);
 }
 
@@ -30,7 +31,7 @@ async function typeDate(page: Page, date: string, time: string) {
 async function enterDate(page: Page, slot: string, date: string, time: string) {
   await page.getByTestId(`fill-${slot}-date`).tap();
   await typeDate(page, date, time);
-  await page.getByTestId("show-chart").tap();
+  await tapAtRest(page.getByTestId("show-chart"));
 }
 
 async function expectPillars(page: Page, slot: string, names: string) {
@@ -55,7 +56,7 @@ test("check 1: 2000-01-01 12:00 is Ji-Mao, Bing-Zi, Wu-Wu, Wu-Wu on a fresh free
   for (const fact of ["Ravine Water", "Conception", "Zi, Chou", "branch is void", "Small Intestine"]) {
     await expect(page.getByTestId("pillar-sheet")).toContainText(fact);
   }
-  await page.getByLabel("Close").tap();
+  await tapAtRest(page.getByLabel("Close"));
 
   await expect(page.getByTestId(/^extra-/)).toHaveCount(0);
   await expect(page.getByTestId(/^locked-/)).toHaveCount(4);
@@ -102,7 +103,7 @@ test("each slot has its own time mode, and only the present takes the clinic's l
   await expectPillars(page, "B", "Jia-Chen Ji-Si Jia-Shen Bing-Zi");
 
   await page.getByTestId("slot-B").tap();
-  await page.getByTestId("slot-now").tap();
+  await tapAtRest(page.getByTestId("slot-now"));
   await expect(page.getByTestId("basis-B")).toContainText("13.4° E");
   await page.reload();
   await expect(page.getByTestId("school-midnight")).toBeChecked();
@@ -129,7 +130,7 @@ test("slots swap, outlast a change of tab, and follow their record", async ({ pa
   await page.getByRole("button", { name: "Delete", exact: true }).tap();
   await expect(page.getByTestId("chart-B")).toContainText(EMPTY);
   await page.getByTestId("slot-A").tap();
-  await page.getByTestId("slot-clear").tap();
+  await tapAtRest(page.getByTestId("slot-clear"));
   await expect(page.getByText(EMPTY)).toHaveCount(2);
 });
 
@@ -139,10 +140,10 @@ test("a date beyond 2100 is refused with its cause, and what was typed outlasts 
   await openApp(page, { path: "/bazi" });
   await enterDate(page, "A", "2101-12-31", "12.00");
   await expect(page.getByText("The latest date is 31 December 2100.")).toBeVisible();
-  await page.getByLabel("Close").tap();
+  await tapAtRest(page.getByLabel("Close"));
   await page.getByTestId("fill-A-date").tap();
   await page.getByTestId("date-year").fill("2100");
-  await page.getByTestId("show-chart").tap();
+  await tapAtRest(page.getByTestId("show-chart"));
   await expectPillars(page, "A", "Geng-Shen Wu-Zi Ding-Wei Bing-Wu");
   await expect(page.getByTestId("save-A")).toHaveCount(0);
 });

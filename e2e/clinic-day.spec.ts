@@ -1,6 +1,6 @@
 import type { Page } from "@playwright/test";
 import { expect, openApp, test } from "./support/app";
-import { shownOrder } from "./support/finger";
+import { shownOrder, tapAtRest } from "./support/finger";
 
 const SETUPS = [
   { width: 320, height: 568, language: "de", appearance: "dark", textPercent: 100, lu7: "Lu7" },
@@ -11,7 +11,7 @@ const SETUPS = [
 const shown = (page: Page, testId: string) => page.getByTestId(testId).filter({ visible: true }).first();
 
 async function tap(page: Page, ...testIds: string[]) {
-  for (const testId of testIds) await shown(page, testId).tap();
+  for (const testId of testIds) await tapAtRest(shown(page, testId));
 }
 
 async function expectChart(page: Page, slot: string, pillars: Record<string, string>) {

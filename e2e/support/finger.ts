@@ -17,6 +17,14 @@ export function untilSlidIn(sheet: Locator): Promise<void> {
   return expect(sheet).toBeInViewport({ ratio: 0.999 });
 }
 
+/** Taps the target once the sheet that it is in, if any, has slid in. */
+export async function tapAtRest(target: Locator): Promise<void> {
+  await target.waitFor();
+  for (const sheet of await target.locator("xpath=ancestor::*[@role='dialog']").all())
+    await untilSlidIn(sheet);
+  await target.tap();
+}
+
 /** The ids of the visible elements whose test id starts with `prefix`, from top to bottom. */
 export function shownOrder(page: Page, prefix = "group-"): Promise<string[]> {
   return page
