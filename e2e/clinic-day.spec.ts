@@ -1,18 +1,12 @@
 import type { Page } from "@playwright/test";
 import { expect, openApp, test } from "./support/app";
-import { shownOrder, tapAtRest } from "./support/finger";
+import { shown, shownOrder, tapInTurn } from "./support/finger";
 
 const SETUPS = [
   { width: 320, height: 568, language: "de", appearance: "dark", textPercent: 100, lu7: "Lu7" },
   { width: 390, height: 844, language: "ru", appearance: "light", textPercent: 150, lu7: "P7" },
   { width: 820, height: 1180, language: "ja", appearance: "light", textPercent: 100, lu7: "LU7" },
 ];
-
-const shown = (page: Page, testId: string) => page.getByTestId(testId).filter({ visible: true }).first();
-
-async function tap(page: Page, ...testIds: string[]) {
-  for (const testId of testIds) await tapAtRest(shown(page, testId));
-}
 
 async function expectChart(page: Page, slot: string, pillars: Record<string, string>) {
   for (const [position, name] of Object.entries(pillars)) {
@@ -36,7 +30,7 @@ for (const { width, height, textPercent, lu7, ...settings } of SETUPS) {
     });
 
     await test.step("book LU7 in clinic hours", async () => {
-      await tap(
+      await tapInTurn(
         page,
         "open-finder",
         "target-LU7",
@@ -47,13 +41,13 @@ for (const { width, height, textPercent, lu7, ...settings } of SETUPS) {
       );
       await expect(page.getByTestId("open-lingGui")).toHaveText(lu7);
       await expect(page.getByTestId("moment-time")).toHaveText(/^(09|1[0-6]):/);
-      await tap(page, "now");
+      await tapInTurn(page, "now");
     });
 
     await test.step("chart a birth in Shanghai beside today", async () => {
-      await tap(page, "tab-more", "more-records", "add-record", "birth-town");
+      await tapInTurn(page, "tab-more", "more-records", "add-record", "birth-town");
       await shown(page, "place-search").fill("Shanghai");
-      await tap(page, "place-result");
+      await tapInTurn(page, "place-result");
       const typed = {
         "record-label": "Mei",
         "date-day": "15",
@@ -62,37 +56,37 @@ for (const { width, height, textPercent, lu7, ...settings } of SETUPS) {
         time: "1130",
       };
       for (const [testId, text] of Object.entries(typed)) await shown(page, testId).fill(text);
-      await tap(page, "save-record");
+      await tapInTurn(page, "save-record");
       await expect(shown(page, "record-row")).toContainText("Mei");
-      await tap(page, "back", "tab-bazi", "fill-B-now", "fill-A-record", "record-row");
+      await tapInTurn(page, "back", "tab-bazi", "fill-B-now", "fill-A-record", "record-row");
       await expectChart(page, "A", BIRTH);
       await expectChart(page, "B", { day: "Wu-Zi", hour: "Ding-Si" });
       // By the sun it was 10:30, which is still the Si hour.
-      await tap(page, "mode-A");
+      await tapInTurn(page, "mode-A");
       await expectChart(page, "A", { ...BIRTH, hour: "Gui-Si" });
     });
 
     await test.step("move a group to the top", async () => {
-      await tap(page, "tab-daily", "arrange-daily");
+      await tapInTurn(page, "tab-daily", "arrange-daily");
       await page.getByTestId("row-ziWuLiuZhu").getByRole("button").first().tap();
-      await tap(page, "back");
+      await tapInTurn(page, "back");
       await expect.poll(async () => (await shownOrder(page))[0]).toBe("ziWuLiuZhu");
     });
 
     await test.step("back up, and restore on a clean install", async () => {
       const download = page.waitForEvent("download");
-      await tap(page, "tab-more", "more-backup", "export-backup");
+      await tapInTurn(page, "tab-more", "more-backup", "export-backup");
       const file = await (await download).path();
       await page.evaluate(() => localStorage.clear());
       await page.reload();
       const chooser = page.waitForEvent("filechooser");
-      await tap(page, "import-backup");
+      await tapInTurn(page, "import-backup");
       await (await chooser).setFiles(file);
-      await tap(page, "confirm");
+      await tapInTurn(page, "confirm");
       await expect(page.locator("html")).toHaveAttribute("lang", settings.language);
-      await tap(page, "back", "tab-daily");
+      await tapInTurn(page, "back", "tab-daily");
       await expect.poll(async () => (await shownOrder(page))[0]).toBe("ziWuLiuZhu");
-      await tap(page, "tab-bazi", "fill-A-record", "record-row");
+      await tapInTurn(page, "tab-bazi", "fill-A-record", "record-row");
       await expectChart(page, "A", BIRTH);
     });
   });

@@ -1,5 +1,6 @@
 /** Takes the README's pictures from the paid web build. */
 import { birthRow, openApp, test } from "../e2e/support/app";
+import { tapInTurn } from "../e2e/support/finger";
 
 const SHOTS = [
   { name: "daily", path: "/", taps: [], appearance: "light" },
@@ -17,7 +18,7 @@ for (const { name, path, taps, appearance } of SHOTS) {
     const settings = { appearance, longitude: 13.4, clinicHours: { from: "09:00", to: "18:00" } };
     const birthRecords = [birthRow(1, { longitude: 121.47 })];
     await openApp(page, { edition: "paid", path, settings, stored: { birthRecords } });
-    for (const testId of taps) await page.getByTestId(testId).tap();
+    await tapInTurn(page, ...taps);
     await page.waitForTimeout(SETTLE_MS);
     await page.screenshot({ path: `docs/screenshots/${name}.png` });
   });

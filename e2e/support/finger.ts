@@ -25,6 +25,14 @@ export async function tapAtRest(target: Locator): Promise<void> {
   await target.tap();
 }
 
+/** The first visible element with this test id. */
+export const shown = (page: Page, testId: string): Locator =>
+  page.getByTestId(testId).filter({ visible: true }).first();
+
+export async function tapInTurn(page: Page, ...testIds: string[]): Promise<void> {
+  for (const testId of testIds) await tapAtRest(shown(page, testId));
+}
+
 /** The ids of the visible elements whose test id starts with `prefix`, from top to bottom. */
 export function shownOrder(page: Page, prefix = "group-"): Promise<string[]> {
   return page

@@ -1,14 +1,13 @@
 import type { Page } from "@playwright/test";
 import { birthRow } from "./app";
-import { tapAtRest } from "./finger";
+import { tapInTurn } from "./finger";
 
 export const RECORD = birthRow(1, { label: "Александра Müller-Lüdenscheidt 山田", longitude: 121.47 });
 
 const tap =
   (...testIds: string[]) =>
-  async (page: Page) => {
-    for (const testId of testIds) await tapAtRest(page.getByTestId(testId).filter({ visible: true }).first());
-  };
+  (page: Page) =>
+    tapInTurn(page, ...testIds);
 
 const bothCharts = tap("fill-B-now", "fill-A-record", "record-row");
 
