@@ -5,7 +5,6 @@ import inter from "@assets/fonts/Inter-Regular.ttf";
 import { loadAsync } from "expo-font";
 import { useEffect, useState } from "react";
 import { FONTS } from "@/constants/scales";
-import { prepareFinder } from "@/lib/core/methods/finder";
 import { isLocked } from "@/lib/edition";
 import { removeCachedBackups } from "@/lib/backup/files";
 import { speak } from "@/lib/i18n";
@@ -47,11 +46,7 @@ export function useStartUp(): boolean {
       void useBirths.load().then(removeCachedBackups);
       if (!isLocked("places")) fetchCitiesAhead();
     }, 50);
-    const onceSettled = setTimeout(() => prepareFinder(), 3000);
-    return () => {
-      clearTimeout(afterFirstPaint);
-      clearTimeout(onceSettled);
-    };
+    return () => clearTimeout(afterFirstPaint);
   }, [ready]);
 
   return ready;

@@ -47,11 +47,6 @@ function cycleOf(method: SlotMethodId): readonly (readonly OpenPoint[])[] {
   return cycle;
 }
 
-/** Works out ahead what the first search would have to. */
-export function prepareFinder(): void {
-  SLOT_METHOD_IDS.forEach(cycleOf);
-}
-
 /** A vessel is opened only by the two methods that are about vessels: GB41 as a stream point is not the Dai Mai. */
 function isWanted(target: Target, method: SlotMethodId, code: PointCode): boolean {
   if (target.kind === "point") return code === target.id;
