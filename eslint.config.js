@@ -24,7 +24,11 @@ const FEATURES = within("components", [
   "metronome",
   "settings",
   "backup",
+  "pointPage",
+  "school",
 ]);
+const SHARED = ["shell", "paywall", "reorder", "points"];
+const STATE = within("lib", ["hooks", "stores", "moment", "navigation"]);
 const SERVICES = within("lib", ["persistence", "backup", "places", "device", "edition", "i18n", "theme"]);
 const CORE_SUBJECTS = within("lib/core", ["methods", "bazi", "yijing", "biorhythm"]);
 
@@ -34,16 +38,16 @@ const IMPORT_DIRECTION = [
   forbid(["./src/lib", "./src/constants", "./src/types"], "./src/components"),
   forbid(["./src/constants", "./src/types"], "./src/lib"),
   ...apart(FEATURES),
-  forbid(within("components", ["fields", "shell", "ui"]), FEATURES),
-  forbid(within("components", ["shell", "ui"]), "./src/components/fields"),
+  forbid(within("components", ["fields", ...SHARED, "ui"]), FEATURES),
+  forbid(within("components", [...SHARED, "ui"]), "./src/components/fields"),
   forbid("./src/components/ui", [
-    "./src/components/shell",
+    ...within("components", SHARED),
     "./src/types",
     ...within("lib", ["core", "stores", "i18n", "edition"]),
   ]),
-  forbid("./src/lib/stores", within("lib", ["hooks", "stores"])),
-  forbid(SERVICES, within("lib", ["hooks", "stores"])),
-  forbid("./src/lib/core", [...SERVICES, ...within("lib", ["hooks", "stores"])]),
+  forbid("./src/lib/stores", within("lib", ["hooks", "moment", "navigation"])),
+  forbid(SERVICES, STATE),
+  forbid("./src/lib/core", [...SERVICES, ...STATE]),
   ...apart(CORE_SUBJECTS),
   forbid(within("lib/core", ["calendar", "channels"]), CORE_SUBJECTS),
 ];

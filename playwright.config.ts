@@ -16,7 +16,7 @@ export default defineConfig({
     launchOptions: chromiumOptions(),
   },
   projects: [
-    { name: "e2e", testDir: "e2e", fullyParallel: true, retries: 1 },
+    { name: "e2e", testDir: "e2e", fullyParallel: true },
     { name: "bench", testDir: "scripts/bench", testMatch: "*.bench.ts", timeout: 1_800_000 },
     { name: "screenshots", testDir: "scripts", testMatch: "screenshots.spec.ts" },
   ],

@@ -1,6 +1,6 @@
 import nativewind from "nativewind/preset";
-import { PALETTES, TONES } from "./src/constants/palette";
-import { FONTS, RADII, TEXT_SIZES } from "./src/constants/scales";
+import { PALETTES, COLOUR_NAMES } from "./src/constants/palette";
+import { FONTS, CORNERS, TEXT_SIZES } from "./src/constants/scales";
 
 const mapValues = <T, R>(
   table: Record<string, T>,
@@ -16,8 +16,13 @@ export default {
   darkMode: "class",
   // Otherwise the browser works out some fifty unused variables for every element.
   experimental: { optimizeUniversalDefaults: true },
-  // Components build these from a tone's name.
-  safelist: TONES.flatMap((tone) => [`text-${tone}`, `bg-${tone}`, `bg-${tone}/10`, `border-${tone}/25`]),
+  // Components build these from a colour's name.
+  safelist: COLOUR_NAMES.flatMap((colour) => [
+    `text-${colour}`,
+    `bg-${colour}`,
+    `bg-${colour}/10`,
+    `border-${colour}/25`,
+  ]),
   theme: {
     colors: {
       transparent: "transparent",
@@ -33,7 +38,7 @@ export default {
       px: "1px",
       ...Object.fromEntries(Array.from({ length: 129 }, (_, half) => [half / 2, `${half * 2}px`])),
     },
-    borderRadius: mapValues(RADII, (radius) => `${radius}px`),
+    borderRadius: mapValues(CORNERS, (radius) => `${radius}px`),
     fontFamily: mapValues(FONTS, (family) => [family, "system-ui", "sans-serif"]),
   },
 };

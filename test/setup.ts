@@ -39,6 +39,15 @@ jest.mock("expo-localization", () => {
   };
 });
 
+// The stand-in device's clock keeps its own zone's time, whatever the host's zone is.
+jest.mock("@/lib/device/locale", () => ({
+  ...jest.requireActual("@/lib/device/locale"),
+  deviceOffsetAt: (instantMs) =>
+    jest
+      .requireActual("@/lib/core/calendar/zoneData")
+      .bundledPeriodAt(jest.requireActual("@/lib/device/locale").deviceTimeZone(), instantMs).offsetMs,
+}));
+
 jest.mock("expo-audio", () => jest.requireActual("./stand-ins/audio"));
 
 // Jest has no import().

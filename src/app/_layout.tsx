@@ -5,7 +5,7 @@ import { useEffect, type ReactElement } from "react";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { ThemeRoot } from "@/components/shell/ThemeRoot";
 import { FlashMessage } from "@/components/ui/FlashMessage";
-import { useRunningClock } from "@/lib/hooks/useRunningClock";
+import { useRunningClock } from "@/lib/moment/useRunningClock";
 import { useStartUp } from "@/lib/hooks/useStartUp";
 import { stopMetronome } from "@/lib/stores/tempo.store";
 

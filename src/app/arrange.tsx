@@ -1,7 +1,7 @@
 import { Redirect, useLocalSearchParams } from "expo-router";
 import type { ReactElement } from "react";
-import { ArrangeScreen } from "@/components/shell/reorder/ArrangeScreen";
-import { useGroupTitles } from "@/components/shell/reorder/arranging";
+import { ArrangeScreen } from "@/components/reorder/ArrangeScreen";
+import { useGroupTitles } from "@/components/reorder/arranging";
 import { ORDERED_SCREENS } from "@/constants/choices";
 import { isLocked } from "@/lib/edition";
 

@@ -1,14 +1,14 @@
 import Archive from "lucide-react-native/icons/archive";
 import type { ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { ExportCard } from "@/components/backup/ExportCard";
 import { ImportCard } from "@/components/backup/ImportCard";
-import { LockedRow } from "@/components/shell/LockedRow";
+import { LockedRow } from "@/components/paywall/LockedRow";
 import { ScreenFrame } from "@/components/shell/ScreenFrame";
 import { isLocked } from "@/lib/edition";
+import { useT } from "@/lib/hooks/useT";
 
 export default function BackupRoute(): ReactElement {
-  const { t } = useTranslation();
+  const t = useT();
   const title = t("upgrade.features.backup.title");
   return (
     <ScreenFrame stacked title={title}>

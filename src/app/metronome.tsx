@@ -1,13 +1,13 @@
 import type { ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { StartStop } from "@/components/metronome/StartStop";
 import { TempoControls } from "@/components/metronome/TempoControls";
 import { TempoPresets } from "@/components/metronome/TempoPresets";
 import { ScreenFrame } from "@/components/shell/ScreenFrame";
 import { SecondPass } from "@/components/ui/SecondPass";
+import { useT } from "@/lib/hooks/useT";
 
 export default function MetronomeRoute(): ReactElement {
-  const { t } = useTranslation();
+  const t = useT();
   return (
     <ScreenFrame stacked metronomeBar={false} title={t("metronome.title")} footer={<StartStop />}>
       <TempoControls />

@@ -3,6 +3,18 @@
 export const LANGUAGES = ["en", "de", "es", "fr", "it", "ja", "ru", "zh-Hans"] as const;
 export const TIME_MODES = ["clock", "solar"] as const;
 export const DAY_SCHOOLS = ["ziHour", "midnight"] as const;
+/** Where schools differ. The first value of each is the default. See docs/methods.md. */
+export const SCHOOL_CHOICES = {
+  naJia: ["xuFeng", "yan"],
+  modernFill: ["on", "off"],
+  naZiTonify: ["nextHour", "ownHour"],
+  lingGuiFive: ["forAll", "bySex"],
+  daySchool: DAY_SCHOOLS,
+  seasonClassic: ["nanJing", "lingShu"],
+  hemisphere: ["byPlace", "north", "south"],
+  summerTime: ["kept", "removed"],
+} as const;
+export const SEXES = ["male", "female"] as const;
 export const APPEARANCES = ["light", "dark", "system"] as const;
 export const ORDERED_SCREENS = ["daily", "channel", "biorhythm"] as const;
 

@@ -16,5 +16,8 @@ export const MAX_LABEL_LENGTH = 40;
 export const MAX_CHANNEL_NAME_LENGTH = 30;
 export const MAX_CHANNEL_ABBR_LENGTH = 5;
 
+export const MIN_VISIT_MINUTES = 5;
+export const MAX_VISIT_MINUTES = 240;
+
 export const MIN_BPM = 30;
 export const MAX_BPM = 240;

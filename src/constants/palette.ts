@@ -1,7 +1,7 @@
 /** Every colour in the app. Classes get them as variables, SVG and icons through `usePalette`. */
 
 /** Colours that may carry text: each keeps 4.5:1 on canvas, panel, wash and its own 10% tint. */
-export const TONES = [
+export const COLOUR_NAMES = [
   "ink",
   "inkSoft",
   "brand",
@@ -18,9 +18,9 @@ export const TONES = [
   "onHero",
 ] as const;
 
-export type Tone = (typeof TONES)[number];
-type Surface = "canvas" | "panel" | "wash" | "hairline" | "fieldEdge" | "scrim" | "heroFrom" | "heroTo";
-export type Palette = Readonly<Record<Tone | Surface, string>>;
+export type ColourName = (typeof COLOUR_NAMES)[number];
+type Surface = "canvas" | "panel" | "wash" | "divider" | "fieldEdge" | "scrim" | "heroFrom" | "heroTo";
+export type Palette = Readonly<Record<ColourName | Surface, string>>;
 export type Scheme = "light" | "dark";
 
 export const WHITE = "#ffffff";
@@ -37,7 +37,7 @@ export const PALETTES: Readonly<Record<Scheme, Palette>> = {
     canvas: "#e9f6fe",
     panel: WHITE,
     wash: "#d7f2ff",
-    hairline: "#cfd9df",
+    divider: "#cfd9df",
     fieldEdge: "#728594",
     ink: "#021526",
     inkSoft: "#566370",
@@ -58,7 +58,7 @@ export const PALETTES: Readonly<Record<Scheme, Palette>> = {
     canvas: "#04141f",
     panel: "#0c2333",
     wash: "#12354b",
-    hairline: "#23435a",
+    divider: "#23435a",
     fieldEdge: "#63849b",
     ink: "#e9f6fe",
     inkSoft: "#9fb3c2",

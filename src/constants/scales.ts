@@ -12,7 +12,7 @@ export const TEXT_SIZES = {
   hero: [36, 42],
 } as const;
 
-export const RADII = {
+export const CORNERS = {
   none: 0,
   tag: 6,
   small: 8,

@@ -1,4 +1,7 @@
+import type { SEXES } from "../constants/choices";
 import type { CivilDate, ClockTime } from "./calendar";
+
+export type Sex = (typeof SEXES)[number];
 
 /** When and where something happened, as a person would state it. */
 export interface BirthData {
@@ -9,6 +12,8 @@ export interface BirthData {
   readonly timeZone: string;
   /** Of a time that the clocks showed twice, the second is meant. */
   readonly secondOccurrence: boolean;
+  /** Used only for luck pillars, and absent unless the user gave it. */
+  readonly sex?: Sex;
 }
 
 export interface BirthRecord extends BirthData {

@@ -1,6 +1,14 @@
 /** A Gregorian date as "YYYY-MM-DD", in no zone. */
 export type CivilDate = string;
 
+/** A day of the Chinese calendar. A leap month follows the month whose number it repeats. */
+export interface LunarDate {
+  readonly year: number;
+  readonly month: number;
+  readonly leap: boolean;
+  readonly day: number;
+}
+
 /** A time of day as "HH:mm". */
 export type ClockTime = string;
 
@@ -23,6 +31,8 @@ export interface TimeBasis {
   readonly mode: TimeMode;
   /** Degrees, east positive. Solar mode falls back to the clock without it. */
   readonly longitude: number | null;
+  /** The school that takes summer time out of the clock. Solar time never has any. */
+  readonly standardTime?: boolean;
 }
 
 export interface MomentInput extends TimeBasis {
@@ -46,7 +56,7 @@ export interface Moment {
   readonly offsetMs: number;
   readonly summerTime: boolean;
   readonly clock: Reading;
-  /** True solar time when `solar` is set, otherwise the clock. */
+  /** True solar time when `solar` is set, otherwise the clock, less summer time if the basis says so. */
   readonly effective: Reading;
   readonly solar: SolarParts | null;
 }

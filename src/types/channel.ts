@@ -30,6 +30,9 @@ export interface Point {
   readonly element: Element | null;
   readonly hanzi: string;
   readonly pinyin: string;
+  /** The name as Japanese textbooks write and read it. */
+  readonly kanji: string;
+  readonly kana: string;
 }
 
 /** A confluent point's extraordinary vessel and the point that it is paired with. */

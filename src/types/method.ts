@@ -1,3 +1,4 @@
+import type { Sex } from "./birth";
 import type { TimeWindow } from "./calendar";
 import type { PointCode } from "./channel";
 
@@ -7,6 +8,8 @@ export type PointUse = "open" | "reduce" | "tonify" | "horary" | "source" | "pai
 export interface OpenPoint {
   readonly code: PointCode;
   readonly use: PointUse;
+  /** Set where the point is for one sex only. */
+  readonly sex?: Sex;
 }
 
 /** What a method says of one slot of time. */
@@ -15,6 +18,12 @@ export interface Verdict<Rule = unknown> {
   readonly points: readonly OpenPoint[];
   /** The working, as an identifier with parameters. Screens translate it. */
   readonly rule: Rule;
+}
+
+/** The points that a method shows for a window, a closed hour's fill included. */
+export interface Offer {
+  readonly points: readonly OpenPoint[];
+  readonly window: TimeWindow;
 }
 
 export interface MethodResult<Rule = unknown> extends Verdict<Rule> {

@@ -1,10 +1,10 @@
 /** Degrees; north and east are positive. */
-export interface Position {
+export interface Coordinates {
   readonly lat: number;
   readonly lng: number;
 }
 
-export interface PlaceResult extends Position {
+export interface PlaceResult extends Coordinates {
   readonly name: string;
   /** In the language of the search. */
   readonly country: string;

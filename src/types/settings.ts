@@ -1,6 +1,7 @@
 import type { APPEARANCES, LANGUAGES, ORDERED_SCREENS } from "../constants/choices";
-import type { ClockTime, DaySchool, TimeMode } from "./calendar";
+import type { ClockTime, TimeMode } from "./calendar";
 import type { ChannelId } from "./channel";
+import type { School } from "./school";
 
 export type Language = (typeof LANGUAGES)[number];
 export type Appearance = (typeof APPEARANCES)[number];
@@ -12,10 +13,19 @@ export interface ClinicHours {
   readonly to: ClockTime;
 }
 
-export interface Settings {
+/** A weekday that has hours of its own. */
+export interface ClinicDay {
+  readonly weekday: number;
+  readonly hours: ClinicHours;
+  readonly break: ClinicHours | null;
+}
+
+export interface Settings extends School {
   readonly language: Language;
   readonly timeMode: TimeMode;
   readonly longitude: number | null;
+  /** Of a chosen town or a position fix. It decides the hemisphere. */
+  readonly latitude: number | null;
   /** The longitude came from the device's position. */
   readonly useDeviceLocation: boolean;
   /** Null follows the device. */
@@ -23,7 +33,6 @@ export interface Settings {
   readonly placeName: string | null;
   readonly themeColor: string;
   readonly appearance: Appearance;
-  readonly daySchool: DaySchool;
   /** King Wen number of the Yi Jing screen's favourable target. */
   readonly favourableHexagram: number;
   /** King Wen numbers that replace a channel's default hexagram. */
@@ -31,11 +40,20 @@ export interface Settings {
   /** The finder's filters. Null hours mean the whole day; weekday 0 is Sunday. */
   readonly clinicHours: ClinicHours | null;
   readonly clinicWeekdays: readonly number[];
+  readonly clinicBreak: ClinicHours | null;
+  readonly clinicDays: readonly ClinicDay[];
+  /** Null asks for no particular length. */
+  readonly visitMinutes: number | null;
+  /** Ids of Daily's groups. */
+  readonly foldedGroups: readonly string[];
+  readonly yiJingChannel: ChannelId;
+  readonly biorhythmRecordId: string | null;
 }
 
 export interface GroupOrder {
   readonly screen: OrderedScreen;
   readonly groupIds: readonly string[];
+  readonly hiddenIds?: readonly string[];
 }
 
 export interface MetronomePrefs {

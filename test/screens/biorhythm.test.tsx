@@ -1,7 +1,7 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { act, fireEvent, screen } from "expo-router/testing-library";
 import { deleteBirth } from "@/lib/stores/births.store";
-import { refreshClock } from "@/lib/stores/clock.store";
+import { refreshClock } from "@/lib/moment/clock.store";
 import { device } from "@test/stand-ins/device";
 import { renderApp } from "./renderApp";
 

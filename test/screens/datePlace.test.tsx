@@ -1,7 +1,7 @@
 import * as Location from "expo-location";
 import { act, fireEvent, screen } from "expo-router/testing-library";
 import { Linking } from "react-native";
-import { useSelection } from "@/lib/stores/moment.store";
+import { useSelection } from "@/lib/moment/selection.store";
 import { useSettings } from "@/lib/stores/settings.store";
 import { device } from "@test/stand-ins/device";
 import { renderApp } from "./renderApp";

@@ -1,7 +1,7 @@
 import { useLocalSearchParams } from "expo-router";
 import type { ReactElement } from "react";
 import { NotFound } from "@/components/shell/NotFound";
-import { UpgradeSheet } from "@/components/shell/UpgradeSheet";
+import { UpgradeSheet } from "@/components/paywall/UpgradeSheet";
 import { ChannelHexagramSheet, FavourableHexagramSheet } from "@/components/yijing/HexagramSheets";
 import { isChannelId } from "@/lib/core/channels/channels";
 import { isChannelLocked } from "@/lib/edition";

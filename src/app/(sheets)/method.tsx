@@ -3,7 +3,7 @@ import type { ReactElement } from "react";
 import { DAILY_GROUP_IDS, DAILY_GROUPS } from "@/components/daily/groups";
 import { MethodSheet } from "@/components/daily/MethodSheet";
 import { NotFound } from "@/components/shell/NotFound";
-import { UpgradeSheet } from "@/components/shell/UpgradeSheet";
+import { UpgradeSheet } from "@/components/paywall/UpgradeSheet";
 import { isMethodLocked } from "@/lib/edition";
 
 export default function MethodRoute(): ReactElement {

@@ -1,6 +1,6 @@
 import { Redirect, useLocalSearchParams } from "expo-router";
 import type { ReactElement } from "react";
-import { UpgradeSheet } from "@/components/shell/UpgradeSheet";
+import { UpgradeSheet } from "@/components/paywall/UpgradeSheet";
 import { isLocked, PAID_FEATURES } from "@/lib/edition";
 
 export default function UpgradeRoute(): ReactElement {

@@ -1,10 +1,10 @@
 import type { ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { ScreenFrame } from "@/components/shell/ScreenFrame";
 import { YiJingView } from "@/components/yijing/YiJingView";
+import { useT } from "@/lib/hooks/useT";
 
 export default function YiJingRoute(): ReactElement {
-  const { t } = useTranslation();
+  const t = useT();
   return (
     <ScreenFrame title={t("common.tabs.yiJing")}>
       <YiJingView />

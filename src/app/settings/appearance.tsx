@@ -1,10 +1,10 @@
 import type { ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { AppearanceChoices } from "@/components/settings/AppearanceChoices";
 import { ScreenFrame } from "@/components/shell/ScreenFrame";
+import { useT } from "@/lib/hooks/useT";
 
 export default function AppearanceRoute(): ReactElement {
-  const { t } = useTranslation();
+  const t = useT();
   return (
     <ScreenFrame stacked title={t("more.theme.title")}>
       <AppearanceChoices />

@@ -1,10 +1,10 @@
 import type { ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { ChannelNameList } from "@/components/settings/ChannelNameList";
 import { ScreenFrame } from "@/components/shell/ScreenFrame";
+import { useT } from "@/lib/hooks/useT";
 
 export default function ChannelNamesRoute(): ReactElement {
-  const { t } = useTranslation();
+  const t = useT();
   return (
     <ScreenFrame stacked title={t("more.names.title")}>
       <ChannelNameList />

@@ -1,10 +1,10 @@
 import type { ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { LanguageList } from "@/components/settings/LanguageList";
 import { ScreenFrame } from "@/components/shell/ScreenFrame";
+import { useT } from "@/lib/hooks/useT";
 
 export default function LanguageRoute(): ReactElement {
-  const { t } = useTranslation();
+  const t = useT();
   return (
     <ScreenFrame stacked title={t("more.language.title")}>
       <LanguageList />

@@ -1,10 +1,10 @@
 import type { ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { ConfirmDialog } from "@/components/ui/ConfirmDialog";
 import { epochDayAt } from "@/lib/core/calendar/zones";
 import { useFormat } from "@/lib/hooks/useFormat";
-import { useTimeZone } from "@/lib/hooks/useMoment";
-import { currentUserData } from "@/lib/hooks/userData";
+import { useT } from "@/lib/hooks/useT";
+import { useTimeZone } from "@/lib/moment/useMoment";
+import { currentUserData } from "@/lib/stores/userData";
 import type { Backup } from "@/types/backup";
 
 interface ConfirmImportProps {
@@ -15,7 +15,7 @@ interface ConfirmImportProps {
 
 /** Says what will be replaced by what. */
 export function ConfirmImport({ backup, ...answers }: ConfirmImportProps): ReactElement {
-  const { t } = useTranslation();
+  const t = useT();
   const format = useFormat();
   const exportDay = epochDayAt(useTimeZone(), Date.parse(backup.exportedAt));
   const { count, timeZone } = backup.assumedZone;

@@ -1,20 +1,21 @@
 import Share from "lucide-react-native/icons/share";
 import type { ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { Button } from "@/components/ui/Button";
 import { Card } from "@/components/ui/Card";
+import { Footnote } from "@/components/ui/Footnote";
 import { GroupHeading } from "@/components/ui/GroupHeading";
 import { Label } from "@/components/ui/Label";
 import { Notice } from "@/components/ui/Notice";
-import { offerFile } from "@/lib/backup/files";
+import { offerFile } from "@/lib/device/files";
 import { BACKUP_MIME_TYPE, backupText } from "@/lib/backup/format";
 import { civilDateOf } from "@/lib/core/calendar/civil";
-import { useToday } from "@/lib/hooks/useMoment";
-import { currentUserData } from "@/lib/hooks/userData";
+import { useT } from "@/lib/hooks/useT";
+import { useToday } from "@/lib/moment/useMoment";
+import { currentUserData } from "@/lib/stores/userData";
 import { useBackupTask } from "./useBackupTask";
 
 export function ExportCard(): ReactElement {
-  const { t } = useTranslation();
+  const t = useT();
   const today = useToday();
   const { disabled, problem, run } = useBackupTask();
 
@@ -28,10 +29,8 @@ export function ExportCard(): ReactElement {
     <Card>
       <GroupHeading title={t("backup.export.title")} />
       <Label>{t("backup.export.text")}</Label>
-      <Label variant="caption" tone="inkSoft">
-        {t("backup.export.privacy")}
-      </Label>
-      {problem && <Notice tone="alarm" testID="export-problem" text={problem} />}
+      <Footnote>{t("backup.export.privacy")}</Footnote>
+      {problem && <Notice colour="alarm" testID="export-problem" text={problem} />}
       <Button
         testID="export-backup"
         icon={Share}

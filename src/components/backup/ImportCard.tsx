@@ -1,6 +1,5 @@
 import FolderOpen from "lucide-react-native/icons/folder-open";
 import { useState, type ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { Button } from "@/components/ui/Button";
 import { Card } from "@/components/ui/Card";
 import { flash } from "@/components/ui/FlashMessage";
@@ -8,12 +7,13 @@ import { GroupHeading } from "@/components/ui/GroupHeading";
 import { Label } from "@/components/ui/Label";
 import { Notice } from "@/components/ui/Notice";
 import { MAX_BACKUP_MEGABYTES } from "@/constants/limits";
-import { pickFile } from "@/lib/backup/files";
+import { pickFile } from "@/lib/device/files";
 import { MAX_BACKUP_BYTES } from "@/lib/backup/format";
 import { readBackup } from "@/lib/backup/readBackup";
-import { replaceUserData } from "@/lib/hooks/userData";
+import { useT } from "@/lib/hooks/useT";
+import { replaceUserData } from "@/lib/stores/userData";
 import { i18n } from "@/lib/i18n";
-import { useClock } from "@/lib/stores/clock.store";
+import { useClock } from "@/lib/moment/clock.store";
 import type { Backup, BackupRefusal } from "@/types/backup";
 import { ConfirmImport } from "./ConfirmImport";
 import { useBackupTask } from "./useBackupTask";
@@ -22,7 +22,7 @@ import { useBackupTask } from "./useBackupTask";
 const EDITED_FIELDS = ["label", "date", "time", "longitude", "timeZone"] as const;
 
 export function ImportCard(): ReactElement {
-  const { t } = useTranslation();
+  const t = useT();
   const { disabled, problem, run } = useBackupTask();
   const [offered, setOffered] = useState<Backup | null>(null);
 
@@ -56,7 +56,7 @@ export function ImportCard(): ReactElement {
       <GroupHeading title={t("backup.import.title")} />
       <Label>{t("backup.import.text")}</Label>
       {problem && (
-        <Notice tone="alarm" testID="import-problem" title={t("backup.import.unchanged")} text={problem} />
+        <Notice colour="alarm" testID="import-problem" title={t("backup.import.unchanged")} text={problem} />
       )}
       <Button
         testID="import-backup"

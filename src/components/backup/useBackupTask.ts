@@ -1,6 +1,6 @@
 import { useRef, useState } from "react";
-import { useTranslation } from "react-i18next";
-import { isAllDataRead } from "@/lib/hooks/userData";
+import { useT } from "@/lib/hooks/useT";
+import { isAllDataRead } from "@/lib/stores/userData";
 import { useBirths } from "@/lib/stores/births.store";
 
 interface BackupTask {
@@ -12,7 +12,7 @@ interface BackupTask {
 
 /** Runs one export or import step at a time, and none while saved data is unread. */
 export function useBackupTask(): BackupTask {
-  const { t } = useTranslation();
+  const t = useT();
   const loaded = useBirths((state) => state.loaded);
   const [busy, setBusy] = useState(false);
   const [problem, setProblem] = useState<string | null>(null);

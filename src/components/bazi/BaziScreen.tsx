@@ -1,9 +1,9 @@
 import ArrowLeftRight from "lucide-react-native/icons/arrow-left-right";
 import { memo, useMemo, type ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { ScreenFrame } from "@/components/shell/ScreenFrame";
 import { Button } from "@/components/ui/Button";
 import { useLaggingWhileHidden } from "@/lib/hooks/useLaggingWhileHidden";
+import { useT } from "@/lib/hooks/useT";
 import { swapSlots } from "@/lib/stores/slots.store";
 import { ChartPair } from "./ChartPair";
 import { DaySchoolCard } from "./DaySchoolCard";
@@ -11,7 +11,7 @@ import { Extras } from "./extras/Extras";
 import { useFilledSlot, type FilledSlot } from "./useFilledSlot";
 
 const Charts = memo(function Charts({ filled }: { filled: readonly FilledSlot[] }): ReactElement {
-  const { t } = useTranslation();
+  const t = useT();
   return (
     <ScreenFrame
       title={t("common.tabs.bazi")}

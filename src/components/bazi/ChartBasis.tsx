@@ -1,5 +1,4 @@
 import { memo, type ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { TimeModeChip } from "@/components/shell/TimeModeChip";
 import { Label } from "@/components/ui/Label";
@@ -7,6 +6,7 @@ import { clockTimeOf } from "@/lib/core/calendar/civil";
 import { withSeconds } from "@/lib/core/calendar/solarSum";
 import { offsetName } from "@/lib/core/calendar/zones";
 import { useFormat } from "@/lib/hooks/useFormat";
+import { useT } from "@/lib/hooks/useT";
 import { setSlotMode } from "@/lib/stores/slots.store";
 import type { Moment } from "@/types/calendar";
 import { SaveAsRecord } from "./SaveAsRecord";
@@ -15,7 +15,7 @@ import { pillarName } from "./wording";
 
 /** What a chart was calculated from, under its Clock/Solar chip. */
 export const ChartBasis = memo(function ChartBasis({ slot }: { slot: FilledSlot }): ReactElement {
-  const { t } = useTranslation();
+  const t = useT();
   const format = useFormat();
   const { id, source, casting, mode, school } = slot;
 
@@ -56,7 +56,7 @@ export const ChartBasis = memo(function ChartBasis({ slot }: { slot: FilledSlot 
         />
       )}
       {[...lines].map((line, index) => (
-        <Label key={index} variant="caption" tone={index === 0 ? "ink" : "inkSoft"} className="max-w-full">
+        <Label key={index} variant="caption" colour={index === 0 ? "ink" : "inkSoft"} className="max-w-full">
           {line}
         </Label>
       ))}

@@ -1,6 +1,5 @@
 import type { TFunction } from "i18next";
 import { memo, type ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { Button } from "@/components/ui/Button";
 import { Notice } from "@/components/ui/Notice";
 import type { MonthTerm, NearBoundary, TimedCasting, UntimedCasting } from "@/lib/core/bazi/casting";
@@ -9,6 +8,7 @@ import { isLongitudeSuspect } from "@/lib/core/calendar/moment";
 import { withSeconds } from "@/lib/core/calendar/solarSum";
 import { offsetName } from "@/lib/core/calendar/zones";
 import { useFormat } from "@/lib/hooks/useFormat";
+import { useT } from "@/lib/hooks/useT";
 import type { Format } from "@/lib/i18n/format";
 import { editSource } from "./slotActions";
 import type { FilledSlot } from "./useFilledSlot";
@@ -62,7 +62,7 @@ function inputNotes(
 
 /** Every reason to read a chart with care. */
 export const ChartNotices = memo(function ChartNotices({ slot }: { slot: FilledSlot }): ReactElement {
-  const { t } = useTranslation();
+  const t = useT();
   const format = useFormat();
   const { id, casting } = slot;
   const title = t("bazi.slot.named", { slot: id, text: slotName(t, slot) });
@@ -73,12 +73,12 @@ export const ChartNotices = memo(function ChartNotices({ slot }: { slot: FilledS
   return (
     <>
       {input.length > 0 && (
-        <Notice tone="caution" testID={`input-note-${id}`} title={title} text={input.join("\n\n")}>
+        <Notice colour="caution" testID={`input-note-${id}`} title={title} text={input.join("\n\n")}>
           <Button variant="outline" label={t("bazi.slot.change")} onPress={() => editSource(slot)} />
         </Notice>
       )}
       {doubts.length > 0 && (
-        <Notice tone="caution" testID={`doubt-${id}`} title={title} text={doubts.join("\n\n")} />
+        <Notice colour="caution" testID={`doubt-${id}`} title={title} text={doubts.join("\n\n")} />
       )}
     </>
   );

@@ -1,11 +1,11 @@
 import { useMemo, type ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { useWindowDimensions, View } from "react-native";
 import { useShallow } from "zustand/react/shallow";
 import { Card } from "@/components/ui/Card";
-import { Label } from "@/components/ui/Label";
+import { Footnote } from "@/components/ui/Footnote";
 import { Spotlight } from "@/components/ui/Spotlight";
 import { SLOTS, TEN_GODS } from "@/constants/bazi";
+import { useT } from "@/lib/hooks/useT";
 import { useSlots } from "@/lib/stores/slots.store";
 import type { Position } from "@/types/bazi";
 import { ChartBasis } from "./ChartBasis";
@@ -18,21 +18,17 @@ import type { FilledSlot } from "./useFilledSlot";
 
 /** The abbreviations of the ten gods, in the languages that need any. */
 function GodKey(): ReactElement | null {
-  const { t } = useTranslation();
+  const t = useT();
   const entries = TEN_GODS.map((god) => [t(`bazi.godShort.${god}`), t(`bazi.god.${god}`)])
     .filter(([short, full]) => short !== full)
     .map((entry) => entry.join(" ").replaceAll(" ", "\u00a0"));
   if (entries.length === 0) return null;
-  return (
-    <Label variant="caption" tone="inkSoft">
-      {entries.join("\u00a0· ")}
-    </Label>
-  );
+  return <Footnote>{entries.join("\u00a0· ")}</Footnote>;
 }
 
 /** Charts A and B in two columns, year against year, and what must be known to trust them. */
 export function ChartPair({ filled }: { filled: readonly FilledSlot[] }): ReactElement {
-  const { t } = useTranslation();
+  const t = useT();
   const { width, height } = useWindowDimensions();
   const layout = useMemo(() => gridLayoutFor(width, height), [width, height]);
   const tallest = (position: Position): number =>
@@ -54,7 +50,7 @@ export function ChartPair({ filled }: { filled: readonly FilledSlot[] }): ReactE
             <SlotHeading key={column.id} {...column} />
           ))}
         </Spotlight>
-        <View className="flex-row gap-px bg-hairline">
+        <View className="flex-row gap-px bg-divider">
           {columns.map(({ id, slot }, column) => (
             <View key={keys[column]} testID={`chart-${id}`} className="flex-1 bg-panel">
               {slot ? (
@@ -75,9 +71,7 @@ export function ChartPair({ filled }: { filled: readonly FilledSlot[] }): ReactE
       {filled.length > 0 && (
         <View className="gap-1.5">
           {layout.hiddenLine === 0 && <GodKey />}
-          <Label variant="caption" tone="inkSoft">
-            {t("bazi.tapHint")}
-          </Label>
+          <Footnote>{t("bazi.tapHint")}</Footnote>
         </View>
       )}
     </>

@@ -1,14 +1,15 @@
 import { memo, type ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { Card } from "@/components/ui/Card";
 import { Chip } from "@/components/ui/Chip";
 import { ChipGroup } from "@/components/ui/ChipGroup";
+import { Footnote } from "@/components/ui/Footnote";
 import { Label } from "@/components/ui/Label";
 import { DAY_SCHOOLS } from "@/constants/choices";
+import { useT } from "@/lib/hooks/useT";
 import { changeSettings, useSetting } from "@/lib/stores/settings.store";
 
 export const DaySchoolCard = memo(function DaySchoolCard(): ReactElement {
-  const { t } = useTranslation();
+  const t = useT();
   const chosen = useSetting("daySchool");
   return (
     <Card flush className="gap-1 p-3.5">
@@ -26,9 +27,7 @@ export const DaySchoolCard = memo(function DaySchoolCard(): ReactElement {
           />
         ))}
       </ChipGroup>
-      <Label variant="caption" tone="inkSoft">
-        {t("bazi.school.text")}
-      </Label>
+      <Footnote>{t("bazi.school.text")}</Footnote>
     </Card>
   );
 });

@@ -1,6 +1,6 @@
 import type { ReactElement } from "react";
 import { Rect } from "react-native-svg";
-import { RADII } from "@/constants/scales";
+import { CORNERS } from "@/constants/scales";
 import { usePalette } from "@/lib/hooks/usePalette";
 import { Lettering } from "./Lettering";
 import type { Sign } from "./wording";
@@ -19,13 +19,21 @@ export function DrawnSign({ sign, x, y, size, solid }: DrawnSignProps): ReactEle
   const fill = usePalette()[sign.element];
   return (
     <>
-      <Rect x={x} y={y} width={size} height={size} rx={RADII.tag} fill={fill} fillOpacity={solid ? 1 : 0.1} />
+      <Rect
+        x={x}
+        y={y}
+        width={size}
+        height={size}
+        rx={CORNERS.tag}
+        fill={fill}
+        fillOpacity={solid ? 1 : 0.1}
+      />
       <Lettering
         x={x + size / 2}
         y={y + size / 2}
         size={size * 0.74}
         face="hanzi"
-        tone={solid ? "panel" : sign.element}
+        colour={solid ? "panel" : sign.element}
         textAnchor="middle"
       >
         {sign.hanzi}

@@ -2,16 +2,16 @@ import CalendarDays from "lucide-react-native/icons/calendar-days";
 import Clock from "lucide-react-native/icons/clock";
 import UserRound from "lucide-react-native/icons/user-round";
 import type { ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { Button } from "@/components/ui/Button";
 import { Label } from "@/components/ui/Label";
+import { useT } from "@/lib/hooks/useT";
 import { fillSlot } from "@/lib/stores/slots.store";
 import type { SlotId } from "@/types/bazi";
 import { openSlotSheet } from "./slotActions";
 
 export function EmptySlot({ id }: { id: SlotId }): ReactElement {
-  const { t } = useTranslation();
+  const t = useT();
   const ways = [
     {
       way: "record",
@@ -24,7 +24,7 @@ export function EmptySlot({ id }: { id: SlotId }): ReactElement {
   ];
   return (
     <View className="gap-2 px-2 py-4">
-      <Label tone="inkSoft" className="pb-1 text-center">
+      <Label colour="inkSoft" className="pb-1 text-center">
         {t("bazi.slot.empty")}
       </Label>
       {ways.map(({ way, ...button }) => (

@@ -9,7 +9,7 @@ interface LetteringProps extends Pick<TextProps, "x" | "textAnchor"> {
   y: number;
   size: number;
   face?: "inter" | "inter-bold" | "hanzi";
-  tone?: keyof Palette;
+  colour?: keyof Palette;
   children: string;
 }
 
@@ -17,11 +17,17 @@ interface LetteringProps extends Pick<TextProps, "x" | "textAnchor"> {
 const BASELINE_DROP = 0.36;
 
 /** What `Label` is outside a drawing. */
-export function Lettering({ y, size, face = "inter", tone = "ink", ...props }: LetteringProps): ReactElement {
+export function Lettering({
+  y,
+  size,
+  face = "inter",
+  colour = "ink",
+  ...props
+}: LetteringProps): ReactElement {
   const { palette, systemFont } = useContext(LookContext);
   const font =
     systemFont && face !== "hanzi"
       ? { fontFamily: "sans-serif", fontWeight: face === "inter" ? "normal" : "bold" }
       : { fontFamily: FONTS[face] };
-  return <Text y={y + size * BASELINE_DROP} fontSize={size} fill={palette[tone]} {...font} {...props} />;
+  return <Text y={y + size * BASELINE_DROP} fontSize={size} fill={palette[colour]} {...font} {...props} />;
 }

@@ -1,12 +1,12 @@
 import { router } from "expo-router";
 import TriangleAlert from "lucide-react-native/icons/triangle-alert";
 import { memo, type ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { Pressable, View } from "react-native";
+import { Footnote } from "@/components/ui/Footnote";
 import { Glyph } from "@/components/ui/Glyph";
-import { Label } from "@/components/ui/Label";
 import { POSITIONS } from "@/constants/bazi";
 import { isInDoubt } from "@/lib/core/bazi/casting";
+import { useT } from "@/lib/hooks/useT";
 import type { Position } from "@/types/bazi";
 import type { GridLayout } from "./gridLayout";
 import { PillarFigure } from "./PillarFigure";
@@ -25,7 +25,7 @@ export const PillarColumn = memo(function PillarColumn({
   layout,
   ...rowHeights
 }: PillarColumnProps): ReactElement {
-  const { t } = useTranslation();
+  const t = useT();
   return (
     <View role="group" aria-label={t("bazi.slot.title", { slot: id })}>
       {POSITIONS.map((position) => {
@@ -36,7 +36,7 @@ export const PillarColumn = memo(function PillarColumn({
           <View
             key={position}
             testID={`pillar-${id}-${position}`}
-            className={`border-b border-hairline ${inDoubt ? "bg-caution/5" : "bg-transparent"}`}
+            className={`border-b border-divider ${inDoubt ? "bg-caution/5" : "bg-transparent"}`}
             style={{ height: rowHeights[position] }}
           >
             {pillars.map((pillar, choice) => (
@@ -63,14 +63,14 @@ export const PillarColumn = memo(function PillarColumn({
             ))}
             {inDoubt && (
               <View pointerEvents="none" className="absolute right-1.5 top-1">
-                <Glyph icon={TriangleAlert} tone="caution" size="small" />
+                <Glyph icon={TriangleAlert} colour="caution" size="small" />
               </View>
             )}
             {pillars.length === 0 && (
               <View className="flex-1 justify-center px-2">
-                <Label variant="caption" tone="inkSoft" className="text-center" maxFontSizeMultiplier={1.2}>
+                <Footnote className="text-center" maxFontSizeMultiplier={1.2}>
                   {t("bazi.noHour")}
-                </Label>
+                </Footnote>
               </View>
             )}
           </View>

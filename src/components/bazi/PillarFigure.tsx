@@ -1,7 +1,7 @@
 import { Fragment, memo, type ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import Svg from "react-native-svg";
 import { pillarPinyin } from "@/lib/core/calendar/sexagenary";
+import { useT } from "@/lib/hooks/useT";
 import type { ChartPillar } from "@/types/bazi";
 import { DrawnSign } from "./DrawnSign";
 import { pillarHeight, SMALL_FONT, TILE_GAP, type GridLayout } from "./gridLayout";
@@ -29,7 +29,7 @@ export const PillarFigure = memo(function PillarFigure({
   layout,
   inDoubt,
 }: PillarFigureProps): ReactElement {
-  const { t } = useTranslation();
+  const t = useT();
   const { width, zoom, inset, titleHeight, tile, fontSize, hiddenLine } = layout;
   const height = pillarHeight(layout, pillar);
   const [stem, branch] = [signOf("stem", pillar.stem), signOf("branch", pillar.branch)];
@@ -41,7 +41,7 @@ export const PillarFigure = memo(function PillarFigure({
 
   return (
     <Svg aria-hidden width={width * zoom} height={height * zoom} viewBox={`0 0 ${width} ${height}`}>
-      <Lettering x={inset} y={titleHeight / 2} tone={inDoubt ? "caution" : "inkSoft"} {...bold}>
+      <Lettering x={inset} y={titleHeight / 2} colour={inDoubt ? "caution" : "inkSoft"} {...bold}>
         {title}
       </Lettering>
       <Lettering x={inset + TITLE_EMS * fontSize} y={titleHeight / 2} {...bold} size={fontSize + 1}>
@@ -49,7 +49,7 @@ export const PillarFigure = memo(function PillarFigure({
       </Lettering>
 
       <DrawnSign sign={stem} x={inset} y={titleHeight} size={tile} solid={isMaster} />
-      <Lettering x={textX} y={titleHeight + upper} tone={stem.element} {...bold}>
+      <Lettering x={textX} y={titleHeight + upper} colour={stem.element} {...bold}>
         {natureOf(t, stem)}
       </Lettering>
       <Lettering x={textX} y={titleHeight + lower} size={fontSize} face={isMaster ? "inter-bold" : "inter"}>
@@ -57,7 +57,7 @@ export const PillarFigure = memo(function PillarFigure({
       </Lettering>
 
       <DrawnSign sign={branch} x={inset} y={branchY} size={tile} />
-      <Lettering x={textX} y={branchY + (hiddenLine ? tile / 2 : upper)} tone={branch.element} {...bold}>
+      <Lettering x={textX} y={branchY + (hiddenLine ? tile / 2 : upper)} colour={branch.element} {...bold}>
         {natureOf(t, branch)}
       </Lettering>
 
@@ -68,15 +68,15 @@ export const PillarFigure = memo(function PillarFigure({
         const small = { y, size: SMALL_FONT };
         return (
           <Fragment key={index}>
-            <Lettering x={x} y={y} size={fontSize} face="hanzi" tone={element}>
+            <Lettering x={x} y={y} size={fontSize} face="hanzi" colour={element}>
               {hanzi}
             </Lettering>
             {hiddenLine > 0 && (
-              <Lettering x={textX} tone={element} {...small}>
+              <Lettering x={textX} colour={element} {...small}>
                 {pinyin}
               </Lettering>
             )}
-            <Lettering x={hiddenLine ? textX + PINYIN_WIDTH : x + fontSize + 1} tone="inkSoft" {...small}>
+            <Lettering x={hiddenLine ? textX + PINYIN_WIDTH : x + fontSize + 1} colour="inkSoft" {...small}>
               {t(hiddenLine ? `bazi.god.${god}` : `bazi.godShort.${god}`)}
             </Lettering>
           </Fragment>

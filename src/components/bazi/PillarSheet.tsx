@@ -1,15 +1,15 @@
 import { Redirect } from "expo-router";
 import type { ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { RouteSheet } from "@/components/shell/RouteSheet";
 import { GroupHeading } from "@/components/ui/GroupHeading";
 import { Label } from "@/components/ui/Label";
-import type { Tone } from "@/constants/palette";
+import type { ColourName } from "@/constants/palette";
 import { lifeStageOf, naYinOf, voidBranchesOf } from "@/lib/core/bazi/attributes";
 import { pillarPinyin } from "@/lib/core/calendar/sexagenary";
 import { channelOfBranch, channelOfStem } from "@/lib/core/channels/channels";
 import { useChannelLabel } from "@/lib/hooks/useChannelLabel";
+import { useT } from "@/lib/hooks/useT";
 import type { Position, SlotId } from "@/types/bazi";
 import type { ChannelId } from "@/types/channel";
 import { SignTile } from "./SignTile";
@@ -20,19 +20,19 @@ const SECTIONS = ["stem", "branch", "hidden", "naYin", "stage", "void"] as const
 
 interface Fact {
   readonly hanzi: string;
-  readonly tone?: Tone;
+  readonly colour?: ColourName;
   readonly title: string;
   readonly lines: readonly string[];
 }
 
-function FactRow({ hanzi, tone, title, lines }: Fact): ReactElement {
+function PillarDetail({ hanzi, colour, title, lines }: Fact): ReactElement {
   return (
     <View className="flex-row items-center gap-3">
-      <SignTile hanzi={hanzi} tone={tone} large />
+      <SignTile hanzi={hanzi} colour={colour} large />
       <View className="flex-1">
         <Label variant="strong">{title}</Label>
         {lines.map((line) => (
-          <Label key={line} tone="inkSoft">
+          <Label key={line} colour="inkSoft">
             {line}
           </Label>
         ))}
@@ -50,7 +50,7 @@ interface PillarSheetProps {
 
 /** Everything that is read from one pillar, in full words. */
 export function PillarSheet({ id, position, choice }: PillarSheetProps): ReactElement {
-  const { t } = useTranslation();
+  const t = useT();
   const channels = useChannelLabel();
   const slot = useFilledSlot(id);
   const pillar = slot?.casting.chart[position][choice];
@@ -65,7 +65,7 @@ export function PillarSheet({ id, position, choice }: PillarSheetProps): ReactEl
     t("bazi.pillar.channel", { name: channels.name(channel), abbr: channels.abbr(channel) });
   const signFact = (sign: Sign, ...lines: string[]): Fact => ({
     hanzi: sign.hanzi,
-    tone: sign.element,
+    colour: sign.element,
     title: `${sign.pinyin} · ${natureOf(t, sign)}`,
     lines,
   });
@@ -81,7 +81,12 @@ export function PillarSheet({ id, position, choice }: PillarSheetProps): ReactEl
     branch: [signFact(signOf("branch", pillar.branch), channelLine(channelOfBranch(pillar.branch)))],
     hidden: pillar.hidden.map(({ stem, god }) => signFact(signOf("stem", stem), t(`bazi.god.${god}`))),
     naYin: [
-      { hanzi: naYin.hanzi, tone: naYin.element, title: t("bazi.naYin").split("|")[naYin.image], lines: [] },
+      {
+        hanzi: naYin.hanzi,
+        colour: naYin.element,
+        title: t("bazi.naYin").split("|")[naYin.image],
+        lines: [],
+      },
     ],
     stage: [
       {
@@ -101,12 +106,12 @@ export function PillarSheet({ id, position, choice }: PillarSheetProps): ReactEl
 
   return (
     <RouteSheet testID="pillar-sheet" title={`${t(`terms.pillar.${position}`)} · ${pillarPinyin(pillar)}`}>
-      <Label tone="inkSoft">{t("bazi.slot.named", { slot: id, text: slotName(t, slot) })}</Label>
+      <Label colour="inkSoft">{t("bazi.slot.named", { slot: id, text: slotName(t, slot) })}</Label>
       {SECTIONS.map((section) => (
         <View key={section} className="gap-2">
           <GroupHeading minor title={t(`bazi.pillar.${section}`)} />
           {sections[section].map((fact) => (
-            <FactRow key={fact.hanzi} {...fact} />
+            <PillarDetail key={fact.hanzi} {...fact} />
           ))}
         </View>
       ))}

@@ -1,12 +1,12 @@
 import { router } from "expo-router";
 import Plus from "lucide-react-native/icons/plus";
 import { useEffect, type ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { Chip } from "@/components/ui/Chip";
 import { epochDayOf } from "@/lib/core/calendar/civil";
 import { epochDayAt } from "@/lib/core/calendar/zones";
+import { useT } from "@/lib/hooks/useT";
 import { useBirths } from "@/lib/stores/births.store";
-import { useClock } from "@/lib/stores/clock.store";
+import { useClock } from "@/lib/moment/clock.store";
 import { fillSlot } from "@/lib/stores/slots.store";
 import type { SlotId } from "@/types/bazi";
 import type { BirthData } from "@/types/birth";
@@ -15,7 +15,7 @@ const FIELDS = ["date", "time", "longitude", "timeZone", "secondOccurrence"] as 
 
 /** Opens a new record with an entered date, unless that lies ahead. Once it is saved, the slot follows it. */
 export function SaveAsRecord({ id, birth }: { id: SlotId; birth: BirthData }): ReactElement | null {
-  const { t } = useTranslation();
+  const t = useT();
   const isPast = useClock(({ nowMs }) => epochDayOf(birth.date) <= epochDayAt(birth.timeZone, nowMs));
 
   useEffect(

@@ -1,11 +1,11 @@
 import ChevronDown from "lucide-react-native/icons/chevron-down";
 import { memo, type ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { Pressable, View } from "react-native";
 import { Glyph } from "@/components/ui/Glyph";
 import { Label } from "@/components/ui/Label";
 import { clockTimeOf } from "@/lib/core/calendar/civil";
 import { useFormat } from "@/lib/hooks/useFormat";
+import { useT } from "@/lib/hooks/useT";
 import type { SlotId } from "@/types/bazi";
 import { openSlotSheet } from "./slotActions";
 import type { FilledSlot } from "./useFilledSlot";
@@ -19,7 +19,7 @@ export const SlotHeading = memo(function SlotHeading({
   id: SlotId;
   slot: FilledSlot | null;
 }): ReactElement {
-  const { t } = useTranslation();
+  const t = useT();
   const format = useFormat();
   const chart = t("bazi.slot.title", { slot: id });
   const name = slot ? slotName(t, slot) : chart;
@@ -40,14 +40,14 @@ export const SlotHeading = memo(function SlotHeading({
     >
       <View className="flex-row items-center gap-1.5">
         <View className="min-w-5 items-center rounded-tag bg-onHero/20 px-1">
-          <Label variant="strong" tone="onHero">
+          <Label variant="strong" colour="onHero">
             {id}
           </Label>
         </View>
-        <Label variant="strong" tone="onHero" numberOfLines={1} className="flex-1">
+        <Label variant="strong" colour="onHero" numberOfLines={1} className="flex-1">
           {name}
         </Label>
-        <Glyph icon={ChevronDown} tone="onHero" size="small" />
+        <Glyph icon={ChevronDown} colour="onHero" size="small" />
       </View>
       {slot && (
         <View className="flex-row flex-wrap gap-x-1.5">
@@ -55,7 +55,7 @@ export const SlotHeading = memo(function SlotHeading({
             <Label
               key={index}
               variant={index === 0 ? "caption" : "captionStrong"}
-              tone="onHero"
+              colour="onHero"
               className="shrink"
             >
               {part}

@@ -1,7 +1,6 @@
 import Clock from "lucide-react-native/icons/clock";
 import Eraser from "lucide-react-native/icons/eraser";
 import { useRef, useState, type ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { Keyboard, View } from "react-native";
 import { BirthFields } from "@/components/fields/BirthFields";
 import { useBirthDraft, type BirthDraft } from "@/components/fields/useBirthDraft";
@@ -12,7 +11,8 @@ import { Chip } from "@/components/ui/Chip";
 import { ChipGroup } from "@/components/ui/ChipGroup";
 import { Label } from "@/components/ui/Label";
 import { FIRST_CHART_DATE, LAST_CHART_DATE } from "@/constants/limits";
-import { goBack } from "@/lib/hooks/goBack";
+import { useT } from "@/lib/hooks/useT";
+import { goBack } from "@/lib/navigation/goBack";
 import { clearSlot, fillSlot, keepTyped, useSlots } from "@/lib/stores/slots.store";
 import type { SlotId, SlotSource } from "@/types/bazi";
 import type { SlotView } from "./slotActions";
@@ -36,7 +36,7 @@ function useSlotDraft(id: SlotId): BirthDraft {
 
 /** Fills a slot from a record, an entered date or the present, or clears it. */
 export function SlotSheet({ id, firstView }: { id: SlotId; firstView: SlotView }): ReactElement {
-  const { t } = useTranslation();
+  const t = useT();
   const [view, setView] = useState(firstView);
   const isFilled = useFilledSlot(id) !== null;
   const draft = useSlotDraft(id);
@@ -93,7 +93,7 @@ export function SlotSheet({ id, firstView }: { id: SlotId; firstView: SlotView }
   const footer = (
     <>
       {draft.submitted && draft.birth === null && (
-        <Label variant="captionStrong" tone="alarm" role="alert">
+        <Label variant="captionStrong" colour="alarm" role="alert">
           {t("bazi.slot.invalid")}
         </Label>
       )}

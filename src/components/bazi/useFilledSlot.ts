@@ -1,9 +1,9 @@
 import { useMemo } from "react";
 import { castBirth, castMoment, type Casting } from "@/lib/core/bazi/casting";
 import { momentAt } from "@/lib/core/calendar/moment";
-import { useTimeBasis } from "@/lib/hooks/useMoment";
+import { useTimeBasis } from "@/lib/moment/useMoment";
 import { useBirths } from "@/lib/stores/births.store";
-import { useClock } from "@/lib/stores/clock.store";
+import { useClock } from "@/lib/moment/clock.store";
 import { useSetting } from "@/lib/stores/settings.store";
 import { useSlots } from "@/lib/stores/slots.store";
 import type { SlotId, SlotSource } from "@/types/bazi";

@@ -1,25 +1,25 @@
 import { router } from "expo-router";
 import UsersRound from "lucide-react-native/icons/users-round";
 import { useMemo, type ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { RecordPicker } from "@/components/shell/RecordPicker";
-import { ReorderableGroups } from "@/components/shell/ReorderableGroups";
+import { ReorderableGroups } from "@/components/reorder/ReorderableGroups";
 import { ScreenFrame } from "@/components/shell/ScreenFrame";
-import { titledGroup } from "@/components/shell/titledGroup";
+import { titledGroup } from "@/components/reorder/titledGroup";
 import { Button } from "@/components/ui/Button";
 import { Label } from "@/components/ui/Label";
 import { Spotlight } from "@/components/ui/Spotlight";
 import { epochDayOf } from "@/lib/core/calendar/civil";
 import { useFormat } from "@/lib/hooks/useFormat";
-import { useToday } from "@/lib/hooks/useMoment";
+import { useT } from "@/lib/hooks/useT";
+import { useToday } from "@/lib/moment/useMoment";
 import type { BirthRecord } from "@/types/birth";
 import { chooseRecord, useChosenRecord } from "./chosenRecord";
 import { CriticalDaysCard, TodayCard } from "./CycleCards";
 import { CyclePlot } from "./CyclePlot";
 
 function RecordRhythms({ record, today }: { record: BirthRecord; today: number }): ReactElement {
-  const { t } = useTranslation();
+  const t = useT();
   const format = useFormat();
   const birthDay = epochDayOf(record.date);
   const daysLived = today - birthDay;
@@ -38,13 +38,13 @@ function RecordRhythms({ record, today }: { record: BirthRecord; today: number }
   const header = (
     <Spotlight className="flex-row items-center">
       <View className="flex-1">
-        <Label variant="figure" tone="onHero" level={2}>
+        <Label variant="figure" colour="onHero" level={2}>
           {record.label}
         </Label>
-        <Label variant="caption" tone="onHero">
+        <Label variant="caption" colour="onHero">
           {t("biorhythm.born", { date: format.date(birthDay, "long") })}
         </Label>
-        <Label variant="caption" tone="onHero">
+        <Label variant="caption" colour="onHero">
           {t("biorhythm.daysLived", { days: daysLived })}
         </Label>
       </View>
@@ -63,7 +63,7 @@ function RecordRhythms({ record, today }: { record: BirthRecord; today: number }
 
 /** With no record to show, the picker stands in: it is loading, or it asks for a first one. */
 export function BiorhythmScreen(): ReactElement {
-  const { t } = useTranslation();
+  const t = useT();
   const record = useChosenRecord();
   const today = useToday();
   return (

@@ -1,11 +1,12 @@
 import type { ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { Card } from "@/components/ui/Card";
+import { Footnote } from "@/components/ui/Footnote";
 import { Label } from "@/components/ui/Label";
 import { Tag } from "@/components/ui/Tag";
 import { crossingsOn, CYCLES, cycleTrend, cycleValue, nextCriticalDays } from "@/lib/core/biorhythm/cycles";
 import { useFormat } from "@/lib/hooks/useFormat";
+import { useT } from "@/lib/hooks/useT";
 import { CycleKey } from "./CycleLine";
 import { CYCLE_LOOKS } from "./cycleLook";
 import { usePercent } from "./usePercent";
@@ -13,7 +14,7 @@ import { usePercent } from "./usePercent";
 const CRITICAL_DAYS_SHOWN = 5;
 
 export function TodayCard({ daysLived }: { daysLived: number }): ReactElement {
-  const { t } = useTranslation();
+  const t = useT();
   const percent = usePercent();
   const critical = crossingsOn(daysLived).map(({ cycle }) => cycle);
   return (
@@ -24,10 +25,10 @@ export function TodayCard({ daysLived }: { daysLived: number }): ReactElement {
           <View className="flex-1 flex-row flex-wrap items-center justify-between gap-x-2">
             <View className="shrink">
               <Label variant="strong">{t(`biorhythm.cycle.${cycle}`)}</Label>
-              <Label variant="caption" tone="inkSoft">
+              <Label variant="caption" colour="inkSoft">
                 {t(`biorhythm.trend.${cycleTrend(cycle, daysLived)}`)}
                 {critical.includes(cycle) && (
-                  <Label variant="captionStrong" tone="caution">{` · ${t("biorhythm.critical")}`}</Label>
+                  <Label variant="captionStrong" colour="caution">{` · ${t("biorhythm.critical")}`}</Label>
                 )}
               </Label>
             </View>
@@ -42,7 +43,7 @@ export function TodayCard({ daysLived }: { daysLived: number }): ReactElement {
 }
 
 export function CriticalDaysCard({ daysLived, today }: { daysLived: number; today: number }): ReactElement {
-  const { t } = useTranslation();
+  const t = useT();
   const format = useFormat();
   return (
     <Card>
@@ -55,24 +56,22 @@ export function CriticalDaysCard({ daysLived, today }: { daysLived: number; toda
         >
           <View>
             <Label variant="strong">{format.date(today + daysAhead, "short")}</Label>
-            <Label variant="caption" tone="inkSoft">
+            <Footnote>
               {daysAhead === 0 ? t("biorhythm.today") : t("biorhythm.inDays", { count: daysAhead })}
-            </Label>
+            </Footnote>
           </View>
           <View className="max-w-full items-end gap-1">
             {crossings.map(({ cycle, trend }) => (
               <Tag
                 key={cycle}
-                tone={CYCLE_LOOKS[cycle].tone}
+                colour={CYCLE_LOOKS[cycle].colour}
                 label={`${t(`biorhythm.cycle.${cycle}`)} · ${t(`biorhythm.trend.${trend}`)}`}
               />
             ))}
           </View>
         </View>
       ))}
-      <Label variant="caption" tone="inkSoft">
-        {t("biorhythm.criticalRule")}
-      </Label>
+      <Footnote>{t("biorhythm.criticalRule")}</Footnote>
     </Card>
   );
 }

@@ -13,19 +13,19 @@ interface CycleLineProps {
 /** A cycle's line and its marker, inside an `Svg`. */
 export function CycleLine({ cycle, path, marker: [x, y] }: CycleLineProps): ReactElement {
   const palette = usePalette();
-  const { tone, dashes, marker } = CYCLE_LOOKS[cycle];
+  const { colour, dashes, marker } = CYCLE_LOOKS[cycle];
   return (
     <>
       <Path
         d={path}
         fill="none"
-        stroke={palette[tone]}
+        stroke={palette[colour]}
         strokeWidth={2.5}
         strokeLinecap="round"
         strokeLinejoin="round"
         strokeDasharray={dashes}
       />
-      <Path d={marker} transform={`translate(${x} ${y})`} fill={palette[tone]} stroke={palette.panel} />
+      <Path d={marker} transform={`translate(${x} ${y})`} fill={palette[colour]} stroke={palette.panel} />
     </>
   );
 }

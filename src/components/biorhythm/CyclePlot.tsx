@@ -1,13 +1,14 @@
 import { useState, type ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import Svg, { Path } from "react-native-svg";
 import { Card } from "@/components/ui/Card";
+import { Footnote } from "@/components/ui/Footnote";
 import { Label } from "@/components/ui/Label";
 import { range } from "@/lib/core/arithmetic";
 import { CYCLES, cycleValue, PERIOD_DAYS, type Cycle } from "@/lib/core/biorhythm/cycles";
 import { useFormat } from "@/lib/hooks/useFormat";
 import { usePalette } from "@/lib/hooks/usePalette";
+import { useT } from "@/lib/hooks/useT";
 import { CycleKey, CycleLine } from "./CycleLine";
 import { usePercent } from "./usePercent";
 
@@ -24,7 +25,7 @@ const OFFSETS = range(2 * REACH_DAYS * SAMPLES_PER_DAY + 1).map(
 const yOf = (value: number): number => HEIGHT / 2 - value * (HEIGHT / 2 - MARGIN.y);
 
 function Curves({ daysLived, width }: { daysLived: number; width: number }): ReactElement {
-  const { hairline, fieldEdge, ink } = usePalette();
+  const { divider, fieldEdge, ink } = usePalette();
   const xOf = (offset: number): number => width / 2 + (offset / REACH_DAYS) * (width / 2 - MARGIN.x);
   const curveOf = (cycle: Cycle): string =>
     `M${OFFSETS.map((offset) => `${xOf(offset).toFixed(1)} ${yOf(cycleValue(cycle, daysLived + offset)).toFixed(1)}`).join("L")}`;
@@ -34,7 +35,7 @@ function Curves({ daysLived, width }: { daysLived: number; width: number }): Rea
   });
   return (
     <Svg width={width} height={HEIGHT}>
-      <Path d={`M0 ${yOf(1)}H${width}M0 ${yOf(-1)}H${width}`} stroke={hairline} />
+      <Path d={`M0 ${yOf(1)}H${width}M0 ${yOf(-1)}H${width}`} stroke={divider} />
       <Path d={`M0 ${yOf(0)}H${width}${dayTicks.join("")}`} stroke={fieldEdge} />
       <Path d={`M${xOf(0)} 0V${HEIGHT}`} stroke={ink} strokeWidth={1.5} />
       {CYCLES.map((cycle) => (
@@ -51,7 +52,7 @@ function Curves({ daysLived, width }: { daysLived: number; width: number }): Rea
 
 /** The three cycles over 15 days either side of today. */
 export function CyclePlot({ daysLived, today }: { daysLived: number; today: number }): ReactElement {
-  const { t } = useTranslation();
+  const t = useT();
   const format = useFormat();
   const percent = usePercent();
   const [width, setWidth] = useState(0);
@@ -69,9 +70,9 @@ export function CyclePlot({ daysLived, today }: { daysLived: number; today: numb
       >
         <View className="items-end justify-between" style={{ height: HEIGHT }}>
           {LEVELS.map((level) => (
-            <Label key={level} variant="caption" tone="inkSoft" maxFontSizeMultiplier={1.2}>
+            <Footnote key={level} maxFontSizeMultiplier={1.2}>
               {percent(level)}
-            </Label>
+            </Footnote>
           ))}
         </View>
         <View className="flex-1 gap-1" onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}>
@@ -79,13 +80,9 @@ export function CyclePlot({ daysLived, today }: { daysLived: number; today: numb
             {width > 0 && <Curves daysLived={daysLived} width={width} />}
           </View>
           <View className="flex-row gap-1">
-            <Label variant="caption" tone="inkSoft" className="flex-1">
-              {from}
-            </Label>
+            <Footnote className="flex-1">{from}</Footnote>
             <Label variant="captionStrong">{t("biorhythm.today")}</Label>
-            <Label variant="caption" tone="inkSoft" className="flex-1 text-right">
-              {to}
-            </Label>
+            <Footnote className="flex-1 text-right">{to}</Footnote>
           </View>
         </View>
       </View>

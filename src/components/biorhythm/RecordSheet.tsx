@@ -1,13 +1,13 @@
 import type { ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { RecordPicker } from "@/components/shell/RecordPicker";
 import { RouteSheet } from "@/components/shell/RouteSheet";
-import { goBack } from "@/lib/hooks/goBack";
+import { useT } from "@/lib/hooks/useT";
+import { goBack } from "@/lib/navigation/goBack";
 import { chooseRecord } from "./chosenRecord";
 
 /** Picks whose biorhythm is shown. */
 export function RecordSheet(): ReactElement {
-  const { t } = useTranslation();
+  const t = useT();
   return (
     <RouteSheet scroll={false} title={t("biorhythm.choose")}>
       <RecordPicker

@@ -1,9 +1,9 @@
-import { useTranslation } from "react-i18next";
 import { useFormat } from "@/lib/hooks/useFormat";
+import { useT } from "@/lib/hooks/useT";
 
 /** Writes a cycle's value as a signed percentage: "+63%". */
 export function usePercent(): (value: number) => string {
-  const { t } = useTranslation();
+  const t = useT();
   const format = useFormat();
   return (value) => {
     const points = Math.round(value * 100);

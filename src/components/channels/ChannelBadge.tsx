@@ -10,7 +10,7 @@ export function ChannelBadge({ channel }: { channel: ChannelId }): ReactElement 
   const { element } = channelOf(channel);
   return (
     <View className={`min-h-9 min-w-11 items-center justify-center rounded-small px-1.5 bg-${element}/10`}>
-      <Label variant="strong" tone={element} maxFontSizeMultiplier={1.2}>
+      <Label variant="strong" colour={element} maxFontSizeMultiplier={1.2}>
         {useChannelLabel().abbr(channel)}
       </Label>
     </View>

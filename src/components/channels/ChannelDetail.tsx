@@ -1,9 +1,9 @@
 import { useMemo, type ReactElement } from "react";
-import { useTranslation } from "react-i18next";
-import { ReorderableGroups } from "@/components/shell/ReorderableGroups";
+import { ReorderableGroups } from "@/components/reorder/ReorderableGroups";
 import { ScreenFrame } from "@/components/shell/ScreenFrame";
-import { titledGroup } from "@/components/shell/titledGroup";
+import { titledGroup } from "@/components/reorder/titledGroup";
 import { useChannelLabel } from "@/lib/hooks/useChannelLabel";
+import { useT } from "@/lib/hooks/useT";
 import type { ChannelId } from "@/types/channel";
 import { FiveSystemsCard, OrganPairCard } from "./PairingCards";
 import { CommandCard, EntryExitCard, TransportingCard } from "./PointCards";
@@ -21,7 +21,7 @@ const GROUPS = [
 ] as const;
 
 export function ChannelDetail({ channel }: { channel: ChannelId }): ReactElement {
-  const { t } = useTranslation();
+  const t = useT();
   const labels = useChannelLabel();
   const factsOf = useChannelFacts();
   const groups = useMemo(

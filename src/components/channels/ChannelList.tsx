@@ -1,11 +1,11 @@
 import { router } from "expo-router";
 import type { ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { COLUMN, ScreenFrame } from "@/components/shell/ScreenFrame";
 import { MenuRow } from "@/components/ui/MenuRow";
 import { RowList } from "@/components/ui/RowList";
 import { CHANNELS } from "@/constants/tradition";
 import { useChannelLabel } from "@/lib/hooks/useChannelLabel";
+import { useT } from "@/lib/hooks/useT";
 import type { ChannelId } from "@/types/channel";
 import { ChannelBadge } from "./ChannelBadge";
 import { useChannelFacts } from "./useChannelFacts";
@@ -26,7 +26,7 @@ const renderRow = ({ item }: { item: ChannelId }): ReactElement => <ChannelRow c
 
 /** The twelve channels in their order of flow. */
 export function ChannelList(): ReactElement {
-  const { t } = useTranslation();
+  const t = useT();
   return (
     <ScreenFrame scroll={false} title={t("common.tabs.channels")} subtitle={t("reference.inFlowOrder")}>
       <RowList data={CHANNELS} keyExtractor={String} renderItem={renderRow} contentContainerStyle={COLUMN} />

@@ -1,21 +1,22 @@
 import type { ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { Card } from "@/components/ui/Card";
+import { Footnote } from "@/components/ui/Footnote";
 import { Label } from "@/components/ui/Label";
 import { Tag } from "@/components/ui/Tag";
-import type { Tone } from "@/constants/palette";
+import type { ColourName } from "@/constants/palette";
 import { channelOf } from "@/lib/core/channels/channels";
 import { fiveSystems } from "@/lib/core/channels/fiveSystems";
 import { divisionRole, organPair } from "@/lib/core/channels/sixChannels";
 import { useChannelLabel } from "@/lib/hooks/useChannelLabel";
+import { useT } from "@/lib/hooks/useT";
 import type { ChannelId } from "@/types/channel";
 import { ChannelBadge } from "./ChannelBadge";
 
 interface PartnerRowProps {
   partner: ChannelId;
   relation: string;
-  tag?: { label: string; tone: Tone };
+  tag?: { label: string; colour: ColourName };
   testID: string;
 }
 
@@ -30,16 +31,14 @@ function PartnerRow({ partner, relation, tag, testID }: PartnerRowProps): ReactE
           </Label>
           {tag && <Tag {...tag} />}
         </View>
-        <Label variant="caption" tone="inkSoft">
-          {relation}
-        </Label>
+        <Footnote>{relation}</Footnote>
       </View>
     </View>
   );
 }
 
 export function FiveSystemsCard({ channel }: { channel: ChannelId }): ReactElement {
-  const { t } = useTranslation();
+  const t = useT();
   return (
     <Card>
       {fiveSystems(channel).map(({ relation, partner, side, sideIsSourced }, index) => {
@@ -53,14 +52,12 @@ export function FiveSystemsCard({ channel }: { channel: ChannelId }): ReactEleme
               number: index + 1,
               relation: t(`reference.systems.relation.${relation}`),
             })}
-            tag={sideIsSourced ? { label, tone: "brand" } : { label: `${label}*`, tone: "caution" }}
+            tag={sideIsSourced ? { label, colour: "brand" } : { label: `${label}*`, colour: "caution" }}
           />
         );
       })}
-      <Label variant="caption" tone="inkSoft">
-        {t("reference.systems.rule")}
-      </Label>
-      <Label variant="caption" tone="caution">
+      <Footnote>{t("reference.systems.rule")}</Footnote>
+      <Label variant="caption" colour="caution">
         {t("reference.systems.unconfirmed")}
       </Label>
     </Card>
@@ -68,7 +65,7 @@ export function FiveSystemsCard({ channel }: { channel: ChannelId }): ReactEleme
 }
 
 export function OrganPairCard({ channel }: { channel: ChannelId }): ReactElement {
-  const { t } = useTranslation();
+  const t = useT();
   const partner = organPair(channel);
   const [own, other] = [channel, partner].map((id) => t(`terms.division.${channelOf(id).division}`));
   return (
@@ -78,9 +75,7 @@ export function OrganPairCard({ channel }: { channel: ChannelId }): ReactElement
         partner={partner}
         relation={t(`reference.pairs.${divisionRole(channel)}`, { own, other })}
       />
-      <Label variant="caption" tone="inkSoft">
-        {t("reference.pairs.rule")}
-      </Label>
+      <Footnote>{t("reference.pairs.rule")}</Footnote>
     </Card>
   );
 }

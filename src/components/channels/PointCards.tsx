@@ -1,11 +1,11 @@
 import type { ReactElement } from "react";
-import { useTranslation } from "react-i18next";
-import { PointRow } from "@/components/shell/PointRow";
+import { PointRow } from "@/components/points/PointRow";
 import { Card } from "@/components/ui/Card";
-import { Label } from "@/components/ui/Label";
+import { Footnote } from "@/components/ui/Footnote";
 import { SHU_RANKS } from "@/constants/tradition";
 import { childPoint, findPoint, horaryPoint, motherPoint } from "@/lib/core/channels/points";
 import { useChannelLabel } from "@/lib/hooks/useChannelLabel";
+import { useT } from "@/lib/hooks/useT";
 import type { ChannelId, PointRole } from "@/types/channel";
 
 interface RoleRowsProps {
@@ -14,7 +14,7 @@ interface RoleRowsProps {
 }
 
 function RoleRows({ channel, roles }: RoleRowsProps): ReactElement[] {
-  const { t } = useTranslation();
+  const t = useT();
   return roles.map((role) => (
     <PointRow key={role} code={findPoint(channel, role)} tag={t(`terms.role.${role}`)} detail="" />
   ));
@@ -29,34 +29,32 @@ export function CommandCard({ channel }: { channel: ChannelId }): ReactElement {
 }
 
 export function TransportingCard({ channel }: { channel: ChannelId }): ReactElement {
-  const { t } = useTranslation();
+  const t = useT();
   const marks = new Map([
-    [motherPoint(channel), { tag: t("reference.mother"), tagTone: "good" as const }],
-    [childPoint(channel), { tag: t("reference.child"), tagTone: "alarm" as const }],
-    [horaryPoint(channel), { tag: t("reference.own"), tagTone: "inkSoft" as const }],
+    [motherPoint(channel), { tag: t("reference.mother"), tagColour: "good" as const }],
+    [childPoint(channel), { tag: t("reference.child"), tagColour: "alarm" as const }],
+    [horaryPoint(channel), { tag: t("reference.own"), tagColour: "inkSoft" as const }],
   ]);
   return (
     <Card>
       {SHU_RANKS.map((rank) => findPoint(channel, rank)).map((code) => (
         <PointRow key={code} code={code} {...marks.get(code)} />
       ))}
-      <Label variant="caption" tone="inkSoft">
-        {t("reference.motherChildRule")}
-      </Label>
+      <Footnote>{t("reference.motherChildRule")}</Footnote>
     </Card>
   );
 }
 
 export function EntryExitCard({ channel }: { channel: ChannelId }): ReactElement {
-  const { t } = useTranslation();
+  const t = useT();
   const labels = useChannelLabel();
   return (
     <Card>
       <RoleRows channel={channel} roles={["entry", "exit"]} />
       {channel === "PC" && (
-        <Label variant="caption" tone="inkSoft">
+        <Footnote>
           {t("reference.entryOnWomen", { usual: labels.point("PC1"), instead: labels.point("PC2") })}
-        </Label>
+        </Footnote>
       )}
     </Card>
   );

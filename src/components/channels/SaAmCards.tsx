@@ -1,17 +1,18 @@
 import type { ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { LockedRow } from "@/components/shell/LockedRow";
-import { PointRow } from "@/components/shell/PointRow";
+import { LockedRow } from "@/components/paywall/LockedRow";
+import { PointRow } from "@/components/points/PointRow";
 import { Card } from "@/components/ui/Card";
+import { Footnote } from "@/components/ui/Footnote";
 import { Label } from "@/components/ui/Label";
 import { Notice } from "@/components/ui/Notice";
 import { saAmFormula, type SaAmCondition } from "@/lib/core/channels/saAm";
 import { isLocked } from "@/lib/edition";
+import { useT } from "@/lib/hooks/useT";
 import type { ChannelId } from "@/types/channel";
 
 function FormulaCard({ channel, condition }: { channel: ChannelId; condition: SaAmCondition }): ReactElement {
-  const { t } = useTranslation();
+  const t = useT();
   const { tonify, sedate } = saAmFormula(channel, condition);
   return (
     <Card testID={`saAm-${condition}`}>
@@ -19,22 +20,20 @@ function FormulaCard({ channel, condition }: { channel: ChannelId; condition: Sa
         <Label variant="title" level={3}>
           {t(`reference.saAm.${condition}.title`)}
         </Label>
-        <Label variant="caption" tone="inkSoft">
-          {t(`reference.saAm.${condition}.rule`)}
-        </Label>
+        <Footnote>{t(`reference.saAm.${condition}.rule`)}</Footnote>
       </View>
       {tonify.map((code) => (
-        <PointRow key={code} code={code} tag={t("reference.tonify")} tagTone="good" />
+        <PointRow key={code} code={code} tag={t("reference.tonify")} tagColour="good" />
       ))}
       {sedate.map((code) => (
-        <PointRow key={code} code={code} tag={t("reference.sedate")} tagTone="alarm" />
+        <PointRow key={code} code={code} tag={t("reference.sedate")} tagColour="alarm" />
       ))}
     </Card>
   );
 }
 
 export function SaAmCards({ channel }: { channel: ChannelId }): ReactElement {
-  const { t } = useTranslation();
+  const t = useT();
   return (
     <>
       <FormulaCard channel={channel} condition="deficiency" />

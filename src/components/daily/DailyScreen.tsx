@@ -2,15 +2,15 @@ import { router } from "expo-router";
 import Search from "lucide-react-native/icons/search";
 import Table from "lucide-react-native/icons/table";
 import { memo, useMemo, type ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { ReorderableGroups } from "@/components/shell/ReorderableGroups";
+import { ReorderableGroups } from "@/components/reorder/ReorderableGroups";
 import { ScreenFrame } from "@/components/shell/ScreenFrame";
 import { Button } from "@/components/ui/Button";
 import { openPoints } from "@/lib/core/methods/openPoints";
 import { useClockText } from "@/lib/hooks/useClockText";
 import { useLaggingWhileHidden } from "@/lib/hooks/useLaggingWhileHidden";
-import { useMoment, type ShownMoment } from "@/lib/hooks/useMoment";
+import { useT } from "@/lib/hooks/useT";
+import { useMoment, type ShownMoment } from "@/lib/moment/useMoment";
 import { DAILY_GROUP_IDS, DAILY_GROUPS } from "./groups";
 import { MethodGroup } from "./MethodGroup";
 import { MomentBanner } from "./MomentBanner";
@@ -19,7 +19,7 @@ import { NotNowBar } from "./NotNowBar";
 import { useLinkedMoment } from "./useLinkedMoment";
 
 const Cards = memo(function Cards({ moment, isNow }: ShownMoment): ReactElement {
-  const { t } = useTranslation();
+  const t = useT();
   const clock = useClockText(moment);
   const results = useMemo(() => openPoints(moment), [moment]);
   const groups = DAILY_GROUP_IDS.map((id) => ({
@@ -48,7 +48,7 @@ function CurrentCards(): ReactElement {
 }
 
 export function DailyScreen(): ReactElement {
-  const { t } = useTranslation();
+  const t = useT();
   const actions = (
     <>
       <Button

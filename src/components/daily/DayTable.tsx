@@ -1,19 +1,21 @@
 import { router } from "expo-router";
 import { useMemo, type ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { Pressable, ScrollView, View } from "react-native";
-import { PaidLock } from "@/components/shell/PaidLock";
+import { PaidLock } from "@/components/paywall/PaidLock";
 import { Card } from "@/components/ui/Card";
+import { Footnote } from "@/components/ui/Footnote";
 import { Label } from "@/components/ui/Label";
 import { hourPillar, pillarHanzi } from "@/lib/core/calendar/sexagenary";
 import { windowsOfDay, type SlotWindow } from "@/lib/core/calendar/windows";
 import { epochDayAt } from "@/lib/core/calendar/zones";
-import { offeredPoints, SLOT_METHOD_IDS } from "@/lib/core/methods/slotMethods";
+import { offersWithin, SLOT_METHOD_IDS } from "@/lib/core/methods/slotMethods";
 import { isLocked, isMethodLocked, isWithin, unlockedPoints } from "@/lib/edition";
-import { showWindow } from "@/lib/hooks/showWindow";
+import { useSchool } from "@/lib/hooks/useSchool";
+import { useT } from "@/lib/hooks/useT";
+import { showWindow } from "@/lib/moment/showWindow";
 import { useChannelLabel } from "@/lib/hooks/useChannelLabel";
 import { useClockText } from "@/lib/hooks/useClockText";
-import { useDateWindow } from "@/lib/hooks/useMoment";
+import { useDateWindow } from "@/lib/moment/useMoment";
 import type { Moment } from "@/types/calendar";
 import type { OpenPoint, PointUse } from "@/types/method";
 
@@ -27,9 +29,10 @@ const SCALING = { maxFontSizeMultiplier: 1.1 };
 
 /** The day's twelve double hours against the hourly methods. A row leads to its hour on Daily. */
 export function DayTable({ moment }: { moment: Moment }): ReactElement {
-  const { t } = useTranslation();
+  const t = useT();
   const labels = useChannelLabel();
   const clock = useClockText(moment);
+  const school = useSchool();
   const days = useDateWindow();
   const windows = useMemo(() => windowsOfDay(moment), [moment]);
   const methods = HOURLY.filter((method) => !isMethodLocked(method));
@@ -42,7 +45,10 @@ export function DayTable({ moment }: { moment: Moment }): ReactElement {
       ![startMs, endMs - 1].some((edge) => isWithin(days, epochDayAt(moment.basis.timeZone, edge)));
     // Na Zi's horary and source points stay on its card.
     const cells = methods.map((method) =>
-      unlockedPoints(offeredPoints(method, slot)).slice(0, method === "naZi" ? 2 : undefined),
+      unlockedPoints(offersWithin(method, window, moment.basis, school)[0].points).slice(
+        0,
+        method === "naZi" ? 2 : undefined,
+      ),
     );
     const spokenPoint = ({ code, use }: OpenPoint): string =>
       `${labels.point(code)} ${t(`daily.use.${use}`)}`;
@@ -62,17 +68,17 @@ export function DayTable({ moment }: { moment: Moment }): ReactElement {
             : [clock.span(window), ...spoken].join(". ")
         }
         testID="day-row"
-        className={`min-h-11 flex-row items-center border-t border-hairline py-1 active:opacity-70 ${isShown ? "bg-brand" : "bg-panel"}`}
+        className={`min-h-11 flex-row items-center border-t border-divider py-1 active:opacity-70 ${isShown ? "bg-brand" : "bg-panel"}`}
         onPress={() => showWindow(window, moment.basis) && router.dismissTo("/")}
       >
         <Label
           variant="captionStrong"
-          tone={isShown ? "onBrand" : "brand"}
+          colour={isShown ? "onBrand" : "brand"}
           className={TIME_CELL}
           {...SCALING}
         >
           {`${clock.time(startMs)}\n`}
-          <Label variant="caption" hanzi tone={isShown ? "onBrand" : "inkSoft"} {...SCALING}>
+          <Label variant="caption" hanzi colour={isShown ? "onBrand" : "inkSoft"} {...SCALING}>
             {pillarHanzi(hourPillar(slot))}
           </Label>
         </Label>
@@ -83,7 +89,7 @@ export function DayTable({ moment }: { moment: Moment }): ReactElement {
             <Label
               key={column}
               variant={points.length > 0 && points[0].use !== "fill" ? "captionStrong" : "caption"}
-              tone={isShown ? "onBrand" : "ink"}
+              colour={isShown ? "onBrand" : "ink"}
               className={pointCell(column)}
               {...SCALING}
             >
@@ -100,19 +106,13 @@ export function DayTable({ moment }: { moment: Moment }): ReactElement {
       <ScrollView horizontal contentContainerClassName="grow">
         <View className="grow">
           <View aria-hidden className="flex-row items-end py-1.5">
-            <Label variant="caption" tone="inkSoft" className={TIME_CELL} {...SCALING}>
+            <Footnote className={TIME_CELL} {...SCALING}>
               {t("daily.table.from")}
-            </Label>
+            </Footnote>
             {methods.map((method, column) => (
-              <Label
-                key={method}
-                variant="caption"
-                tone="inkSoft"
-                className={`${pointCell(column)} px-0.5`}
-                {...SCALING}
-              >
+              <Footnote key={method} className={`${pointCell(column)} px-0.5`} {...SCALING}>
                 {t(`daily.table.columns.${method}`)}
-              </Label>
+              </Footnote>
             ))}
           </View>
           {windows.map(row)}

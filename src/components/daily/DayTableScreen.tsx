@@ -1,10 +1,10 @@
 import ChevronLeft from "lucide-react-native/icons/chevron-left";
 import ChevronRight from "lucide-react-native/icons/chevron-right";
 import type { ReactElement } from "react";
-import { useTranslation } from "react-i18next";
-import { LockedRow } from "@/components/shell/LockedRow";
+import { LockedRow } from "@/components/paywall/LockedRow";
 import { ScreenFrame } from "@/components/shell/ScreenFrame";
 import { Button } from "@/components/ui/Button";
+import { Footnote } from "@/components/ui/Footnote";
 import { Label } from "@/components/ui/Label";
 import {
   dayPillar,
@@ -15,13 +15,14 @@ import {
 } from "@/lib/core/calendar/sexagenary";
 import { isLocked } from "@/lib/edition";
 import { useFormat } from "@/lib/hooks/useFormat";
-import { useMoment } from "@/lib/hooks/useMoment";
+import { useT } from "@/lib/hooks/useT";
+import { useMoment } from "@/lib/moment/useMoment";
 import { DayTable } from "./DayTable";
 import { MomentNotices } from "./MomentNotices";
-import { stepDay } from "./stepping";
+import { stepDay } from "@/lib/moment/stepping";
 
 export function DayTableScreen(): ReactElement {
-  const { t } = useTranslation();
+  const t = useT();
   const format = useFormat();
   const { moment } = useMoment();
   // From 23:00 this is already tomorrow.
@@ -53,9 +54,9 @@ export function DayTableScreen(): ReactElement {
       </Label>
       <MomentNotices moment={moment} />
       <DayTable moment={moment} />
-      <Label variant="caption" tone="inkSoft">
+      <Footnote>
         {`${t("daily.table.legend")} ${t(moment.solar ? "daily.bySolarTime" : "daily.byClockTime")}`}
-      </Label>
+      </Footnote>
       {isLocked("methods") && <LockedRow feature="methods" title={t("upgrade.features.methods.title")} />}
     </ScreenFrame>
   );

@@ -1,19 +1,20 @@
 /** The two cards that open the confluent points. */
 import type { ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { LockedRow } from "@/components/shell/LockedRow";
+import { LockedRow } from "@/components/paywall/LockedRow";
+import { Footnote } from "@/components/ui/Footnote";
 import { Label } from "@/components/ui/Label";
 import { pillarHanzi } from "@/lib/core/calendar/sexagenary";
 import { isLocked } from "@/lib/edition";
 import { useFormat } from "@/lib/hooks/useFormat";
+import { useT } from "@/lib/hooks/useT";
 import type { CardProps } from "./cardProps";
 import { SlotCard } from "./SlotCard";
 
 const ADDENDS = ["dayStem", "dayBranch", "hourStem", "hourBranch"] as const;
 
 export function LingGuiCard({ results: { lingGui }, clock }: CardProps): ReactElement {
-  const { t } = useTranslation();
+  const t = useT();
   const format = useFormat();
   const { day, hour, numbers, sum, polarity, divisor, palace, trigram } = lingGui.rule;
   const characters = pillarHanzi(day) + pillarHanzi(hour);
@@ -37,9 +38,7 @@ export function LingGuiCard({ results: { lingGui }, clock }: CardProps): ReactEl
               </Label>
               {` ${numbers[index]}`}
             </Label>
-            <Label variant="caption" tone="inkSoft" className="text-center">
-              {t(`daily.addends.${addend}`)}
-            </Label>
+            <Footnote className="text-center">{t(`daily.addends.${addend}`)}</Footnote>
           </View>
         ))}
       </View>
@@ -48,7 +47,7 @@ export function LingGuiCard({ results: { lingGui }, clock }: CardProps): ReactEl
 }
 
 export function FeiTengCard({ results: { feiTeng }, clock }: CardProps): ReactElement {
-  const { t } = useTranslation();
+  const t = useT();
   const format = useFormat();
   const { hourStem, trigram } = feiTeng.rule;
   const working = t("daily.rules.stemTrigram", {

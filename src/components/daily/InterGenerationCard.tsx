@@ -1,12 +1,12 @@
 import type { ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { useFormat } from "@/lib/hooks/useFormat";
+import { useT } from "@/lib/hooks/useT";
 import type { CardProps } from "./cardProps";
 import { OpeningStrip, type StripCell } from "./OpeningStrip";
 import { SlotCard } from "./SlotCard";
 
 export function InterGenerationCard({ results: { interGeneration }, clock }: CardProps): ReactElement {
-  const { t } = useTranslation();
+  const t = useT();
   const format = useFormat();
   const { id, hourStem, step } = interGeneration.rule;
   const cells = interGeneration.hour.map(({ points, window }): StripCell => ({

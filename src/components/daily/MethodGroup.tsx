@@ -1,7 +1,7 @@
 import { memo, type ComponentType, type ReactElement } from "react";
-import { useTranslation } from "react-i18next";
-import { LockedRow } from "@/components/shell/LockedRow";
+import { LockedRow } from "@/components/paywall/LockedRow";
 import { isMethodLocked } from "@/lib/edition";
+import { useT } from "@/lib/hooks/useT";
 import type { TimeBasis } from "@/types/calendar";
 import type { CardProps } from "./cardProps";
 import { FeiTengCard, LingGuiCard } from "./EightMethodsCards";
@@ -46,7 +46,7 @@ function showsTheSame(before: MethodGroupProps, after: MethodGroupProps): boolea
 
 /** A method's card, or the lock that stands in for it. */
 export const MethodGroup = memo(function MethodGroup({ id, results, clock }: MethodGroupProps): ReactElement {
-  const { t } = useTranslation();
+  const t = useT();
   const MethodCard = CARDS[id];
   return isMethodLocked(DAILY_GROUPS[id].method) ? (
     <LockedRow

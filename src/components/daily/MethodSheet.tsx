@@ -1,16 +1,16 @@
 import { Fragment, type ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { RouteSheet } from "@/components/shell/RouteSheet";
 import { GroupHeading } from "@/components/ui/GroupHeading";
 import { Label } from "@/components/ui/Label";
 import { Notice } from "@/components/ui/Notice";
+import { useT } from "@/lib/hooks/useT";
 import { DAILY_GROUPS, type DailyGroupId } from "./groups";
 
 const PARTS = ["rule", "school", "ours"] as const;
 
 /** Explains a method: its rule, the school chosen, where the reading is ours, and its sources. */
 export function MethodSheet({ id }: { id: DailyGroupId }): ReactElement {
-  const { t } = useTranslation();
+  const t = useT();
   return (
     <RouteSheet testID="method-sheet" title={t(`daily.methods.${DAILY_GROUPS[id].method}`)}>
       {PARTS.map((part) => (

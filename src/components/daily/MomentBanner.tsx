@@ -1,7 +1,6 @@
 import { router } from "expo-router";
 import CalendarDays from "lucide-react-native/icons/calendar-days";
 import type { ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { Pressable, View } from "react-native";
 import { TimeModeChip } from "@/components/shell/TimeModeChip";
 import { Glyph } from "@/components/ui/Glyph";
@@ -10,6 +9,7 @@ import { Spotlight } from "@/components/ui/Spotlight";
 import { clockTimeOf } from "@/lib/core/calendar/civil";
 import { fourPillars, pillarHanzi, pillarPinyin } from "@/lib/core/calendar/sexagenary";
 import { useFormat } from "@/lib/hooks/useFormat";
+import { useT } from "@/lib/hooks/useT";
 import { changeSettings, useSetting } from "@/lib/stores/settings.store";
 import type { Moment } from "@/types/calendar";
 import { TimeSteppers } from "./TimeSteppers";
@@ -25,7 +25,7 @@ const TILE = "grow flex-row items-center gap-2 rounded-card bg-onHero/10 px-2.5 
 
 /** Daily's hero: the moment, how it is reckoned, its two pillars, and the way to other times. */
 export function MomentBanner({ moment, isNow, hourEnds }: MomentBannerProps): ReactElement {
-  const { t } = useTranslation();
+  const t = useT();
   const format = useFormat();
   const placeName = useSetting("placeName");
   const chosenZone = useSetting("timeZone");
@@ -47,15 +47,15 @@ export function MomentBanner({ moment, isNow, hourEnds }: MomentBannerProps): Re
           onPress={() => router.navigate("/date-place")}
         >
           <View className="flex-row items-center gap-2">
-            <Label variant="hero" tone="onHero" testID="moment-time" maxFontSizeMultiplier={1.2}>
+            <Label variant="hero" colour="onHero" testID="moment-time" maxFontSizeMultiplier={1.2}>
               {clockTimeOf(moment.clock.msOfDay)}
             </Label>
-            <Glyph icon={CalendarDays} tone="onHero" size="large" />
+            <Glyph icon={CalendarDays} colour="onHero" size="large" />
           </View>
-          <Label variant="strong" tone="onHero" testID="moment-date">
+          <Label variant="strong" colour="onHero" testID="moment-date">
             {format.date(moment.clock.epochDay, "full")}
           </Label>
-          <Label variant="caption" tone="onHero" testID="place">
+          <Label variant="caption" colour="onHero" testID="place">
             {place.filter(Boolean).join(" · ")}
           </Label>
         </Pressable>
@@ -66,7 +66,7 @@ export function MomentBanner({ moment, isNow, hourEnds }: MomentBannerProps): Re
             onSwitch={(timeMode) => changeSettings({ timeMode })}
           />
           {moment.solar && (
-            <Label variant="figure" tone="onHero" testID="solar-time" className="pr-1">
+            <Label variant="figure" colour="onHero" testID="solar-time" className="pr-1">
               {clockTimeOf(moment.effective.msOfDay)}
             </Label>
           )}
@@ -75,14 +75,14 @@ export function MomentBanner({ moment, isNow, hourEnds }: MomentBannerProps): Re
       <View className="flex-row flex-wrap gap-1.5">
         {(["day", "hour"] as const).map((pillar) => (
           <View key={pillar} accessible className={TILE}>
-            <Label variant="figure" hanzi tone="onHero">
+            <Label variant="figure" hanzi colour="onHero">
               {pillarHanzi(pillars[pillar])}
             </Label>
             <View>
-              <Label variant="captionStrong" tone="onHero" testID={`${pillar}-pillar`}>
+              <Label variant="captionStrong" colour="onHero" testID={`${pillar}-pillar`}>
                 {pillarPinyin(pillars[pillar])}
               </Label>
-              <Label variant="caption" tone="onHero" testID={`${pillar}-caption`}>
+              <Label variant="caption" colour="onHero" testID={`${pillar}-caption`}>
                 {pillar === "day" ? t("terms.pillar.day") : t("daily.hourUntil", { time: hourEnds })}
               </Label>
             </View>

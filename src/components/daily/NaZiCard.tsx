@@ -1,17 +1,17 @@
 import type { ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { useChannelLabel } from "@/lib/hooks/useChannelLabel";
 import { useFormat } from "@/lib/hooks/useFormat";
+import { useT } from "@/lib/hooks/useT";
 import type { CardProps } from "./cardProps";
-import { PointCell } from "./PointCell";
+import { PointCell } from "@/components/points/PointCell";
 import { SlotCard } from "./SlotCard";
 
 /** The points to reduce and to tonify. */
 const FULL_ROWS = 2;
 
 export function NaZiCard({ results: { naZi }, clock }: CardProps): ReactElement {
-  const { t } = useTranslation();
+  const t = useT();
   const format = useFormat();
   const labels = useChannelLabel();
   const { branch, channel, previousChannel } = naZi.rule;

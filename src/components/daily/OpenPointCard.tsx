@@ -1,14 +1,15 @@
 import { router } from "expo-router";
 import Info from "lucide-react-native/icons/info";
 import type { ReactElement, ReactNode } from "react";
-import { useTranslation } from "react-i18next";
 import { Pressable, View } from "react-native";
 import { Card } from "@/components/ui/Card";
+import { Footnote } from "@/components/ui/Footnote";
 import { Glyph } from "@/components/ui/Glyph";
 import { Label } from "@/components/ui/Label";
 import { Tag } from "@/components/ui/Tag";
 import { channelOf } from "@/lib/core/channels/channels";
 import { pointOf } from "@/lib/core/channels/points";
+import { useT } from "@/lib/hooks/useT";
 import type { PointCode } from "@/types/channel";
 import { DAILY_GROUPS, type DailyGroupId } from "./groups";
 
@@ -33,7 +34,7 @@ export function OpenPointCard({
   next,
   children,
 }: OpenPointCardProps): ReactElement {
-  const { t } = useTranslation();
+  const t = useT();
   const explain = (): void => router.navigate({ pathname: "/method", params: { id: group } });
   const point = mainPoint && pointOf(mainPoint);
   const rail = point ? (point.element ?? channelOf(point.channelId).element) : until ? "brand" : "inkSoft";
@@ -49,12 +50,12 @@ export function OpenPointCard({
           <Label variant="heading" level={2} className="shrink">
             {t(`daily.methods.${DAILY_GROUPS[group].method}`)}
           </Label>
-          <Glyph icon={Info} tone="inkSoft" size="small" />
+          <Glyph icon={Info} colour="inkSoft" size="small" />
         </View>
         {until ? (
-          <Tag tone="good" label={t("daily.until", { time: until })} />
+          <Tag colour="good" label={t("daily.until", { time: until })} />
         ) : (
-          <Tag tone="inkSoft" label={t("daily.closed")} />
+          <Tag colour="inkSoft" label={t("daily.closed")} />
         )}
       </Pressable>
       {children}
@@ -63,11 +64,9 @@ export function OpenPointCard({
         className="min-h-11 justify-center gap-1 rounded-small bg-canvas px-2.5 py-2 active:opacity-70"
         onPress={explain}
       >
-        <Label variant="caption" tone="inkSoft" testID={`rule-${group}`}>
-          {working}
-        </Label>
+        <Footnote testID={`rule-${group}`}>{working}</Footnote>
         {next !== undefined && (
-          <Label variant="captionStrong" tone="brand" testID={`next-${group}`}>
+          <Label variant="captionStrong" colour="brand" testID={`next-${group}`}>
             {next}
           </Label>
         )}

@@ -1,8 +1,8 @@
 import type { ReactElement } from "react";
 import { Pressable, View } from "react-native";
-import { findOpenings } from "@/components/shell/PointRow";
 import { Label } from "@/components/ui/Label";
 import { useChannelLabel } from "@/lib/hooks/useChannelLabel";
+import { openPoint } from "@/lib/navigation/openPoint";
 import type { OpenPoint } from "@/types/method";
 
 export interface StripCell {
@@ -16,7 +16,7 @@ export interface StripCell {
 const SURFACES = {
   now: "border-brand bg-brand",
   next: "border-brand bg-wash",
-  plain: "border-hairline bg-panel",
+  plain: "border-divider bg-panel",
 };
 
 /** A run of openings with their times. Long runs take three to a row. */
@@ -31,12 +31,12 @@ export function OpeningStrip({ cells }: { cells: readonly StripCell[] }): ReactE
           role="button"
           aria-current={mark === "now" ? "time" : undefined}
           className={`min-h-11 min-w-11 grow items-center justify-center rounded-small border px-0.5 py-1 active:opacity-70 ${basis} ${SURFACES[mark ?? "plain"]}`}
-          onPress={() => findOpenings(main.code)}
+          onPress={() => openPoint(main.code)}
         >
-          <Label variant="strong" tone={mark === "now" ? "onBrand" : "ink"} testID={codeTestID}>
+          <Label variant="strong" colour={mark === "now" ? "onBrand" : "ink"} testID={codeTestID}>
             {labels.point(main.code)}
           </Label>
-          <Label variant="caption" tone={mark === "now" ? "onBrand" : "inkSoft"} className="text-center">
+          <Label variant="caption" colour={mark === "now" ? "onBrand" : "inkSoft"} className="text-center">
             {[...sources.map(({ code }) => `+${labels.point(code)}`), when].join("\n")}
           </Label>
         </Pressable>

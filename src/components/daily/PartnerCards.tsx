@@ -1,13 +1,13 @@
 /** The two cards that borrow from the combining stem. */
 import type { ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { useChannelLabel } from "@/lib/hooks/useChannelLabel";
 import { useFormat } from "@/lib/hooks/useFormat";
+import { useT } from "@/lib/hooks/useT";
 import type { CardProps } from "./cardProps";
 import { SlotCard } from "./SlotCard";
 
 export function SameClanCard({ results: { sameClan }, clock }: CardProps): ReactElement {
-  const { t } = useTranslation();
+  const t = useT();
   const format = useFormat();
   const { dayStem, combinedStem } = sameClan.rule;
   const working = t(
@@ -21,7 +21,7 @@ export function SameClanCard({ results: { sameClan }, clock }: CardProps): React
 }
 
 export function HusbandWifeCard({ results: { husbandWife }, clock }: CardProps): ReactElement {
-  const { t } = useTranslation();
+  const t = useT();
   const labels = useChannelLabel();
   const { rule } = husbandWife;
   const working =

@@ -1,19 +1,20 @@
 import type { ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
+import { Footnote } from "@/components/ui/Footnote";
 import { Label } from "@/components/ui/Label";
-import type { Tone } from "@/constants/palette";
+import type { ColourName } from "@/constants/palette";
 import type { Phase } from "@/lib/core/methods/phases";
 import { useChannelLabel } from "@/lib/hooks/useChannelLabel";
+import { useT } from "@/lib/hooks/useT";
 import type { CardProps } from "./cardProps";
 import { OpenPointCard } from "./OpenPointCard";
 
 const COLUMNS = ["peak", "tonify", "lowest"] as const;
-const TONES: Partial<Record<Phase, Tone>> = { peak: "alarm", tonify: "good", lowest: "note" };
+const COLOUR_NAMES: Partial<Record<Phase, ColourName>> = { peak: "alarm", tonify: "good", lowest: "note" };
 const TIME_CELL = "w-[19%] text-right";
 
 export function PhasesCard({ results: { phases }, clock }: CardProps): ReactElement {
-  const { t } = useTranslation();
+  const t = useT();
   const labels = useChannelLabel();
   return (
     <OpenPointCard
@@ -24,15 +25,9 @@ export function PhasesCard({ results: { phases }, clock }: CardProps): ReactElem
       <View>
         <View aria-hidden className="flex-row justify-end pb-1">
           {COLUMNS.map((column) => (
-            <Label
-              key={column}
-              variant="caption"
-              tone="inkSoft"
-              className={TIME_CELL}
-              maxFontSizeMultiplier={1.2}
-            >
+            <Footnote key={column} className={TIME_CELL} maxFontSizeMultiplier={1.2}>
               {t(`daily.phaseColumns.${column}`)}
-            </Label>
+            </Footnote>
           ))}
         </View>
         {phases.rule.channels.map(({ channel, phase, hours }) => {
@@ -42,23 +37,23 @@ export function PhasesCard({ results: { phases }, clock }: CardProps): ReactElem
             state,
             ...COLUMNS.map((column, index) => `${t(`daily.phases.${column}`)} ${times[index]}`),
           ];
-          const tone = TONES[phase];
+          const colour = COLOUR_NAMES[phase];
           return (
             <View
               key={channel}
               accessible
               role="group"
               aria-label={spoken.join(", ")}
-              className="flex-row items-center border-t border-hairline py-1"
+              className="flex-row items-center border-t border-divider py-1"
             >
-              <Label variant={tone ? "captionStrong" : "caption"} tone={tone} className="flex-1">
+              <Label variant={colour ? "captionStrong" : "caption"} colour={colour} className="flex-1">
                 {state}
               </Label>
               {COLUMNS.map((column, index) => (
                 <Label
                   key={column}
                   variant={column === phase ? "captionStrong" : "caption"}
-                  tone={column === phase ? tone : "inkSoft"}
+                  colour={column === phase ? colour : "inkSoft"}
                   className={TIME_CELL}
                   maxFontSizeMultiplier={1.2}
                 >

@@ -1,16 +1,16 @@
 import type { ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { Label } from "@/components/ui/Label";
 import { pointOf } from "@/lib/core/channels/points";
 import { useChannelLabel } from "@/lib/hooks/useChannelLabel";
 import { useFormat } from "@/lib/hooks/useFormat";
+import { useT } from "@/lib/hooks/useT";
 import type { CardProps } from "./cardProps";
 import { OpenPointCard } from "./OpenPointCard";
-import { PointCell } from "./PointCell";
+import { PointCell } from "@/components/points/PointCell";
 
 export function SeasonalCard({ results: { seasonal }, clock }: CardProps): ReactElement {
-  const { t } = useTranslation();
+  const t = useT();
   const format = useFormat();
   const labels = useChannelLabel();
   const { season, rank, nextRank, firstTerm, endTerm } = seasonal.rule;

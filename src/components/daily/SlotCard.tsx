@@ -1,18 +1,18 @@
 import type { ReactElement, ReactNode } from "react";
-import { useTranslation } from "react-i18next";
-import { PointRow } from "@/components/shell/PointRow";
+import { PointRow } from "@/components/points/PointRow";
 import { Label } from "@/components/ui/Label";
-import type { Tone } from "@/constants/palette";
+import type { ColourName } from "@/constants/palette";
 import { confluenceOf } from "@/lib/core/channels/points";
 import type { SlotResult } from "@/lib/core/methods/openPoints";
 import { unlockedPoints } from "@/lib/edition";
 import { useChannelLabel } from "@/lib/hooks/useChannelLabel";
+import { useT } from "@/lib/hooks/useT";
 import type { ClockText } from "@/lib/i18n/clockText";
 import type { PointUse } from "@/types/method";
 import { DAILY_GROUPS, type DailyGroupId } from "./groups";
 import { OpenPointCard } from "./OpenPointCard";
 
-const USE_TONES: Partial<Record<PointUse, Tone>> = { reduce: "alarm", tonify: "good" };
+const USE_COLOURS: Partial<Record<PointUse, ColourName>> = { reduce: "alarm", tonify: "good" };
 
 interface SlotCardProps {
   group: DailyGroupId;
@@ -39,7 +39,7 @@ export function SlotCard({
   lead,
   children,
 }: SlotCardProps): ReactElement {
-  const { t } = useTranslation();
+  const t = useT();
   const labels = useChannelLabel();
   const points = unlockedPoints(result.points).slice(0, rows);
   const [upcoming] = result.next.points;
@@ -59,7 +59,7 @@ export function SlotCard({
     >
       {lead}
       {!isOpen && (
-        <Label variant="title" tone="inkSoft" testID={`next-${group}`}>
+        <Label variant="title" colour="inkSoft" testID={`next-${group}`}>
           {next}
         </Label>
       )}
@@ -69,7 +69,7 @@ export function SlotCard({
           code={code}
           prominent={index === 0}
           tag={use === "open" ? undefined : t(`daily.use.${use}`)}
-          tagTone={USE_TONES[use]}
+          tagColour={USE_COLOURS[use]}
           detail={
             vessels
               ? t("daily.opensVessel", { vessel: t(`terms.vessel.${confluenceOf(code).vessel}`) })

@@ -3,13 +3,13 @@ import ChevronRight from "lucide-react-native/icons/chevron-right";
 import ChevronsLeft from "lucide-react-native/icons/chevrons-left";
 import ChevronsRight from "lucide-react-native/icons/chevrons-right";
 import type { ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { Pressable, View } from "react-native";
 import { Glyph } from "@/components/ui/Glyph";
 import { Label } from "@/components/ui/Label";
-import { showNow } from "@/lib/stores/moment.store";
+import { useT } from "@/lib/hooks/useT";
+import { showNow } from "@/lib/moment/selection.store";
 import type { Moment } from "@/types/calendar";
-import { stepDay, stepHour } from "./stepping";
+import { stepDay, stepHour } from "@/lib/moment/stepping";
 
 const STEPS = [
   { name: "previousDay", icon: ChevronsLeft, unit: "day", step: stepDay, direction: -1 },
@@ -23,7 +23,7 @@ const KEY =
 
 /** Back and forward by day and by double hour, with Now between them. */
 export function TimeSteppers({ moment, isNow }: { moment: Moment; isNow: boolean }): ReactElement {
-  const { t } = useTranslation();
+  const t = useT();
   const keys = STEPS.map(({ name, icon, unit, step, direction }) => (
     <Pressable
       key={name}
@@ -33,8 +33,8 @@ export function TimeSteppers({ moment, isNow }: { moment: Moment; isNow: boolean
       className={KEY}
       onPress={() => step(moment, direction)}
     >
-      <Glyph icon={icon} tone="onHero" />
-      <Label variant="tab" tone="onHero" allowFontScaling={false}>
+      <Glyph icon={icon} colour="onHero" />
+      <Label variant="tab" colour="onHero" allowFontScaling={false}>
         {t(`daily.steps.${unit}`)}
       </Label>
     </Pressable>
@@ -48,7 +48,7 @@ export function TimeSteppers({ moment, isNow }: { moment: Moment; isNow: boolean
         className={`${KEY} shrink ${isNow ? "bg-onHero/10" : "bg-panel"}`}
         onPress={showNow}
       >
-        <Label variant="captionStrong" tone={isNow ? "onHero" : "brand"} maxFontSizeMultiplier={1.2}>
+        <Label variant="captionStrong" colour={isNow ? "onHero" : "brand"} maxFontSizeMultiplier={1.2}>
           {t("common.now")}
         </Label>
       </Pressable>

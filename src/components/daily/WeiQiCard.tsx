@@ -1,14 +1,14 @@
 import type { ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { Label } from "@/components/ui/Label";
 import type { WeiQiRule } from "@/lib/core/methods/weiQi";
 import { useChannelLabel } from "@/lib/hooks/useChannelLabel";
+import { useT } from "@/lib/hooks/useT";
 import type { CardProps } from "./cardProps";
 import { OpenPointCard } from "./OpenPointCard";
 
 export function WeiQiCard({ results: { weiQi }, clock }: CardProps): ReactElement {
-  const { t } = useTranslation();
+  const t = useT();
   const labels = useChannelLabel();
   const stationName = ({ station }: WeiQiRule): string =>
     t(station === "yin" ? "daily.yinDivision" : `terms.division.${station}`);
@@ -25,7 +25,7 @@ export function WeiQiCard({ results: { weiQi }, clock }: CardProps): ReactElemen
     >
       <View>
         <Label variant="figure">{stationName(weiQi.rule)}</Label>
-        <Label tone="inkSoft">
+        <Label colour="inkSoft">
           {channels.map((channel) => `${labels.name(channel)} (${labels.abbr(channel)})`).join(" · ")}
         </Label>
       </View>

@@ -1,7 +1,6 @@
 import type { TFunction } from "i18next";
 import type { ReactElement } from "react";
-import { useTranslation } from "react-i18next";
-import { PointRow } from "@/components/shell/PointRow";
+import { PointRow } from "@/components/points/PointRow";
 import { GroupHeading } from "@/components/ui/GroupHeading";
 import { Label } from "@/components/ui/Label";
 import { SHU_RANKS } from "@/constants/tradition";
@@ -11,6 +10,7 @@ import { CLOSING_STEP } from "@/lib/core/methods/chain";
 import type { EbbFlowRule } from "@/lib/core/methods/ziWuLiuZhu";
 import { useChannelLabel } from "@/lib/hooks/useChannelLabel";
 import { useFormat } from "@/lib/hooks/useFormat";
+import { useT } from "@/lib/hooks/useT";
 import type { Format } from "@/lib/i18n/format";
 import type { CardProps } from "./cardProps";
 import { OpeningStrip, type StripCell } from "./OpeningStrip";
@@ -18,6 +18,7 @@ import { SlotCard } from "./SlotCard";
 
 function describe(t: TFunction, format: Format, rule: EbbFlowRule): string {
   if (rule.id === "closed") return t(rule.fill ? "daily.rules.closedWithFill" : "daily.rules.closed");
+  if (rule.id === "guiGap") return t(`terms.role.${rule.rank}`);
   const stem = format.stem(rule.stem);
   if (rule.step === CLOSING_STEP) return t(`daily.rules.closing.${polarityOf(rule.stem)}`, { stem });
   return t("daily.rules.chainStep", {
@@ -28,7 +29,7 @@ function describe(t: TFunction, format: Format, rule: EbbFlowRule): string {
 }
 
 export function ZiWuLiuZhuCard({ results: { ebbFlow, adoptingStems }, clock }: CardProps): ReactElement {
-  const { t } = useTranslation();
+  const t = useT();
   const format = useFormat();
   const labels = useChannelLabel();
   const chain = adoptingStems.rule;
@@ -47,7 +48,9 @@ export function ZiWuLiuZhuCard({ results: { ebbFlow, adoptingStems }, clock }: C
       working={describe(t, format, ebbFlow.rule)}
       lead={<GroupHeading minor title={t("daily.ebbFlow")} />}
     >
-      {fill && <PointRow code={fill} tag={t("daily.use.fill")} tagTone="caution" codeTestID="fill-ebbFlow" />}
+      {fill && (
+        <PointRow code={fill} tag={t("daily.use.fill")} tagColour="caution" codeTestID="fill-ebbFlow" />
+      )}
       <GroupHeading minor title={t("daily.adoptingStems")} />
       <Label variant="strong">
         {t(`daily.rules.${chain.id}`, {

@@ -1,16 +1,16 @@
 import { router, useLocalSearchParams } from "expo-router";
 import { useEffect } from "react";
-import { useTranslation } from "react-i18next";
 import { flash } from "@/components/ui/FlashMessage";
 import { FIRST_DATE } from "@/constants/limits";
 import { isCivilDate, isClockTime } from "@/lib/core/calendar/civil";
 import { resolveMoment } from "@/lib/core/calendar/moment";
-import { selectMoment } from "@/lib/hooks/selectMoment";
+import { useT } from "@/lib/hooks/useT";
+import { selectMoment } from "@/lib/moment/selectMoment";
 import type { TimeBasis } from "@/types/calendar";
 
 /** Follows a link such as /?date=2027-03-10&time=14:00, once. Without a time it shows noon. */
 export function useLinkedMoment(basis: TimeBasis): void {
-  const { t } = useTranslation();
+  const t = useT();
   const { date, time = "12:00" } = useLocalSearchParams();
   useEffect(() => {
     if (date === undefined) return;

@@ -1,7 +1,7 @@
 import { useDeferredValue, type ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { RouteSheet } from "@/components/shell/RouteSheet";
+import { useT } from "@/lib/hooks/useT";
 import { DateSection } from "./DateSection";
 import { PlaceSection } from "./PlaceSection";
 import { SaveBar } from "./SaveBar";
@@ -11,7 +11,7 @@ import { useSections } from "./useSections";
 
 /** Edits a draft of the date, time and place. Save applies it, and closing discards it. */
 export function DatePlaceSheet({ startAtLongitude }: { startAtLongitude: boolean }): ReactElement {
-  const { t } = useTranslation();
+  const t = useT();
   const form = useDatePlaceForm();
   const sections = useSections();
   // The sheet starts off screen, so its frame paints first and its content follows during the slide.

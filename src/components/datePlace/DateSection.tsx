@@ -1,13 +1,13 @@
 import { useCallback, type ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { DateFields } from "@/components/fields/DateFields";
 import { ExtrapolatedNotice } from "@/components/shell/ExtrapolatedNotice";
-import { LockedRow } from "@/components/shell/LockedRow";
+import { LockedRow } from "@/components/paywall/LockedRow";
 import { civilDateOf, epochDayOf } from "@/lib/core/calendar/civil";
 import { dateText, type DateText } from "@/lib/core/input/date";
 import { dateWindow, isWithin } from "@/lib/edition";
-import { openUpgrade } from "@/lib/hooks/paidGate";
+import { useT } from "@/lib/hooks/useT";
+import { openUpgrade } from "@/lib/navigation/openUpgrade";
 import { useFormat } from "@/lib/hooks/useFormat";
 import { DayPicker } from "./DayPicker";
 import { ANY_DATE } from "./draft";
@@ -15,7 +15,7 @@ import type { SectionProps } from "./useSections";
 
 /** The date, typed or from the calendar. */
 export function DateSection({ form, sections }: SectionProps): ReactElement {
-  const { t } = useTranslation();
+  const t = useT();
   const format = useFormat();
   const { date, today, changeWhen } = form;
   const { firstDay, lastDay } = dateWindow(today);

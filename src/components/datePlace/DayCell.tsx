@@ -34,7 +34,7 @@ const DayFace = memo(function DayFace({
   onPick,
 }: DayFaceProps): ReactElement {
   const { epochDay, locked, today, marked, accessibilityLabel } = marking;
-  const ground = selected ? "bg-brand" : locked ? "bg-hairline/40" : "";
+  const ground = selected ? "bg-brand" : locked ? "bg-divider/40" : "";
   return (
     <Pressable
       role="button"
@@ -43,11 +43,11 @@ const DayFace = memo(function DayFace({
       className={`min-h-11.5 grow items-center justify-center self-stretch rounded-small border active:opacity-70 ${today ? "border-brand" : "border-panel"} ${ground}`}
       onPress={() => onPick(epochDay)}
     >
-      <Label variant={locked ? "body" : "strong"} tone={selected ? "onBrand" : locked ? "inkSoft" : "ink"}>
+      <Label variant={locked ? "body" : "strong"} colour={selected ? "onBrand" : locked ? "inkSoft" : "ink"}>
         {datePartsOf(epochDay).day}
       </Label>
       {!locked && (
-        <Label hanzi variant="caption" tone={selected ? "onBrand" : "inkSoft"} maxFontSizeMultiplier={1.4}>
+        <Label hanzi variant="caption" colour={selected ? "onBrand" : "inkSoft"} maxFontSizeMultiplier={1.4}>
           {pillarHanzi(dayPillar(epochDay))}
         </Label>
       )}

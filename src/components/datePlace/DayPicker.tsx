@@ -3,10 +3,10 @@ import ChevronLeft from "lucide-react-native/icons/chevron-left";
 import ChevronRight from "lucide-react-native/icons/chevron-right";
 import ChevronUp from "lucide-react-native/icons/chevron-up";
 import { memo, useDeferredValue, useState, type ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { Button } from "@/components/ui/Button";
 import { useFormat } from "@/lib/hooks/useFormat";
+import { useT } from "@/lib/hooks/useT";
 import { DaySelectionContext } from "./DayCell";
 import { MonthGrid } from "./MonthGrid";
 import { MonthJump } from "./MonthJump";
@@ -27,7 +27,7 @@ export const DayPicker = memo(function DayPicker({
   timeZone,
   onPick,
 }: DayPickerProps): ReactElement {
-  const { t } = useTranslation();
+  const t = useT();
   const format = useFormat();
   const [month, setMonth] = useState(monthOf(selectedDay ?? today));
   const [isJumping, setJumping] = useState(false);

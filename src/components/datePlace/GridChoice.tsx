@@ -5,7 +5,7 @@ interface GridChoiceProps {
   spoken: string;
   selected: boolean;
   onPress: () => void;
-  /** Text in the `onBrand` tone while selected. */
+  /** Text in the `onBrand` colour while selected. */
   children: ReactNode;
   testID?: string;
 }
@@ -21,7 +21,7 @@ export function GridChoice({ spoken, selected, children, ...props }: GridChoiceP
       {...props}
     >
       <View
-        className={`min-h-11 grow items-center justify-center rounded-small border py-0.5 ${selected ? "border-brand bg-brand" : "border-hairline bg-panel"}`}
+        className={`min-h-11 grow items-center justify-center rounded-small border py-0.5 ${selected ? "border-brand bg-brand" : "border-divider bg-panel"}`}
       >
         {children}
       </View>

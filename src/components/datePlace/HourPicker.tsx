@@ -1,11 +1,11 @@
 import { memo, useMemo, type ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { Label } from "@/components/ui/Label";
 import { BRANCHES } from "@/constants/tradition";
 import { clockTimeOf } from "@/lib/core/calendar/civil";
 import { hourChoices } from "@/lib/core/calendar/dayChoices";
 import { momentAt } from "@/lib/core/calendar/moment";
+import { useT } from "@/lib/hooks/useT";
 import type { TimeBasis } from "@/types/calendar";
 import { whenTextAt, type WhenText } from "./draft";
 import { GridChoice } from "./GridChoice";
@@ -27,7 +27,7 @@ const HourTile = memo(function HourTile({
   ...picked
 }: HourTileProps): ReactElement {
   const { hanzi, pinyin } = BRANCHES[branch];
-  const tone = selected ? "onBrand" : "ink";
+  const colour = selected ? "onBrand" : "ink";
   return (
     <GridChoice
       testID={`hour-${pinyin}`}
@@ -35,13 +35,13 @@ const HourTile = memo(function HourTile({
       selected={selected}
       onPress={() => onPick(picked)}
     >
-      <Label variant="strong" tone={tone}>
-        <Label hanzi tone={tone}>
+      <Label variant="strong" colour={colour}>
+        <Label hanzi colour={colour}>
           {hanzi}
         </Label>
         {` ${pinyin}`}
       </Label>
-      <Label variant="caption" tone={selected ? "onBrand" : "inkSoft"} className="text-center">
+      <Label variant="caption" colour={selected ? "onBrand" : "inkSoft"} className="text-center">
         {times}
       </Label>
     </GridChoice>
@@ -57,7 +57,7 @@ interface HourPickerProps {
 
 /** The day's double hours with their times by the clock, also in solar mode. */
 export function HourPicker({ epochDay, basis, selectedBranch, onPick }: HourPickerProps): ReactElement {
-  const { t } = useTranslation();
+  const t = useT();
   const tiles = useMemo(() => {
     const byClock = (instantMs: number): string => clockTimeOf(momentAt(instantMs, basis).clock.msOfDay);
     return hourChoices(epochDay, basis).map(({ branch, startMs, endMs, middleMs }) => {

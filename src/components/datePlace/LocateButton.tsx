@@ -1,8 +1,7 @@
 import LocateFixed from "lucide-react-native/icons/locate-fixed";
 import { memo, type ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { ActivityIndicator } from "react-native";
-import { LockedRow } from "@/components/shell/LockedRow";
+import { LockedRow } from "@/components/paywall/LockedRow";
 import { Button } from "@/components/ui/Button";
 import { flash } from "@/components/ui/FlashMessage";
 import { MenuRow } from "@/components/ui/MenuRow";
@@ -10,6 +9,7 @@ import { Notice } from "@/components/ui/Notice";
 import { openSystemSettings } from "@/lib/device/position";
 import { isLocked } from "@/lib/edition";
 import { usePalette } from "@/lib/hooks/usePalette";
+import { useT } from "@/lib/hooks/useT";
 import type { LocateStatus } from "./usePlaceChoices";
 
 interface LocateButtonProps {
@@ -19,7 +19,7 @@ interface LocateButtonProps {
 
 /** "Use my location", with the note that follows a refusal or a timeout. */
 export const LocateButton = memo(function LocateButton({ status, onPress }: LocateButtonProps): ReactElement {
-  const { t } = useTranslation();
+  const t = useT();
   const { brand } = usePalette();
   const title = t("datePlace.locate.action");
   if (isLocked("places"))
@@ -37,7 +37,7 @@ export const LocateButton = memo(function LocateButton({ status, onPress }: Loca
         onPress={onPress}
       />
       {(status === "denied" || status === "unavailable") && (
-        <Notice tone="caution" text={t(`datePlace.locate.${status}`)}>
+        <Notice colour="caution" text={t(`datePlace.locate.${status}`)}>
           <Button
             variant="outline"
             label={t("datePlace.locate.settings")}

@@ -1,7 +1,7 @@
 import { memo, type ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import Calendar from "react-native-calendars/src/calendar";
+import { Footnote } from "@/components/ui/Footnote";
 import { Label } from "@/components/ui/Label";
 import { cyclic, mod, range } from "@/lib/core/arithmetic";
 import { civilDateOf, clockTimeOf, epochDayOf } from "@/lib/core/calendar/civil";
@@ -10,6 +10,7 @@ import { dayPillar } from "@/lib/core/calendar/sexagenary";
 import { deviceWeekStart } from "@/lib/device/weekStart";
 import { dateWindow, isWithin } from "@/lib/edition";
 import { useFormat } from "@/lib/hooks/useFormat";
+import { useT } from "@/lib/hooks/useT";
 import { DayCell, type DayMarking } from "./DayCell";
 import { daysOf } from "./months";
 
@@ -38,7 +39,7 @@ function Weekdays({ firstDay }: { firstDay: number }): ReactElement {
   return (
     <View aria-hidden className="flex-row pb-1">
       {range(DAYS_PER_WEEK).map((column) => (
-        <Label key={column} variant="captionStrong" tone="inkSoft" className="flex-1 text-center">
+        <Label key={column} variant="captionStrong" colour="inkSoft" className="flex-1 text-center">
           {cyclic(shortWeekdays, firstDay + column)}
         </Label>
       ))}
@@ -48,7 +49,7 @@ function Weekdays({ firstDay }: { firstDay: number }): ReactElement {
 
 /** One month's days, and under them its solar terms. It needs a `DaySelectionContext`. */
 export const MonthGrid = memo(function MonthGrid({ month, today, timeZone }: MonthGridProps): ReactElement {
-  const { t } = useTranslation();
+  const t = useT();
   const format = useFormat();
   const { firstDay, lastDay } = daysOf(month);
   const terms = termsBetween(firstDay, lastDay, timeZone);
@@ -95,9 +96,9 @@ export const MonthGrid = memo(function MonthGrid({ month, today, timeZone }: Mon
         {terms.map(({ term, moment: { clock } }) => (
           <View key={term} className="max-w-full flex-row items-center gap-1.5">
             <View className="h-1.5 w-1.5 rounded-full bg-caution" />
-            <Label variant="caption" tone="inkSoft" className="shrink">
+            <Footnote className="shrink">
               {`${format.solarTerm(term)} · ${format.date(clock.epochDay, "dayMonth")} ${clockTimeOf(clock.msOfDay)}`}
-            </Label>
+            </Footnote>
           </View>
         ))}
       </View>

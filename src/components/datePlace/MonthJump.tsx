@@ -1,9 +1,9 @@
 import type { ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { Button } from "@/components/ui/Button";
 import { Label } from "@/components/ui/Label";
 import { useFormat } from "@/lib/hooks/useFormat";
+import { useT } from "@/lib/hooks/useT";
 import { GridChoice } from "./GridChoice";
 import { MONTHS_PER_YEAR, stepMonths, yearOf } from "./months";
 
@@ -18,7 +18,7 @@ const YEAR_STEPS = [-100, -10, 10, 100];
 
 /** Leaps by decades and centuries, and the twelve months of the year reached. */
 export function MonthJump({ month, onStep, onPick }: MonthJumpProps): ReactElement {
-  const { t } = useTranslation();
+  const t = useT();
   const format = useFormat();
   const january = yearOf(month) * MONTHS_PER_YEAR;
   return (
@@ -47,7 +47,7 @@ export function MonthJump({ month, onStep, onPick }: MonthJumpProps): ReactEleme
             selected={january + index === month}
             onPress={() => onPick(january + index)}
           >
-            <Label variant="strong" tone={january + index === month ? "onBrand" : "ink"}>
+            <Label variant="strong" colour={january + index === month ? "onBrand" : "ink"}>
               {name}
             </Label>
           </GridChoice>

@@ -1,5 +1,4 @@
 import type { ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { LongitudeField } from "@/components/fields/LongitudeField";
 import { PlaceSearchField } from "@/components/fields/PlaceSearchField";
@@ -8,6 +7,7 @@ import { Chip } from "@/components/ui/Chip";
 import { ChipGroup } from "@/components/ui/ChipGroup";
 import { GroupHeading } from "@/components/ui/GroupHeading";
 import { TIME_MODES } from "@/constants/choices";
+import { useT } from "@/lib/hooks/useT";
 import { LocateButton } from "./LocateButton";
 import { SolarPreview } from "./SolarPreview";
 import { usePlaceChoices } from "./usePlaceChoices";
@@ -16,7 +16,7 @@ import { ZoneCard } from "./ZoneCard";
 
 /** The place, and the solar time that follows from it. */
 export function PlaceSection({ form, sections }: SectionProps): ReactElement {
-  const { t } = useTranslation();
+  const t = useT();
   const { place, basis, moment } = form;
   const choices = usePlaceChoices(form.changePlace);
 

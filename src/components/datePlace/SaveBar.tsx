@@ -1,18 +1,19 @@
 import type { ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { Button } from "@/components/ui/Button";
+import { Footnote } from "@/components/ui/Footnote";
 import { Label } from "@/components/ui/Label";
 import { clockTimeOf } from "@/lib/core/calendar/civil";
 import { fourPillars } from "@/lib/core/calendar/sexagenary";
 import { useFormat } from "@/lib/hooks/useFormat";
+import { useT } from "@/lib/hooks/useT";
 import type { Moment } from "@/types/calendar";
 
 /** The bar stands above the keyboard, where large text would leave no room for the field. */
 const MAX_GROWTH = 1.2;
 
 function Outcome({ moment }: { moment: Moment }): ReactElement {
-  const { t } = useTranslation();
+  const t = useT();
   const format = useFormat();
   const { day, hour } = fourPillars(moment);
   return (
@@ -20,9 +21,9 @@ function Outcome({ moment }: { moment: Moment }): ReactElement {
       <Label variant="strong" maxFontSizeMultiplier={MAX_GROWTH}>
         {`${format.date(moment.clock.epochDay, "full")} · ${clockTimeOf(moment.clock.msOfDay)}`}
       </Label>
-      <Label variant="caption" tone="inkSoft" maxFontSizeMultiplier={MAX_GROWTH}>
+      <Footnote maxFontSizeMultiplier={MAX_GROWTH}>
         {t("datePlace.pillars", { day: format.pillar(day), hour: format.pillar(hour) })}
-      </Label>
+      </Footnote>
     </>
   );
 }
@@ -34,16 +35,14 @@ interface SaveBarProps {
 
 /** Save, beside what Daily will then show. */
 export function SaveBar({ moment, onSave }: SaveBarProps): ReactElement {
-  const { t } = useTranslation();
+  const t = useT();
   return (
     <View className="flex-row items-center gap-2">
       <View testID="draft-summary" className="flex-1">
         {moment ? (
           <Outcome moment={moment} />
         ) : (
-          <Label variant="caption" tone="inkSoft" maxFontSizeMultiplier={MAX_GROWTH}>
-            {t("datePlace.incomplete")}
-          </Label>
+          <Footnote maxFontSizeMultiplier={MAX_GROWTH}>{t("datePlace.incomplete")}</Footnote>
         )}
       </View>
       <Button testID="save-date-place" label={t("common.save")} onPress={onSave} />

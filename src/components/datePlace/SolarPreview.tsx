@@ -1,12 +1,13 @@
 import type { ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { View, type TextStyle } from "react-native";
+import { Footnote } from "@/components/ui/Footnote";
 import { Label } from "@/components/ui/Label";
 import { Notice } from "@/components/ui/Notice";
 import { isLongitudeSuspect, momentAt } from "@/lib/core/calendar/moment";
 import { signedSpan, solarSum, withSeconds } from "@/lib/core/calendar/solarSum";
 import { offsetName } from "@/lib/core/calendar/zones";
 import { useFormat } from "@/lib/hooks/useFormat";
+import { useT } from "@/lib/hooks/useT";
 import type { Moment } from "@/types/calendar";
 
 const FIGURES: TextStyle = { fontVariant: ["tabular-nums"] };
@@ -33,13 +34,13 @@ function SumRow({ label, figure, total, testID }: SumRowProps): ReactElement {
 
 /** From the clock to true solar time, step by step. It shows in clock mode too, for comparison. */
 export function SolarPreview({ moment: chosen }: { moment: Moment }): ReactElement | null {
-  const { t } = useTranslation();
+  const t = useT();
   const format = useFormat();
   const { mode, longitude } = chosen.basis;
   const moment = momentAt(chosen.instantMs, { ...chosen.basis, mode: "solar" });
   const { solar, clock, effective } = moment;
   if (solar === null || longitude === null) {
-    return mode === "solar" ? <Notice tone="caution" text={t("datePlace.solar.needsLongitude")} /> : null;
+    return mode === "solar" ? <Notice colour="caution" text={t("datePlace.solar.needsLongitude")} /> : null;
   }
   const sum = solarSum(moment, solar);
   const offset = offsetName(moment.offsetMs);
@@ -47,7 +48,7 @@ export function SolarPreview({ moment: chosen }: { moment: Moment }): ReactEleme
     effective.epochDay === clock.epochDay ? "" : ` · ${format.date(effective.epochDay, "short")}`;
   return (
     <>
-      {isLongitudeSuspect(moment) && <Notice tone="caution" text={t("calendar.suspectLongitude")} />}
+      {isLongitudeSuspect(moment) && <Notice colour="caution" text={t("calendar.suspectLongitude")} />}
       <View testID="solar-preview" className="gap-1 rounded-card bg-canvas p-3">
         <SumRow label={t("datePlace.solar.clock")} figure={withSeconds(clock.msOfDay)} />
         <SumRow
@@ -68,11 +69,7 @@ export function SolarPreview({ moment: chosen }: { moment: Moment }): ReactEleme
           label={t("datePlace.solar.total") + otherDay}
           figure={withSeconds(effective.msOfDay)}
         />
-        {mode === "clock" && (
-          <Label variant="caption" tone="inkSoft">
-            {t("datePlace.solar.notInUse")}
-          </Label>
-        )}
+        {mode === "clock" && <Footnote>{t("datePlace.solar.notInUse")}</Footnote>}
       </View>
     </>
   );

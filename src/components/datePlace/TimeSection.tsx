@@ -1,6 +1,5 @@
 import Clock from "lucide-react-native/icons/clock";
 import { useDeferredValue, type ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { AmbiguityNotice } from "@/components/fields/AmbiguityNotice";
 import { TimeField } from "@/components/fields/TimeField";
@@ -9,13 +8,14 @@ import { Notice } from "@/components/ui/Notice";
 import { epochDayOf } from "@/lib/core/calendar/civil";
 import { dayPillar, doubleHourOf, epochDayOfHour, hourPillar } from "@/lib/core/calendar/sexagenary";
 import { useFormat } from "@/lib/hooks/useFormat";
+import { useT } from "@/lib/hooks/useT";
 import type { Moment } from "@/types/calendar";
 import { HourPicker } from "./HourPicker";
 import type { SectionProps } from "./useSections";
 
 /** Says why the day's pillar is not the one that the calendar shows. */
 function DayTurnNotice({ moment }: { moment: Moment }): ReactElement | null {
-  const { t } = useTranslation();
+  const t = useT();
   const format = useFormat();
   const epochDay = epochDayOfHour(doubleHourOf(moment.effective));
   if (epochDay === moment.clock.epochDay) return null;
@@ -25,7 +25,7 @@ function DayTurnNotice({ moment }: { moment: Moment }): ReactElement | null {
 
 /** The time by the clock, typed or as a double hour. */
 export function TimeSection({ form, sections }: SectionProps): ReactElement {
-  const { t } = useTranslation();
+  const t = useT();
   const format = useFormat();
   const { when, date, time, basis, moment, changeWhen } = form;
   // The twelve tiles follow a moment later, so that they do not hold up a tap or a keystroke.

@@ -1,12 +1,13 @@
 import MapPin from "lucide-react-native/icons/map-pin";
 import Smartphone from "lucide-react-native/icons/smartphone";
 import { memo, type ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { Button } from "@/components/ui/Button";
+import { Footnote } from "@/components/ui/Footnote";
 import { IconTile } from "@/components/ui/IconTile";
 import { Label } from "@/components/ui/Label";
 import { useFormat } from "@/lib/hooks/useFormat";
+import { useT } from "@/lib/hooks/useT";
 import type { PlaceDraft } from "./draft";
 
 interface ZoneCardProps {
@@ -17,7 +18,7 @@ interface ZoneCardProps {
 
 /** Whose clock the date and time are read by. */
 export const ZoneCard = memo(function ZoneCard({ place, timeZone, onReturn }: ZoneCardProps): ReactElement {
-  const { t } = useTranslation();
+  const t = useT();
   const format = useFormat();
   const isChosen = place.timeZone !== null;
   return (
@@ -28,9 +29,7 @@ export const ZoneCard = memo(function ZoneCard({ place, timeZone, onReturn }: Zo
           <Label variant="strong">
             {place.placeName ?? t(isChosen ? "datePlace.zone.chosen" : "datePlace.zone.device")}
           </Label>
-          <Label variant="caption" tone="inkSoft">
-            {format.zone(timeZone)}
-          </Label>
+          <Footnote>{format.zone(timeZone)}</Footnote>
         </View>
       </View>
       {isChosen && (

@@ -1,5 +1,4 @@
 import { useCallback, useMemo, useState } from "react";
-import { useTranslation } from "react-i18next";
 import { epochDayOf } from "@/lib/core/calendar/civil";
 import { resolveMoment } from "@/lib/core/calendar/moment";
 import { epochDayAt } from "@/lib/core/calendar/zones";
@@ -7,11 +6,12 @@ import { parseDate } from "@/lib/core/input/date";
 import { longitudeText, parseLongitude } from "@/lib/core/input/longitude";
 import { parseTime } from "@/lib/core/input/time";
 import { dateWindow, isWithin } from "@/lib/edition";
-import { goBack } from "@/lib/hooks/goBack";
-import { selectMoment } from "@/lib/hooks/selectMoment";
-import { useMoment } from "@/lib/hooks/useMoment";
-import { useClock } from "@/lib/stores/clock.store";
-import { showNow } from "@/lib/stores/moment.store";
+import { useT } from "@/lib/hooks/useT";
+import { goBack } from "@/lib/navigation/goBack";
+import { selectMoment } from "@/lib/moment/selectMoment";
+import { useMoment } from "@/lib/moment/useMoment";
+import { useClock } from "@/lib/moment/clock.store";
+import { showNow } from "@/lib/moment/selection.store";
 import { changeSettings, useSettings } from "@/lib/stores/settings.store";
 import type { CivilDate, ClockTime, Moment, TimeBasis, TimeMode } from "@/types/calendar";
 import { ANY_DATE, whenTextAt, type Draft, type PlaceDraft, type WhenText } from "./draft";
@@ -43,7 +43,7 @@ export interface DatePlaceForm {
 }
 
 export function useDatePlaceForm(): DatePlaceForm {
-  const { t } = useTranslation();
+  const t = useT();
   const shown = useMoment();
   const { nowMs, deviceZone } = useClock();
   const [submitted, setSubmitted] = useState(false);

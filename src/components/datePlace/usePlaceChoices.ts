@@ -1,10 +1,10 @@
 import { useCallback, useRef, useState } from "react";
-import { useTranslation } from "react-i18next";
 import { zonePeriodAt } from "@/lib/core/calendar/zones";
 import { longitudeText } from "@/lib/core/input/longitude";
 import { devicePosition, type PositionFailure } from "@/lib/device/position";
+import { useT } from "@/lib/hooks/useT";
 import { nearestCity } from "@/lib/places/placeSearch";
-import { useClock } from "@/lib/stores/clock.store";
+import { useClock } from "@/lib/moment/clock.store";
 import { useSetting } from "@/lib/stores/settings.store";
 import type { PlaceResult } from "@/types/place";
 import type { PlaceDraft } from "./draft";
@@ -24,7 +24,7 @@ const NEARBY_KM = 50;
 
 /** The ways to set the place. Each overrules a position that is still on its way. */
 export function usePlaceChoices(changePlace: (changes: Partial<PlaceDraft>) => void): PlaceChoices {
-  const { t } = useTranslation();
+  const t = useT();
   const decimalMark = t("calendar.decimalMark");
   const language = useSetting("language");
   const [locateStatus, setLocateStatus] = useState<LocateStatus>("idle");

@@ -1,5 +1,4 @@
 import type { ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { Chip } from "@/components/ui/Chip";
 import { ChipGroup } from "@/components/ui/ChipGroup";
 import { Notice } from "@/components/ui/Notice";
@@ -7,6 +6,7 @@ import { clockTimeOf, epochDayOf } from "@/lib/core/calendar/civil";
 import { resolveMoment } from "@/lib/core/calendar/moment";
 import { offsetName } from "@/lib/core/calendar/zones";
 import { useFormat } from "@/lib/hooks/useFormat";
+import { useT } from "@/lib/hooks/useT";
 import type { CivilDate, ClockTime, ResolvedMoment } from "@/types/calendar";
 
 interface AmbiguityNoticeProps {
@@ -23,7 +23,7 @@ export function AmbiguityNotice({
   onChange,
   ...wallClock
 }: AmbiguityNoticeProps): ReactElement | null {
-  const { t } = useTranslation();
+  const t = useT();
   const format = useFormat();
   const occurrence = (second: boolean): ResolvedMoment =>
     resolveMoment({ ...wallClock, mode: "clock", longitude: null, secondOccurrence: second });
@@ -34,11 +34,13 @@ export function AmbiguityNotice({
   if (ambiguity === "skipped") {
     const otherDay = clock.epochDay === epochDayOf(date) ? "" : `${format.date(clock.epochDay, "dayMonth")} `;
     const used = otherDay + clockTimeOf(clock.msOfDay);
-    return <Notice testID="ambiguity" tone="caution" text={t("fields.ambiguity.skipped", { time, used })} />;
+    return (
+      <Notice testID="ambiguity" colour="caution" text={t("fields.ambiguity.skipped", { time, used })} />
+    );
   }
 
   return (
-    <Notice testID="ambiguity" tone="caution" text={t("fields.ambiguity.repeated", { time })}>
+    <Notice testID="ambiguity" colour="caution" text={t("fields.ambiguity.repeated", { time })}>
       <ChipGroup label={time}>
         {[false, true].map((second) => (
           <Chip

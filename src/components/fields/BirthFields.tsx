@@ -1,5 +1,4 @@
 import type { ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { GroupHeading } from "@/components/ui/GroupHeading";
 import { Notice } from "@/components/ui/Notice";
@@ -7,6 +6,7 @@ import { isLongitudeSuspect, resolveMoment } from "@/lib/core/calendar/moment";
 import { parseDate } from "@/lib/core/input/date";
 import { longitudeText, parseLongitude } from "@/lib/core/input/longitude";
 import { parseOptionalTime } from "@/lib/core/input/time";
+import { useT } from "@/lib/hooks/useT";
 import type { PlaceResult } from "@/types/place";
 import { AmbiguityNotice } from "./AmbiguityNotice";
 import { BirthTownRow } from "./BirthTownRow";
@@ -18,7 +18,7 @@ import { ZoneField } from "./ZoneField";
 
 /** The date, time and place of a birth, for a screen or a sheet. The form owns the draft (`useBirthDraft`). */
 export function BirthFields({ draft }: { draft: BirthDraft }): ReactElement {
-  const { t } = useTranslation();
+  const t = useT();
   const { text, change, range, submitted } = draft;
   const { timeZone, secondOccurrence } = text;
   const date = parseDate(text.date, range).value;
@@ -70,7 +70,7 @@ export function BirthFields({ draft }: { draft: BirthDraft }): ReactElement {
         onChange={(typed) => change({ longitude: typed })}
       />
       {moment && isLongitudeSuspect(moment) && (
-        <Notice tone="caution" testID="suspect-longitude" text={t("records.form.suspectLongitude")} />
+        <Notice colour="caution" testID="suspect-longitude" text={t("records.form.suspectLongitude")} />
       )}
     </View>
   );

@@ -1,16 +1,16 @@
 import Search from "lucide-react-native/icons/search";
 import { useState, type ReactElement } from "react";
-import { useTranslation } from "react-i18next";
-import { LockedRow } from "@/components/shell/LockedRow";
+import { LockedRow } from "@/components/paywall/LockedRow";
 import { MenuRow } from "@/components/ui/MenuRow";
 import { isLocked } from "@/lib/edition";
+import { useT } from "@/lib/hooks/useT";
 import type { PlaceResult } from "@/types/place";
 import { PlaceSearchField } from "./PlaceSearchField";
 import { SearchPage } from "./SearchPage";
 
 /** Opens town search, or its lock in the free edition. */
 export function BirthTownRow({ onPick }: { onPick: (place: PlaceResult) => void }): ReactElement {
-  const { t } = useTranslation();
+  const t = useT();
   const [searching, setSearching] = useState(false);
   const row = {
     title: t("fields.place.label"),

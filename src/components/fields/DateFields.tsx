@@ -1,5 +1,4 @@
 import { memo, type ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { Label } from "@/components/ui/Label";
 import { LabelledInput } from "@/components/ui/LabelledInput";
@@ -13,6 +12,7 @@ import {
   type DateText,
 } from "@/lib/core/input/date";
 import { useFormat } from "@/lib/hooks/useFormat";
+import { useT } from "@/lib/hooks/useT";
 import { useShownCause } from "./useShownCause";
 
 interface DateFieldsProps {
@@ -39,7 +39,7 @@ export const DateFields = memo(function DateFields({
   submitted,
   onFocus,
 }: DateFieldsProps): ReactElement {
-  const { t } = useTranslation();
+  const t = useT();
   const format = useFormat();
   const cause = useShownCause(parseDate(text, range).cause, text, submitted);
 
@@ -74,7 +74,7 @@ export const DateFields = memo(function DateFields({
         ))}
       </View>
       {cause && (
-        <Label variant="caption" tone="alarm" role="alert">
+        <Label variant="caption" colour="alarm" role="alert">
           {explain(cause)}
         </Label>
       )}

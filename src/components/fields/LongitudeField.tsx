@@ -1,10 +1,10 @@
 import ArrowLeftRight from "lucide-react-native/icons/arrow-left-right";
 import { memo, type ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { Button } from "@/components/ui/Button";
 import { LabelledInput } from "@/components/ui/LabelledInput";
 import { longitudeText, parseLongitude } from "@/lib/core/input/longitude";
 import { useFormat } from "@/lib/hooks/useFormat";
+import { useT } from "@/lib/hooks/useT";
 import { useShownCause } from "./useShownCause";
 
 interface LongitudeFieldProps {
@@ -24,7 +24,7 @@ export const LongitudeField = memo(function LongitudeField({
   label,
   onFocus,
 }: LongitudeFieldProps): ReactElement {
-  const { t } = useTranslation();
+  const t = useT();
   const format = useFormat();
   const { value = null, cause } = parseLongitude(text);
   const shown = useShownCause(cause, text, submitted);

@@ -1,10 +1,9 @@
 import Search from "lucide-react-native/icons/search";
 import { memo, useCallback, useMemo, useState, type ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { ActivityIndicator, Keyboard, View } from "react-native";
-import { LockedRow } from "@/components/shell/LockedRow";
+import { LockedRow } from "@/components/paywall/LockedRow";
+import { Footnote } from "@/components/ui/Footnote";
 import { GroupHeading } from "@/components/ui/GroupHeading";
-import { Label } from "@/components/ui/Label";
 import { LabelledInput } from "@/components/ui/LabelledInput";
 import { MenuRow } from "@/components/ui/MenuRow";
 import { Notice } from "@/components/ui/Notice";
@@ -13,6 +12,7 @@ import { isLocked } from "@/lib/edition";
 import { useFormat } from "@/lib/hooks/useFormat";
 import { usePalette } from "@/lib/hooks/usePalette";
 import { usePlaceQuery } from "@/lib/hooks/usePlaceQuery";
+import { useT } from "@/lib/hooks/useT";
 import { bundledPlaceSearch } from "@/lib/places/placeSearch";
 import { useSetting } from "@/lib/stores/settings.store";
 import type { PlaceResult, PlaceSearch } from "@/types/place";
@@ -50,7 +50,7 @@ const PlaceList = memo(function PlaceList({ places, onPick }: PlaceListProps): R
 });
 
 function TownSearch({ onPick, onFocus, autoFocus, source }: PlaceSearchFieldProps): ReactElement {
-  const { t } = useTranslation();
+  const t = useT();
   const { brand } = usePalette();
   const language = useSetting("language");
   const towns = useMemo(() => source ?? bundledPlaceSearch(language), [source, language]);
@@ -88,24 +88,20 @@ function TownSearch({ onPick, onFocus, autoFocus, source }: PlaceSearchFieldProp
           status === "slow" && <ActivityIndicator color={brand} aria-label={t("fields.place.busy")} />
         }
       />
-      {(isOffline || status === "failed") && <Notice tone="caution" text={t("fields.place.offline")} />}
+      {(isOffline || status === "failed") && <Notice colour="caution" text={t("fields.place.offline")} />}
       {status === "found" && places.length === 0 && (
         <Notice title={t("fields.place.none")} text={t("fields.place.noneHelp")} />
       )}
       {isOffline && places.length > 0 && <GroupHeading minor title={t("fields.place.builtIn")} />}
       <PlaceList places={places} onPick={pick} />
-      {places.length > 0 && (
-        <Label variant="caption" tone="inkSoft">
-          {t("fields.place.credit")}
-        </Label>
-      )}
+      {places.length > 0 && <Footnote>{t("fields.place.credit")}</Footnote>}
     </View>
   );
 }
 
 /** Town search with its matches below it, or its lock in the free edition. */
 export const PlaceSearchField = memo(function PlaceSearchField(props: PlaceSearchFieldProps): ReactElement {
-  const { t } = useTranslation();
+  const t = useT();
   if (!isLocked("places")) return <TownSearch {...props} />;
   return <LockedRow feature="places" testID="locked-search" icon={Search} title={t("fields.place.label")} />;
 });

@@ -1,6 +1,5 @@
 import X from "lucide-react-native/icons/x";
 import type { ReactElement, ReactNode } from "react";
-import { useTranslation } from "react-i18next";
 import { KeyboardAvoidingView, ScrollView, View, type ViewStyle } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { COLUMN } from "@/components/shell/ScreenFrame";
@@ -8,6 +7,7 @@ import { Button } from "@/components/ui/Button";
 import { Label } from "@/components/ui/Label";
 import { InSheetContext } from "@/components/ui/Sheet";
 import { Overlay } from "@/components/ui/Overlay";
+import { useT } from "@/lib/hooks/useT";
 
 interface SearchPageProps {
   title: string;
@@ -23,14 +23,14 @@ const CONTENT: ViewStyle = { ...COLUMN, gap: 8 };
  * saved with a place that was typed but never chosen.
  */
 export function SearchPage({ title, onClose, children }: SearchPageProps): ReactElement {
-  const { t } = useTranslation();
+  const t = useT();
   const { top, bottom, left, right } = useSafeAreaInsets();
   const insets = { paddingTop: top, paddingBottom: bottom, paddingLeft: left, paddingRight: right };
   return (
     <Overlay title={title} onClose={onClose}>
       <View className="flex-1 bg-panel" style={insets}>
         <KeyboardAvoidingView behavior="padding" className="flex-1">
-          <View className="min-h-14 flex-row items-center gap-2 border-b border-hairline pl-3.5 pr-1.5">
+          <View className="min-h-14 flex-row items-center gap-2 border-b border-divider pl-3.5 pr-1.5">
             <Label variant="heading" level={1} className="flex-1">
               {title}
             </Label>

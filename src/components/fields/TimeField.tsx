@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from "react";
-import { useTranslation } from "react-i18next";
 import { LabelledInput } from "@/components/ui/LabelledInput";
 import { parseOptionalTime, parseTime } from "@/lib/core/input/time";
+import { useT } from "@/lib/hooks/useT";
 import { useShownCause } from "./useShownCause";
 
 interface TimeFieldProps {
@@ -31,7 +31,7 @@ export function TimeField({
   testID = "time",
   ...props
 }: TimeFieldProps): ReactElement {
-  const { t } = useTranslation();
+  const t = useT();
   const { value, cause } = (optional ? parseOptionalTime : parseTime)(text);
   const shown = useShownCause(cause, text, submitted);
   const reading = value && value !== text ? t("fields.readAs", { value }) : undefined;

@@ -1,10 +1,11 @@
 import { useState, type ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
+import { Footnote } from "@/components/ui/Footnote";
 import { Label } from "@/components/ui/Label";
 import { MenuRow } from "@/components/ui/MenuRow";
 import { offsetName } from "@/lib/core/calendar/zones";
 import { useFormat } from "@/lib/hooks/useFormat";
+import { useT } from "@/lib/hooks/useT";
 import type { Moment } from "@/types/calendar";
 import { SearchPage } from "./SearchPage";
 import { ZoneSearch } from "./ZoneSearch";
@@ -18,7 +19,7 @@ interface ZoneFieldProps {
 
 /** Shows a time zone, and when tapped finds another by town, country or offset. */
 export function ZoneField({ timeZone, onChange, moment }: ZoneFieldProps): ReactElement {
-  const { t } = useTranslation();
+  const t = useT();
   const format = useFormat();
   const [searching, setSearching] = useState(false);
 
@@ -43,9 +44,7 @@ export function ZoneField({ timeZone, onChange, moment }: ZoneFieldProps): React
         accessibilityHint={t("records.zone.hint")}
         onPress={() => setSearching(true)}
       />
-      <Label variant="caption" tone="inkSoft" aria-hidden>
-        {t("records.zone.hint")}
-      </Label>
+      <Footnote aria-hidden>{t("records.zone.hint")}</Footnote>
       {searching && (
         <SearchPage title={t("records.zone.label")} onClose={() => setSearching(false)}>
           <ZoneSearch onPick={choose} />

@@ -1,5 +1,4 @@
 import { useEffect, useMemo, useState, type ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { ActivityIndicator } from "react-native";
 import { Label } from "@/components/ui/Label";
 import { LabelledInput } from "@/components/ui/LabelledInput";
@@ -8,12 +7,13 @@ import { parseOffset } from "@/lib/core/input/offset";
 import { useFormat } from "@/lib/hooks/useFormat";
 import { usePalette } from "@/lib/hooks/usePalette";
 import { usePlaceQuery } from "@/lib/hooks/usePlaceQuery";
+import { useT } from "@/lib/hooks/useT";
 import { bundledZoneSearch } from "@/lib/places/placeSearch";
 import { useSetting } from "@/lib/stores/settings.store";
 
 /** A field, and the zones that its text can mean. In both editions: a match gives a zone, never a longitude. */
 export function ZoneSearch({ onPick }: { onPick: (timeZone: string) => void }): ReactElement {
-  const { t } = useTranslation();
+  const t = useT();
   const format = useFormat();
   const { brand } = usePalette();
   const language = useSetting("language");

@@ -1,8 +1,8 @@
 import { useMemo, useState } from "react";
-import { useTranslation } from "react-i18next";
 import { birthDateRange, birthText, parseBirth, type BirthText } from "@/lib/core/input/birth";
 import type { DateRange } from "@/lib/core/input/date";
-import { useClock } from "@/lib/stores/clock.store";
+import { useT } from "@/lib/hooks/useT";
+import { useClock } from "@/lib/moment/clock.store";
 import type { BirthData } from "@/types/birth";
 
 export interface BirthDraft {
@@ -28,7 +28,7 @@ export function useBirthDraft(
   fixedRange?: DateRange,
   resumed?: BirthText,
 ): BirthDraft {
-  const { t } = useTranslation();
+  const t = useT();
   const [start] = useState(() => {
     const timeZone = initial.timeZone ?? useClock.getState().deviceZone;
     return birthText({ ...initial, timeZone }, t("calendar.decimalMark"));

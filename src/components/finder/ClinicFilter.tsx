@@ -1,5 +1,4 @@
 import { useState, type ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { TimeField } from "@/components/fields/TimeField";
 import { Chip } from "@/components/ui/Chip";
@@ -8,6 +7,7 @@ import { GroupHeading } from "@/components/ui/GroupHeading";
 import { Label } from "@/components/ui/Label";
 import { parseTime } from "@/lib/core/input/time";
 import { useFormat } from "@/lib/hooks/useFormat";
+import { useT } from "@/lib/hooks/useT";
 import { changeSettings, useSetting } from "@/lib/stores/settings.store";
 
 /** A working week starts on Monday. */
@@ -17,7 +17,7 @@ const USUAL_HOURS = { from: "09:00", to: "17:00" };
 
 /** The weekdays and hours in which patients can be seen. They are kept. */
 export function ClinicFilter(): ReactElement {
-  const { t } = useTranslation();
+  const t = useT();
   const format = useFormat();
   const weekdays = useSetting("clinicWeekdays");
   const hours = useSetting("clinicHours");
@@ -81,7 +81,7 @@ export function ClinicFilter(): ReactElement {
         </View>
       )}
       {hours && hours.to <= hours.from && (
-        <Label variant="caption" tone="caution">
+        <Label variant="caption" colour="caution">
           {t("finder.overnight", { ...hours })}
         </Label>
       )}

@@ -3,6 +3,7 @@ import ChevronUp from "lucide-react-native/icons/chevron-up";
 import type { ReactElement, ReactNode } from "react";
 import { Pressable, View } from "react-native";
 import { Card } from "@/components/ui/Card";
+import { Footnote } from "@/components/ui/Footnote";
 import { Glyph, type Icon } from "@/components/ui/Glyph";
 import { IconTile } from "@/components/ui/IconTile";
 import { Label } from "@/components/ui/Label";
@@ -39,13 +40,9 @@ export function Disclosure({
         <IconTile icon={icon} />
         <View className="flex-1">
           <Label variant="title">{title}</Label>
-          {summary !== undefined && (
-            <Label variant="caption" tone="inkSoft">
-              {summary}
-            </Label>
-          )}
+          {summary !== undefined && <Footnote>{summary}</Footnote>}
         </View>
-        <Glyph icon={open ? ChevronUp : ChevronDown} tone="inkSoft" />
+        <Glyph icon={open ? ChevronUp : ChevronDown} colour="inkSoft" />
       </Pressable>
       {open && <View className="gap-1 px-3.5 pb-3.5">{children}</View>}
     </Card>

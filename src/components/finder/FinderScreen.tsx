@@ -1,8 +1,7 @@
 import Crosshair from "lucide-react-native/icons/crosshair";
 import SlidersHorizontal from "lucide-react-native/icons/sliders-horizontal";
 import { useMemo, useState, type ReactElement } from "react";
-import { useTranslation } from "react-i18next";
-import { LockedRow } from "@/components/shell/LockedRow";
+import { LockedRow } from "@/components/paywall/LockedRow";
 import { ScreenFrame } from "@/components/shell/ScreenFrame";
 import { Notice } from "@/components/ui/Notice";
 import { pointOf } from "@/lib/core/channels/points";
@@ -11,6 +10,7 @@ import type { SlotMethodId } from "@/lib/core/methods/slotMethods";
 import { isLocked } from "@/lib/edition";
 import { useChannelLabel } from "@/lib/hooks/useChannelLabel";
 import { useFormat } from "@/lib/hooks/useFormat";
+import { useT } from "@/lib/hooks/useT";
 import { useSetting } from "@/lib/stores/settings.store";
 import { ClinicFilter, WORK_WEEK } from "./ClinicFilter";
 import { Disclosure } from "./Disclosure";
@@ -19,7 +19,7 @@ import { OpeningList } from "./OpeningList";
 import { TargetPicker } from "./TargetPicker";
 
 function useTargetWords(target: Target | null): { title: string; summary?: string } {
-  const { t } = useTranslation();
+  const t = useT();
   const labels = useChannelLabel();
   if (!target) return { title: t("finder.lookFor") };
   if (target.kind === "channel") return { title: labels.name(target.id), summary: t("finder.anyPoint") };
@@ -30,7 +30,7 @@ function useTargetWords(target: Target | null): { title: string; summary?: strin
 }
 
 function useClinicSummary(): string {
-  const { t } = useTranslation();
+  const t = useT();
   const format = useFormat();
   const weekdays = useSetting("clinicWeekdays");
   const hours = useSetting("clinicHours");
@@ -42,7 +42,7 @@ function useClinicSummary(): string {
 
 /** Answers "when is this open?". With a target to start from, the results come first. */
 export function FinderScreen({ initialTarget }: { initialTarget: Target | null }): ReactElement {
-  const { t } = useTranslation();
+  const t = useT();
   const [target, setTarget] = useState(initialTarget);
   const [unfolded, setUnfolded] = useState<"target" | "filters" | null>(initialTarget ? null : "target");
   const [chosenMethod, setChosenMethod] = useState<SlotMethodId | null>(null);

@@ -1,12 +1,12 @@
 import Lock from "lucide-react-native/icons/lock";
 import type { ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { Chip } from "@/components/ui/Chip";
 import { ChipGroup } from "@/components/ui/ChipGroup";
 import { GroupHeading } from "@/components/ui/GroupHeading";
 import type { SlotMethodId } from "@/lib/core/methods/slotMethods";
 import { isLocked, isMethodLocked } from "@/lib/edition";
-import { openUpgrade, whenUnlocked } from "@/lib/hooks/paidGate";
+import { useT } from "@/lib/hooks/useT";
+import { openUpgrade, whenUnlocked } from "@/lib/navigation/openUpgrade";
 
 interface MethodFilterProps {
   /** The methods that ever open the target. */
@@ -25,7 +25,7 @@ export function MethodFilter({
   withPaired,
   onPaired,
 }: MethodFilterProps): ReactElement {
-  const { t } = useTranslation();
+  const t = useT();
   return (
     <>
       <GroupHeading minor title={t("finder.method")} />

@@ -1,10 +1,10 @@
 import CalendarX from "lucide-react-native/icons/calendar-x";
 import { memo, useMemo, type ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { BlankSlate } from "@/components/ui/BlankSlate";
 import { Button } from "@/components/ui/Button";
 import { Card } from "@/components/ui/Card";
+import { Footnote } from "@/components/ui/Footnote";
 import { Label } from "@/components/ui/Label";
 import { SecondPass } from "@/components/ui/SecondPass";
 import { momentAtWallClock } from "@/lib/core/calendar/moment";
@@ -15,7 +15,8 @@ import { SLOT_METHOD_IDS, type SlotMethodId } from "@/lib/core/methods/slotMetho
 import { isMethodLocked, lastFinderDay } from "@/lib/edition";
 import { useClockText } from "@/lib/hooks/useClockText";
 import { useFormat } from "@/lib/hooks/useFormat";
-import { useDateWindow, useMoment, useToday } from "@/lib/hooks/useMoment";
+import { useT } from "@/lib/hooks/useT";
+import { useDateWindow, useMoment, useToday } from "@/lib/moment/useMoment";
 import { useSetting } from "@/lib/stores/settings.store";
 import { OpeningRow } from "./OpeningRow";
 import { useOpenings } from "./useOpenings";
@@ -35,7 +36,7 @@ export const OpeningList = memo(function OpeningList({
   method,
   withPaired,
 }: OpeningListProps): ReactElement {
-  const { t } = useTranslation();
+  const t = useT();
   const format = useFormat();
   const { moment } = useMoment();
   const clock = useClockText(moment);
@@ -64,15 +65,15 @@ export const OpeningList = memo(function OpeningList({
   const cards = [...new Set(days)].map((day, place) => (
     <Card key={place} flush testID="opening-day">
       <View className="flex-row flex-wrap items-center justify-between gap-x-2 bg-wash px-3.5 py-2">
-        <Label variant="strong" tone="brand" level={2}>
+        <Label variant="strong" colour="brand" level={2}>
           {format.date(day, "full")}
         </Label>
         {day >= today && (
-          <Label variant="caption" tone="inkSoft">
+          <Footnote>
             {day - today < 2
               ? t(day === today ? "finder.today" : "finder.tomorrow")
               : t("finder.inDays", { count: day - today })}
-          </Label>
+          </Footnote>
         )}
       </View>
       {openings
@@ -84,9 +85,9 @@ export const OpeningList = memo(function OpeningList({
   ));
   return (
     <>
-      <Label variant="caption" tone="inkSoft" testID="finder-period">
+      <Footnote testID="finder-period">
         {`${t("finder.period", period)} ${t(moment.solar ? "daily.bySolarTime" : "daily.byClockTime")}`}
-      </Label>
+      </Footnote>
       {openings.length === 0 && (
         <BlankSlate icon={CalendarX} title={t("finder.none")} text={t("finder.widen")} />
       )}

@@ -1,16 +1,17 @@
 import { router } from "expo-router";
 import ChevronRight from "lucide-react-native/icons/chevron-right";
 import type { ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { Pressable, View } from "react-native";
+import { Footnote } from "@/components/ui/Footnote";
 import { Glyph } from "@/components/ui/Glyph";
 import { Label } from "@/components/ui/Label";
 import { Tag } from "@/components/ui/Tag";
 import type { Opening } from "@/lib/core/methods/finder";
-import { showWindow } from "@/lib/hooks/showWindow";
+import { useT } from "@/lib/hooks/useT";
+import { showWindow } from "@/lib/moment/showWindow";
 import { useChannelLabel } from "@/lib/hooks/useChannelLabel";
 import type { ClockText } from "@/lib/i18n/clockText";
-import { useClock } from "@/lib/stores/clock.store";
+import { useClock } from "@/lib/moment/clock.store";
 import type { TimeBasis } from "@/types/calendar";
 
 interface OpeningRowProps {
@@ -25,7 +26,7 @@ export function OpeningRow({
   basis,
   clock,
 }: OpeningRowProps): ReactElement {
-  const { t } = useTranslation();
+  const t = useT();
   const labels = useChannelLabel();
   const isOpenNow = useClock(({ nowMs }) => nowMs >= window.startMs && nowMs < window.endMs);
   const named = points.map(({ code, use }) =>
@@ -35,17 +36,15 @@ export function OpeningRow({
     <Pressable
       role="button"
       testID="opening"
-      className="min-h-14 flex-row items-center gap-2 border-t border-hairline px-3.5 py-2 active:opacity-70"
+      className="min-h-14 flex-row items-center gap-2 border-t border-divider px-3.5 py-2 active:opacity-70"
       onPress={() => showWindow(window, basis) && router.dismissTo("/")}
     >
       <View className="flex-1">
         <Label variant="heading">{clock.span(window)}</Label>
-        <Label variant="caption" tone="inkSoft">
-          {`${t(`daily.methods.${method}`)} · ${named.join(", ")}`}
-        </Label>
+        <Footnote>{`${t(`daily.methods.${method}`)} · ${named.join(", ")}`}</Footnote>
       </View>
-      {isOpenNow && <Tag tone="good" label={t("common.now")} />}
-      <Glyph icon={ChevronRight} tone="inkSoft" />
+      {isOpenNow && <Tag colour="good" label={t("common.now")} />}
+      <Glyph icon={ChevronRight} colour="inkSoft" />
     </Pressable>
   );
 }

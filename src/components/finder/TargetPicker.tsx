@@ -1,5 +1,4 @@
 import { useState, type ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { Chip } from "@/components/ui/Chip";
 import { ChipGroup } from "@/components/ui/ChipGroup";
@@ -8,6 +7,7 @@ import { CHANNELS, VESSELS } from "@/constants/tradition";
 import { pointOf } from "@/lib/core/channels/points";
 import { findablePoints, type Target } from "@/lib/core/methods/finder";
 import { useChannelLabel } from "@/lib/hooks/useChannelLabel";
+import { useT } from "@/lib/hooks/useT";
 import type { ChannelId } from "@/types/channel";
 
 const KINDS = ["point", "channel", "vessel"] as const;
@@ -19,7 +19,7 @@ interface TargetPickerProps {
 
 /** A point in two taps, by way of its channel; a channel or a vessel in one. */
 export function TargetPicker({ target, onPick }: TargetPickerProps): ReactElement {
-  const { t } = useTranslation();
+  const t = useT();
   const labels = useChannelLabel();
   const [kind, setKind] = useState(target?.kind ?? "point");
   const [browsed, setBrowsed] = useState<ChannelId>(

@@ -1,5 +1,4 @@
 import { useState, type ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { Card } from "@/components/ui/Card";
 import { Label } from "@/components/ui/Label";
@@ -7,13 +6,14 @@ import { Slider } from "@/components/ui/Slider";
 import { Spotlight } from "@/components/ui/Spotlight";
 import { MAX_BPM, MIN_BPM } from "@/constants/limits";
 import { CUSTOM_TEMPO } from "@/lib/core/metronome/presets";
+import { useT } from "@/lib/hooks/useT";
 import { useTempoName } from "@/lib/hooks/useTempoName";
 import { chooseTempo, useChosenTempo } from "@/lib/stores/tempo.store";
 import { BeatPulse } from "./BeatPulse";
 
 /** The tempo and its slider. The figure follows a drag; the sound changes when the finger lifts. */
 export function TempoControls(): ReactElement {
-  const { t } = useTranslation();
+  const t = useT();
   const nameOf = useTempoName();
   const chosen = useChosenTempo();
   const [dragged, setDragged] = useState<{ bpm: number; from: typeof chosen } | null>(null);
@@ -22,13 +22,13 @@ export function TempoControls(): ReactElement {
     <>
       <Spotlight className="flex-row items-center">
         <View className="flex-1">
-          <Label variant="title" tone="onHero" level={2}>
+          <Label variant="title" colour="onHero" level={2}>
             {nameOf(shown)}
           </Label>
-          <Label variant="hero" tone="onHero" testID="tempo">
+          <Label variant="hero" colour="onHero" testID="tempo">
             {shown.bpm}
           </Label>
-          <Label variant="caption" tone="onHero">
+          <Label variant="caption" colour="onHero">
             {t("metronome.unit")}
           </Label>
         </View>

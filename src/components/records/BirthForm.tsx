@@ -1,6 +1,5 @@
 import { randomUUID } from "expo-crypto";
 import { useEffect, useState, type ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { Keyboard } from "react-native";
 import { BirthFields } from "@/components/fields/BirthFields";
 import { useBirthDraft } from "@/components/fields/useBirthDraft";
@@ -14,8 +13,9 @@ import { LabelledInput } from "@/components/ui/LabelledInput";
 import { MAX_LABEL_LENGTH } from "@/constants/limits";
 import { parseLabel } from "@/lib/core/input/label";
 import { isLocked, recordLimit } from "@/lib/edition";
-import { goBack } from "@/lib/hooks/goBack";
-import { openUpgrade } from "@/lib/hooks/paidGate";
+import { useT } from "@/lib/hooks/useT";
+import { goBack } from "@/lib/navigation/goBack";
+import { openUpgrade } from "@/lib/navigation/openUpgrade";
 import { deleteBirth, saveBirth } from "@/lib/stores/births.store";
 import type { BirthData, BirthRecord } from "@/types/birth";
 import { DeleteRecord } from "./DeleteRecord";
@@ -29,7 +29,7 @@ interface BirthFormProps {
 type Problem = "invalid" | "full" | "failed" | "notDeleted";
 
 export function BirthForm({ record, prefill }: BirthFormProps): ReactElement {
-  const { t } = useTranslation();
+  const t = useT();
   // One id for the life of the form, so that a double tap saves once.
   const [id] = useState(() => record?.id ?? randomUUID());
   const [labelText, setLabelText] = useState(record?.label ?? "");
@@ -72,7 +72,7 @@ export function BirthForm({ record, prefill }: BirthFormProps): ReactElement {
       footer={
         <>
           {problem && !isMended && (
-            <Label variant="captionStrong" tone="alarm" role="alert" testID="record-problem">
+            <Label variant="captionStrong" colour="alarm" role="alert" testID="record-problem">
               {t(`records.form.problem.${problem}`, { limit: recordLimit() })}
             </Label>
           )}

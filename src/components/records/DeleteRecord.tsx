@@ -1,8 +1,8 @@
 import Trash from "lucide-react-native/icons/trash";
 import { useState, type ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { Button } from "@/components/ui/Button";
 import { ConfirmDialog } from "@/components/ui/ConfirmDialog";
+import { useT } from "@/lib/hooks/useT";
 
 interface DeleteRecordProps {
   label: string;
@@ -10,7 +10,7 @@ interface DeleteRecordProps {
 }
 
 export function DeleteRecord({ label, onConfirm }: DeleteRecordProps): ReactElement {
-  const { t } = useTranslation();
+  const t = useT();
   const [asking, setAsking] = useState(false);
   return (
     <>

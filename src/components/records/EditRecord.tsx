@@ -1,8 +1,8 @@
 import { useState, type ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { NotFound } from "@/components/shell/NotFound";
 import { ScreenFrame } from "@/components/shell/ScreenFrame";
 import { Label } from "@/components/ui/Label";
+import { useT } from "@/lib/hooks/useT";
 import { useBirths } from "@/lib/stores/births.store";
 import { BirthForm } from "./BirthForm";
 
@@ -13,12 +13,12 @@ function OpenedRecord({ id }: { id: string }): ReactElement {
 }
 
 export function EditRecord({ id }: { id: string }): ReactElement {
-  const { t } = useTranslation();
+  const t = useT();
   const loaded = useBirths((state) => state.loaded);
   if (loaded) return <OpenedRecord key={id} id={id} />;
   return (
     <ScreenFrame stacked title={t("records.form.editTitle")}>
-      <Label tone="inkSoft" role="status">
+      <Label colour="inkSoft" role="status">
         {t("records.loading")}
       </Label>
     </ScreenFrame>

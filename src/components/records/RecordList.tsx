@@ -1,11 +1,11 @@
 import { router } from "expo-router";
 import Plus from "lucide-react-native/icons/plus";
 import type { ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { RecordPicker } from "@/components/shell/RecordPicker";
 import { ScreenFrame } from "@/components/shell/ScreenFrame";
 import { Button } from "@/components/ui/Button";
 import { recordLimit } from "@/lib/edition";
+import { useT } from "@/lib/hooks/useT";
 import { useBirths } from "@/lib/stores/births.store";
 import type { BirthRecord } from "@/types/birth";
 
@@ -14,7 +14,7 @@ function edit({ id }: BirthRecord): void {
 }
 
 export function RecordList(): ReactElement {
-  const { t } = useTranslation();
+  const t = useT();
   const used = useBirths(({ value }) => value.length);
   return (
     <ScreenFrame

@@ -1,6 +1,5 @@
 import Constants from "expo-constants";
 import type { ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { Card } from "@/components/ui/Card";
 import { GroupHeading } from "@/components/ui/GroupHeading";
@@ -8,23 +7,24 @@ import { Label } from "@/components/ui/Label";
 import { Spotlight } from "@/components/ui/Spotlight";
 import { ZONE_DATA_VERSION } from "@/lib/core/calendar/zones";
 import { currentEdition } from "@/lib/edition";
+import { useT } from "@/lib/hooks/useT";
 
 const CREDITS = ["classics", "places", "zones", "sun", "fonts"] as const;
 
 export function AboutCards(): ReactElement {
-  const { t } = useTranslation();
+  const t = useT();
   return (
     <>
       <Spotlight>
         <View>
-          <Label variant="figure" tone="onHero" level={2}>
+          <Label variant="figure" colour="onHero" level={2}>
             {t("common.appName")}
           </Label>
-          <Label variant="captionStrong" tone="onHero">
+          <Label variant="captionStrong" colour="onHero">
             {t(`more.about.version.${currentEdition()}`, { version: Constants.expoConfig?.version })}
           </Label>
         </View>
-        <Label tone="onHero">{t("more.about.purpose")}</Label>
+        <Label colour="onHero">{t("more.about.purpose")}</Label>
       </Spotlight>
       <Card>
         <GroupHeading title={t("more.about.privacyTitle")} />
@@ -42,7 +42,7 @@ export function AboutCards(): ReactElement {
             <Label variant="strong" level={3}>
               {t(`more.about.credits.${credit}.title`)}
             </Label>
-            <Label tone="inkSoft" selectable>
+            <Label colour="inkSoft" selectable>
               {t(`more.about.credits.${credit}.text`, { version: ZONE_DATA_VERSION })}
             </Label>
           </View>

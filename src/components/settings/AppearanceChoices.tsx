@@ -3,14 +3,14 @@ import Palette from "lucide-react-native/icons/palette";
 import Smartphone from "lucide-react-native/icons/smartphone";
 import Sun from "lucide-react-native/icons/sun";
 import type { ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { LockedRow } from "@/components/shell/LockedRow";
+import { LockedRow } from "@/components/paywall/LockedRow";
 import { ChoiceRow } from "@/components/ui/ChoiceRow";
 import { GroupHeading } from "@/components/ui/GroupHeading";
 import { APPEARANCES } from "@/constants/choices";
 import { THEME_COLORS } from "@/constants/palette";
 import { isLocked } from "@/lib/edition";
+import { useT } from "@/lib/hooks/useT";
 import { changeSettings, useSetting } from "@/lib/stores/settings.store";
 
 const ICONS = { light: Sun, dark: Moon, system: Smartphone };
@@ -23,7 +23,7 @@ function Swatch({ color }: { color: string }): ReactElement {
 }
 
 export function AppearanceChoices(): ReactElement {
-  const { t } = useTranslation();
+  const t = useT();
   const currentAppearance = useSetting("appearance");
   const currentColor = useSetting("themeColor").toLowerCase();
   if (isLocked("theme")) {

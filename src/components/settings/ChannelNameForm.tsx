@@ -1,17 +1,17 @@
 import RotateCcw from "lucide-react-native/icons/rotate-ccw";
 import { useEffect, useState, type ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { DiscardGuard } from "@/components/shell/DiscardGuard";
 import { ScreenFrame } from "@/components/shell/ScreenFrame";
 import { Button } from "@/components/ui/Button";
 import { Card } from "@/components/ui/Card";
 import { LabelledInput } from "@/components/ui/LabelledInput";
 import { Notice } from "@/components/ui/Notice";
-import { goBack } from "@/lib/hooks/goBack";
+import { useT } from "@/lib/hooks/useT";
+import { goBack } from "@/lib/navigation/goBack";
 import { useChannelLabel } from "@/lib/hooks/useChannelLabel";
 import { saveChannelName } from "@/lib/stores/channelNames.store";
 import type { ChannelId } from "@/types/channel";
-import { MAX_LENGTHS, parseWording, rivalOf, type WordingField } from "./channelWording";
+import { MAX_LENGTHS, parseWording, channelSharingAbbr, type WordingField } from "./channelWording";
 
 type Wording = Readonly<Record<WordingField, string>>;
 
@@ -21,7 +21,7 @@ const isSame = (first: Wording, second: Wording): boolean =>
   FIELDS.every((field) => first[field] === second[field]);
 
 export function ChannelNameForm({ channel }: { channel: ChannelId }): ReactElement {
-  const { t } = useTranslation();
+  const t = useT();
   const labels = useChannelLabel();
   const standard = { name: t(`terms.channel.name.${channel}`), abbr: t(`terms.channel.abbr.${channel}`) };
   const shown = { name: labels.name(channel), abbr: labels.abbr(channel) };
@@ -38,7 +38,7 @@ export function ChannelNameForm({ channel }: { channel: ChannelId }): ReactEleme
   function errorOf(field: WordingField, text: string): string | undefined {
     const { cause } = parseWording(field, text);
     if (cause) return t(`more.names.fault.${cause}`, { max: MAX_LENGTHS[field] });
-    const rival = field === "abbr" ? rivalOf(channel, text, labels.abbr) : undefined;
+    const rival = field === "abbr" ? channelSharingAbbr(channel, text, labels.abbr) : undefined;
     return rival && t("more.names.taken", { name: labels.name(rival), abbr: labels.abbr(rival) });
   }
 
@@ -58,7 +58,7 @@ export function ChannelNameForm({ channel }: { channel: ChannelId }): ReactEleme
         <Button testID="save-channel-name" label={t("common.save")} onPress={() => void save(cleaned)} />
       }
     >
-      {status === "unsaved" && <Notice tone="alarm" text={t("more.names.unsaved")} />}
+      {status === "unsaved" && <Notice colour="alarm" text={t("more.names.unsaved")} />}
       <Card>
         {FIELDS.map((field) => (
           <LabelledInput

@@ -1,23 +1,23 @@
 import { router } from "expo-router";
 import type { ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { Label } from "@/components/ui/Label";
 import { MenuRow } from "@/components/ui/MenuRow";
 import { CHANNELS } from "@/constants/tradition";
 import { channelOf } from "@/lib/core/channels/channels";
 import { useChannelLabel } from "@/lib/hooks/useChannelLabel";
+import { useT } from "@/lib/hooks/useT";
 import { useChannelNames } from "@/lib/stores/channelNames.store";
 import { ClashNotice } from "./ClashNotice";
 
 export function ChannelNameList(): ReactElement {
-  const { t } = useTranslation();
+  const t = useT();
   const labels = useChannelLabel();
   const custom = useChannelNames(({ value }) => value);
   return (
     <>
       <ClashNotice />
-      <Label tone="inkSoft">{t("more.names.intro")}</Label>
+      <Label colour="inkSoft">{t("more.names.intro")}</Label>
       <View className="gap-2">
         {CHANNELS.map((id) => {
           const standard = { name: t(`terms.channel.name.${id}`), abbr: t(`terms.channel.abbr.${id}`) };
@@ -28,7 +28,7 @@ export function ChannelNameList(): ReactElement {
               testID={`channel-name-${id}`}
               leading={
                 <View className="min-h-9 min-w-11 items-center justify-center rounded-small bg-wash px-1.5">
-                  <Label variant="strong" tone={channelOf(id).element}>
+                  <Label variant="strong" colour={channelOf(id).element}>
                     {labels.abbr(id)}
                   </Label>
                 </View>

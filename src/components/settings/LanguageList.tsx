@@ -1,15 +1,15 @@
 import type { ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { ChoiceRow } from "@/components/ui/ChoiceRow";
-import { Label } from "@/components/ui/Label";
+import { Footnote } from "@/components/ui/Footnote";
 import { LANGUAGES } from "@/constants/choices";
+import { useT } from "@/lib/hooks/useT";
 import { changeSettings, useSetting } from "@/lib/stores/settings.store";
 import { ClashNotice } from "./ClashNotice";
 
 /** Each language is named in itself, so that it can be found from any other. */
 export function LanguageList(): ReactElement {
-  const { t } = useTranslation();
+  const t = useT();
   const current = useSetting("language");
   return (
     <>
@@ -25,9 +25,7 @@ export function LanguageList(): ReactElement {
           />
         ))}
       </View>
-      <Label variant="caption" tone="inkSoft">
-        {t("more.about.translations")}
-      </Label>
+      <Footnote>{t("more.about.translations")}</Footnote>
     </>
   );
 }

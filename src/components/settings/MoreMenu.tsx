@@ -7,12 +7,12 @@ import Palette from "lucide-react-native/icons/palette";
 import Tag from "lucide-react-native/icons/tag";
 import Users from "lucide-react-native/icons/users";
 import type { ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { LockedRow } from "@/components/shell/LockedRow";
+import { LockedRow } from "@/components/paywall/LockedRow";
 import { GroupHeading } from "@/components/ui/GroupHeading";
 import { MenuRow } from "@/components/ui/MenuRow";
 import { isLocked } from "@/lib/edition";
+import { useT } from "@/lib/hooks/useT";
 
 const SECTIONS = [
   {
@@ -42,7 +42,7 @@ const SECTIONS = [
 type Entry = (typeof SECTIONS)[number]["entries"][number];
 
 function EntryRow({ entry }: { entry: Entry }): ReactElement {
-  const { t } = useTranslation();
+  const t = useT();
   const row = {
     icon: entry.icon,
     title: t(`more.${entry.id}.title`),
@@ -57,7 +57,7 @@ function EntryRow({ entry }: { entry: Entry }): ReactElement {
 }
 
 export function MoreMenu(): ReactElement[] {
-  const { t } = useTranslation();
+  const t = useT();
   return SECTIONS.map(({ id, entries }) => (
     <View key={id} className="gap-2 pb-1">
       <GroupHeading minor title={t(`more.sections.${id}`)} />

@@ -30,12 +30,16 @@ function appearanceOf(abbr: string): string {
 }
 
 /** Another channel whose points would read like this channel's under `abbr`. */
-export function rivalOf(channel: ChannelId, abbr: string, shown: AbbreviationOf): ChannelId | undefined {
+export function channelSharingAbbr(
+  channel: ChannelId,
+  abbr: string,
+  shown: AbbreviationOf,
+): ChannelId | undefined {
   const wanted = appearanceOf(abbr);
   return CHANNELS.find((other) => other !== channel && appearanceOf(shown(other)) === wanted);
 }
 
 /** Channels that read alike all the same, after a change of language or an import. */
 export function clashingChannels(shown: AbbreviationOf): ChannelId[] {
-  return CHANNELS.filter((channel) => rivalOf(channel, shown(channel), shown));
+  return CHANNELS.filter((channel) => channelSharingAbbr(channel, shown(channel), shown));
 }

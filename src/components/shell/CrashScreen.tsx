@@ -5,7 +5,7 @@ import { View } from "react-native";
 import { BlankSlate } from "@/components/ui/BlankSlate";
 import { Button } from "@/components/ui/Button";
 import { textsIn } from "@/lib/i18n";
-import { showNow } from "@/lib/stores/moment.store";
+import { showNow } from "@/lib/moment/selection.store";
 import { useSetting } from "@/lib/stores/settings.store";
 import { ThemeRoot } from "./ThemeRoot";
 

@@ -1,14 +1,14 @@
 import { useFocusEffect, useNavigation } from "expo-router";
 import { usePreventRemove, type NavigationAction } from "expo-router/react-navigation";
 import { useCallback, useState, type ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { ConfirmDialog } from "@/components/ui/ConfirmDialog";
 import { catchBrowserBack } from "@/lib/device/browserBack";
-import { goBack } from "@/lib/hooks/goBack";
+import { useT } from "@/lib/hooks/useT";
+import { goBack } from "@/lib/navigation/goBack";
 
 /** While active, asks before its screen is left by the back button, a swipe or Android's back key. */
 export function DiscardGuard({ active }: { active: boolean }): ReactElement | null {
-  const { t } = useTranslation();
+  const t = useT();
   const navigation = useNavigation();
   const [leaving, setLeaving] = useState<NavigationAction | null>(null);
   usePreventRemove(active, ({ data }) => setLeaving(data.action));

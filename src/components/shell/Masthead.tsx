@@ -1,12 +1,13 @@
 import ChevronLeft from "lucide-react-native/icons/chevron-left";
 import type { ReactElement, ReactNode } from "react";
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { Button } from "@/components/ui/Button";
+import { Footnote } from "@/components/ui/Footnote";
 import { Frost } from "@/components/ui/Frost";
 import { Label } from "@/components/ui/Label";
-import { goBack } from "@/lib/hooks/goBack";
+import { useT } from "@/lib/hooks/useT";
+import { goBack } from "@/lib/navigation/goBack";
 import { BrandTile } from "./BrandTile";
 
 export interface MastheadProps {
@@ -19,7 +20,7 @@ export interface MastheadProps {
 }
 
 export function Masthead({ title, subtitle, stacked, actions }: MastheadProps): ReactElement {
-  const { t } = useTranslation();
+  const t = useT();
   const { top } = useSafeAreaInsets();
   return (
     <Frost role="banner" className="border-b" style={{ paddingTop: top }}>
@@ -39,14 +40,10 @@ export function Masthead({ title, subtitle, stacked, actions }: MastheadProps): 
           <BrandTile />
         )}
         <View className="flex-1">
-          <Label variant="title" tone={stacked ? "ink" : "brand"} level={1} maxFontSizeMultiplier={1.3}>
+          <Label variant="title" colour={stacked ? "ink" : "brand"} level={1} maxFontSizeMultiplier={1.3}>
             {title}
           </Label>
-          {subtitle !== undefined && (
-            <Label variant="caption" tone="inkSoft" maxFontSizeMultiplier={1.3}>
-              {subtitle}
-            </Label>
-          )}
+          {subtitle !== undefined && <Footnote maxFontSizeMultiplier={1.3}>{subtitle}</Footnote>}
         </View>
         {actions && <View className="flex-row gap-1.5">{actions}</View>}
       </View>

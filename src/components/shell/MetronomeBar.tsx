@@ -2,21 +2,22 @@ import { router } from "expo-router";
 import Metronome from "lucide-react-native/icons/metronome";
 import Square from "lucide-react-native/icons/square";
 import { memo, type ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { Pressable, View } from "react-native";
 import { Button } from "@/components/ui/Button";
+import { Footnote } from "@/components/ui/Footnote";
 import { Glyph } from "@/components/ui/Glyph";
 import { Label } from "@/components/ui/Label";
 import { useLaggingWhileHidden } from "@/lib/hooks/useLaggingWhileHidden";
+import { useT } from "@/lib/hooks/useT";
 import { useTempoName } from "@/lib/hooks/useTempoName";
 import { stopMetronome, useChosenTempo, useMetronome } from "@/lib/stores/tempo.store";
 
 function RunningBar(): ReactElement {
-  const { t } = useTranslation();
+  const t = useT();
   const tempo = useChosenTempo();
   const nameOf = useTempoName();
   return (
-    <View testID="metronome-bar" className="border-t border-hairline bg-wash">
+    <View testID="metronome-bar" className="border-t border-divider bg-wash">
       <View className="w-full max-w-[720px] flex-row items-center gap-2 self-center px-3.5 py-1">
         <Pressable
           role="button"
@@ -28,9 +29,9 @@ function RunningBar(): ReactElement {
             <Label variant="strong" numberOfLines={1}>
               {t("metronome.title")}
             </Label>
-            <Label variant="caption" tone="inkSoft" numberOfLines={1}>
+            <Footnote numberOfLines={1}>
               {t("metronome.bpm", { bpm: tempo.bpm })} · {nameOf(tempo)}
-            </Label>
+            </Footnote>
           </View>
         </Pressable>
         <Button

@@ -2,7 +2,6 @@ import { router } from "expo-router";
 import Plus from "lucide-react-native/icons/plus";
 import UserRound from "lucide-react-native/icons/user-round";
 import { memo, useCallback, useDeferredValue, useMemo, useState, type ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { ActivityIndicator, View } from "react-native";
 import { BlankSlate } from "@/components/ui/BlankSlate";
 import { Button } from "@/components/ui/Button";
@@ -11,6 +10,7 @@ import { epochDayOf } from "@/lib/core/calendar/civil";
 import { searchBirths } from "@/lib/core/input/searchBirths";
 import { useFormat } from "@/lib/hooks/useFormat";
 import { usePalette } from "@/lib/hooks/usePalette";
+import { useT } from "@/lib/hooks/useT";
 import { useBirths } from "@/lib/stores/births.store";
 import type { BirthRecord } from "@/types/birth";
 import { COLUMN } from "./ScreenFrame";
@@ -26,7 +26,7 @@ const RecordRow = memo(function RecordRow({
   record,
   onPick,
 }: RecordPickerProps & { record: BirthRecord }): ReactElement {
-  const { t } = useTranslation();
+  const t = useT();
   const format = useFormat();
   const time = record.time ?? t("records.timeUnknown");
   return (
@@ -44,7 +44,7 @@ const RecordRow = memo(function RecordRow({
 
 /** The birth records, newest first, under a search field. It fills a screen or sheet that does not scroll. */
 export function RecordPicker({ onPick }: RecordPickerProps): ReactElement {
-  const { t } = useTranslation();
+  const t = useT();
   const { brand } = usePalette();
   const records = useBirths(({ value }) => value);
   const loaded = useBirths((state) => state.loaded);

@@ -60,7 +60,7 @@ export function ScreenFrame({
           )}
           {metronomeBar && <MetronomeBar />}
           {footer && (
-            <View className="border-t border-hairline bg-panel">
+            <View className="border-t border-divider bg-panel">
               <View style={SPACED_COLUMN}>{footer}</View>
             </View>
           )}

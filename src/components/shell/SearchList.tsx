@@ -46,7 +46,7 @@ export function SearchList<Item>({
         keyboardShouldPersistTaps="handled"
         maintainVisibleContentPosition={NO_ANCHOR}
         ListEmptyComponent={
-          <Label tone="inkSoft" role="status">
+          <Label colour="inkSoft" role="status">
             {emptyText}
           </Label>
         }

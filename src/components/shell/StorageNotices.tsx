@@ -1,16 +1,16 @@
 import { memo, type ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { create } from "zustand";
 import { Button } from "@/components/ui/Button";
 import { Notice } from "@/components/ui/Notice";
 import { useStorageTroubles } from "@/lib/hooks/useStorageTroubles";
+import { useT } from "@/lib/hooks/useT";
 
 const useDismissed = create<{ signature: string }>(() => ({ signature: "" }));
 
 /** Tells the user what could not be read or saved, until it is dismissed or the trouble changes. */
 export const StorageNotices = memo(function StorageNotices(): ReactElement | null {
-  const { t } = useTranslation();
+  const t = useT();
   const troubles = useStorageTroubles();
   const signature = JSON.stringify(troubles);
   const dismissed = useDismissed((state) => state.signature === signature);
@@ -20,7 +20,7 @@ export const StorageNotices = memo(function StorageNotices(): ReactElement | nul
   return (
     <View className="px-3.5 pt-3.5">
       <Notice
-        tone="alarm"
+        colour="alarm"
         testID="storage-notice"
         title={kinds.join(" · ")}
         text={t(`storage.${worst.trouble}`)}

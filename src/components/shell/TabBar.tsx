@@ -6,11 +6,11 @@ import Ellipsis from "lucide-react-native/icons/ellipsis";
 import Rows3 from "lucide-react-native/icons/rows-3";
 import Spline from "lucide-react-native/icons/spline";
 import type { ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { Pressable, View } from "react-native";
 import { Frost } from "@/components/ui/Frost";
 import { Glyph } from "@/components/ui/Glyph";
 import { Label } from "@/components/ui/Label";
+import { useT } from "@/lib/hooks/useT";
 
 export const TABS = [
   { route: "index", label: "daily", icon: Clock },
@@ -23,14 +23,14 @@ export const TABS = [
 
 /** Tabs take the width that their labels need, so that six fit on a narrow phone in every language. */
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
-  const { t } = useTranslation();
+  const t = useT();
   const current = state.routes[state.index].name;
   return (
     <Frost role="navigation" className="border-t" style={{ paddingBottom: insets.bottom }}>
       <View role="tablist" className="w-full max-w-[720px] flex-row self-center px-0.5">
         {TABS.map(({ route, label, icon }) => {
           const selected = route === current;
-          const tone = selected ? "brand" : "inkSoft";
+          const colour = selected ? "brand" : "inkSoft";
           return (
             <Pressable
               key={route}
@@ -43,9 +43,9 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
               <View
                 className={`h-7 w-10 items-center justify-center rounded-full ${selected ? "bg-wash" : "bg-transparent"}`}
               >
-                <Glyph icon={icon} tone={tone} size="large" />
+                <Glyph icon={icon} colour={colour} size="large" />
               </View>
-              <Label variant="tab" tone={tone} allowFontScaling={false}>
+              <Label variant="tab" colour={colour} allowFontScaling={false}>
                 {t(`common.tabs.${label}`)}
               </Label>
             </Pressable>

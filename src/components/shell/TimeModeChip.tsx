@@ -1,8 +1,8 @@
 import Clock from "lucide-react-native/icons/clock";
 import Sun from "lucide-react-native/icons/sun";
 import type { ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { Chip } from "@/components/ui/Chip";
+import { useT } from "@/lib/hooks/useT";
 import type { TimeMode } from "@/types/calendar";
 
 export const MODE_ICONS = { clock: Clock, solar: Sun };
@@ -17,7 +17,7 @@ interface TimeModeChipProps {
 
 /** Shows Clock or Solar, and switches to the other. */
 export function TimeModeChip({ mode, onSwitch, owner, testID }: TimeModeChipProps): ReactElement {
-  const { t } = useTranslation();
+  const t = useT();
   const other = mode === "clock" ? "solar" : "clock";
   const label = t(`terms.timeMode.${mode}`);
   const spoken = t("daily.switchMode", { mode: label, other: t(`terms.timeMode.${other}`) });

@@ -20,7 +20,7 @@ export function BlankSlate({ icon, title, text, children }: BlankSlateProps): Re
         {title}
       </Label>
       {text !== undefined && (
-        <Label tone="inkSoft" className="text-center">
+        <Label colour="inkSoft" className="text-center">
           {text}
         </Label>
       )}

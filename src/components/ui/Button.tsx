@@ -1,18 +1,18 @@
 import type { ReactElement } from "react";
 import { Pressable } from "react-native";
-import type { Tone } from "@/constants/palette";
+import type { ColourName } from "@/constants/palette";
 import { Glyph, type Icon } from "./Glyph";
 import { Label } from "./Label";
 
 const VARIANTS = {
   primary: ["bg-brand border-brand", "onBrand"],
-  outline: ["bg-panel border-hairline", "brand"],
+  outline: ["bg-panel border-divider", "brand"],
   danger: ["bg-panel border-alarm/25", "alarm"],
   bare: ["border-transparent", "brand"],
   onHero: ["bg-onHero/10 border-onHero/25", "onHero"],
-} as const satisfies Record<string, readonly [string, Tone]>;
+} as const satisfies Record<string, readonly [string, ColourName]>;
 
-const DISABLED = ["bg-hairline/40 border-transparent", "inkSoft"] as const;
+const DISABLED = ["bg-divider/40 border-transparent", "inkSoft"] as const;
 
 interface ButtonProps {
   label: string;
@@ -37,7 +37,7 @@ export function Button({
   className = "",
   ...props
 }: ButtonProps): ReactElement {
-  const [surface, tone] = props.disabled ? DISABLED : VARIANTS[variant];
+  const [surface, colour] = props.disabled ? DISABLED : VARIANTS[variant];
   const padding = iconOnly ? "" : "px-3.5 py-2";
   return (
     <Pressable
@@ -46,9 +46,9 @@ export function Button({
       className={`min-h-11 min-w-11 flex-row items-center justify-center gap-2 rounded-control border active:opacity-70 ${padding} ${surface} ${className}`}
       {...props}
     >
-      {icon && <Glyph icon={icon} tone={tone} />}
+      {icon && <Glyph icon={icon} colour={colour} />}
       {!iconOnly && (
-        <Label variant="strong" tone={tone} className="shrink text-center">
+        <Label variant="strong" colour={colour} className="shrink text-center">
           {label}
         </Label>
       )}

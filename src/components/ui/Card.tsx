@@ -1,10 +1,10 @@
 import type { ReactElement } from "react";
 import { StyleSheet, View, type ViewProps } from "react-native";
-import { SHADOWS, type Tone } from "@/constants/palette";
+import { SHADOWS, type ColourName } from "@/constants/palette";
 
 interface CardProps extends ViewProps {
   /** A colour strip down the leading edge. */
-  rail?: Tone;
+  rail?: ColourName;
   /** Leaves out padding and gaps, for rows that run edge to edge. */
   flush?: boolean;
 }
@@ -14,7 +14,7 @@ const styles = StyleSheet.create({ card: { boxShadow: SHADOWS.card } });
 export function Card({ rail, flush, className = "", children, ...props }: CardProps): ReactElement {
   return (
     <View
-      className={`overflow-hidden rounded-card border border-hairline bg-panel ${flush ? "" : "gap-2.5 p-3.5"} ${className}`}
+      className={`overflow-hidden rounded-card border border-divider bg-panel ${flush ? "" : "gap-2.5 p-3.5"} ${className}`}
       style={styles.card}
       {...props}
     >

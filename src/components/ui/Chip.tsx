@@ -25,7 +25,7 @@ export function Chip({
   spoken,
   ...props
 }: ChipProps): ReactElement {
-  const tone = selected ? "onBrand" : "ink";
+  const colour = selected ? "onBrand" : "ink";
   const shape = icon ?? (selected ? Check : undefined);
   return (
     <Pressable
@@ -36,10 +36,10 @@ export function Chip({
       {...props}
     >
       <View
-        className={`min-h-8.5 flex-row items-center justify-center gap-1.5 rounded-full border px-3 py-1 ${selected ? "border-brand bg-brand" : "border-hairline bg-panel"}`}
+        className={`min-h-8.5 flex-row items-center justify-center gap-1.5 rounded-full border px-3 py-1 ${selected ? "border-brand bg-brand" : "border-divider bg-panel"}`}
       >
-        {shape && <Glyph icon={shape} tone={tone} size="small" />}
-        <Label variant="captionStrong" tone={tone} className="shrink">
+        {shape && <Glyph icon={shape} colour={colour} size="small" />}
+        <Label variant="captionStrong" colour={colour} className="shrink">
           {label}
         </Label>
       </View>

@@ -22,7 +22,7 @@ export function ChoiceRow({ selected, ...row }: ChoiceRowProps): ReactElement {
       role="radio"
       aria-checked={selected}
       trailing={
-        <Glyph icon={selected ? CircleCheck : Circle} tone={selected ? "brand" : "inkSoft"} size="large" />
+        <Glyph icon={selected ? CircleCheck : Circle} colour={selected ? "brand" : "inkSoft"} size="large" />
       }
     />
   );

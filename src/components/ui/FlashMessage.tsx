@@ -7,17 +7,17 @@ import Toast, { type ToastConfig } from "react-native-toast-message";
 import { Glyph } from "./Glyph";
 import { Label } from "./Label";
 
-type FlashTone = "good" | "alarm";
+type FlashColour = "good" | "alarm";
 
-function FlashCard({ tone, text }: { tone: FlashTone; text?: string }): ReactElement {
+function FlashCard({ colour, text }: { colour: FlashColour; text?: string }): ReactElement {
   return (
     <View
       role="alert"
       pointerEvents="none"
-      className={`w-[92%] max-w-[480px] flex-row items-center gap-2.5 rounded-card p-3.5 bg-${tone}`}
+      className={`w-[92%] max-w-[480px] flex-row items-center gap-2.5 rounded-card p-3.5 bg-${colour}`}
     >
-      <Glyph icon={tone === "good" ? CircleCheck : TriangleAlert} tone="onBrand" />
-      <Label variant="strong" tone="onBrand" className="flex-1">
+      <Glyph icon={colour === "good" ? CircleCheck : TriangleAlert} colour="onBrand" />
+      <Label variant="strong" colour="onBrand" className="flex-1">
         {text}
       </Label>
     </View>
@@ -25,8 +25,8 @@ function FlashCard({ tone, text }: { tone: FlashTone; text?: string }): ReactEle
 }
 
 const CARDS: ToastConfig = {
-  good: ({ text1, isVisible }) => isVisible && <FlashCard tone="good" text={text1} />,
-  alarm: ({ text1, isVisible }) => isVisible && <FlashCard tone="alarm" text={text1} />,
+  good: ({ text1, isVisible }) => isVisible && <FlashCard colour="good" text={text1} />,
+  alarm: ({ text1, isVisible }) => isVisible && <FlashCard colour="alarm" text={text1} />,
 };
 
 /** Clears the top bar, and its back button. */
@@ -45,7 +45,7 @@ export function FlashMessage(): ReactElement {
 }
 
 /** A toast for three seconds. What the user must act on belongs in a `Notice`. */
-export function flash(text: string, tone: FlashTone = "good"): void {
-  Toast.show({ type: tone, text1: text });
+export function flash(text: string, colour: FlashColour = "good"): void {
+  Toast.show({ type: colour, text1: text });
   AccessibilityInfo.announceForAccessibility(text);
 }

@@ -6,7 +6,7 @@ import { StyleSheet, View, type ViewProps } from "react-native";
 export function Frost({ className = "", children, ...props }: ViewProps): ReactElement {
   const glass = isLiquidGlassAvailable();
   return (
-    <View className={`border-hairline ${glass ? "" : "bg-panel"} ${className}`} {...props}>
+    <View className={`border-divider ${glass ? "" : "bg-panel"} ${className}`} {...props}>
       {glass && <GlassView pointerEvents="none" style={StyleSheet.absoluteFill} />}
       {children}
     </View>

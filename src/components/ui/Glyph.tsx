@@ -1,6 +1,6 @@
 import type { LucideIcon } from "lucide-react-native";
 import { memo, type ReactElement } from "react";
-import type { Tone } from "@/constants/palette";
+import type { ColourName } from "@/constants/palette";
 import { ICON_SIZES } from "@/constants/scales";
 import { usePalette } from "@/lib/hooks/usePalette";
 
@@ -9,15 +9,15 @@ export type Icon = LucideIcon;
 
 interface GlyphProps {
   icon: Icon;
-  tone?: Tone;
+  colour?: ColourName;
   size?: keyof typeof ICON_SIZES;
 }
 
 /** A decorative icon in a palette colour. */
 export const Glyph = memo(function Glyph({
   icon: Shape,
-  tone = "brand",
+  colour = "brand",
   size = "medium",
 }: GlyphProps): ReactElement {
-  return <Shape aria-hidden color={usePalette()[tone]} size={ICON_SIZES[size]} style={{ flexShrink: 0 }} />;
+  return <Shape aria-hidden color={usePalette()[colour]} size={ICON_SIZES[size]} style={{ flexShrink: 0 }} />;
 });

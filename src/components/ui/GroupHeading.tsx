@@ -19,12 +19,12 @@ export const GroupHeading = memo(function GroupHeading({
       <Label
         level={2}
         variant={minor ? "overline" : "heading"}
-        tone={minor ? "inkSoft" : "ink"}
+        colour={minor ? "inkSoft" : "ink"}
         className={minor ? "shrink" : "flex-1"}
       >
         {title}
       </Label>
-      {minor && <View className="h-px flex-1 bg-hairline" />}
+      {minor && <View className="h-px flex-1 bg-divider" />}
       {trailing}
     </View>
   );

@@ -1,6 +1,6 @@
 import { memo, useContext, type ReactElement } from "react";
 import { Text, type TextProps } from "react-native";
-import type { Tone } from "@/constants/palette";
+import type { ColourName } from "@/constants/palette";
 import { LookContext } from "@/lib/hooks/usePalette";
 
 const VARIANTS = {
@@ -24,7 +24,7 @@ export type LabelVariant = keyof typeof VARIANTS;
 
 export interface LabelProps extends TextProps {
   variant?: LabelVariant;
-  tone?: Tone;
+  colour?: ColourName;
   /** Sets stems, branches and point names in the bundled serif. */
   hanzi?: boolean;
   /** Makes the text a heading for screen readers. */
@@ -34,7 +34,7 @@ export interface LabelProps extends TextProps {
 /** All text in the app. `className` is for layout only. */
 export const Label = memo(function Label({
   variant = "body",
-  tone = "ink",
+  colour = "ink",
   hanzi,
   level,
   className = "",
@@ -48,7 +48,7 @@ export const Label = memo(function Label({
     <Text
       maxFontSizeMultiplier={1.6}
       {...heading}
-      className={`${size} ${font} text-${tone} ${className}`}
+      className={`${size} ${font} text-${colour} ${className}`}
       {...props}
     />
   );

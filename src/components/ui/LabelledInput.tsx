@@ -1,8 +1,9 @@
 import { BottomSheetTextInput } from "@gorhom/bottom-sheet";
 import { useContext, type ReactElement, type ReactNode } from "react";
 import { Platform, StyleSheet, TextInput, View, type TextInputProps } from "react-native";
-import { RADII, TEXT_SIZES } from "@/constants/scales";
+import { CORNERS, TEXT_SIZES } from "@/constants/scales";
 import { usePalette } from "@/lib/hooks/usePalette";
+import { Footnote } from "./Footnote";
 import { Label } from "./Label";
 import { InSheetContext } from "./Sheet";
 
@@ -25,7 +26,7 @@ const styles = StyleSheet.create({
     minHeight: 46,
     paddingHorizontal: 12,
     borderWidth: 1.5,
-    borderRadius: RADII.control,
+    borderRadius: CORNERS.control,
     fontSize: TEXT_SIZES.title[0],
   },
 });
@@ -61,15 +62,11 @@ export function LabelledInput({
         {trailing}
       </View>
       {error ? (
-        <Label variant="caption" tone="alarm" role="alert">
+        <Label variant="caption" colour="alarm" role="alert">
           {error}
         </Label>
       ) : (
-        hint !== undefined && (
-          <Label variant="caption" tone="inkSoft">
-            {hint}
-          </Label>
-        )
+        hint !== undefined && <Footnote>{hint}</Footnote>
       )}
     </View>
   );

@@ -6,7 +6,7 @@ import { Glyph } from "./Glyph";
 import { Label } from "./Label";
 
 interface NoticeProps {
-  tone?: "note" | "caution" | "alarm";
+  colour?: "note" | "caution" | "alarm";
   title?: string;
   text: string;
   /** Actions, shown under the text. */
@@ -14,14 +14,14 @@ interface NoticeProps {
   testID?: string;
 }
 
-export function Notice({ tone = "note", title, text, children, testID }: NoticeProps): ReactElement {
+export function Notice({ colour = "note", title, text, children, testID }: NoticeProps): ReactElement {
   return (
     <View
-      role={tone === "note" ? "status" : "alert"}
+      role={colour === "note" ? "status" : "alert"}
       testID={testID}
-      className={`flex-row gap-2.5 rounded-card border p-3 bg-${tone}/10 border-${tone}/25`}
+      className={`flex-row gap-2.5 rounded-card border p-3 bg-${colour}/10 border-${colour}/25`}
     >
-      <Glyph icon={tone === "note" ? Info : TriangleAlert} tone={tone} />
+      <Glyph icon={colour === "note" ? Info : TriangleAlert} colour={colour} />
       <View className="flex-1 items-start gap-1.5">
         {title !== undefined && <Label variant="strong">{title}</Label>}
         <Label>{text}</Label>

@@ -66,7 +66,7 @@ function Ground(): ReactElement {
 function Handle(): ReactElement {
   return (
     <View className="items-center pt-2.5">
-      <View className="h-1 w-9 rounded-full bg-hairline" />
+      <View className="h-1 w-9 rounded-full bg-divider" />
     </View>
   );
 }
@@ -117,7 +117,7 @@ export function Sheet({
         className="flex-1"
         style={{ maxHeight, paddingBottom: insets.bottom }}
       >
-        <View className="flex-row items-center gap-2 border-b border-hairline pb-1 pl-3.5 pr-1.5">
+        <View className="flex-row items-center gap-2 border-b border-divider pb-1 pl-3.5 pr-1.5">
           <Label variant="heading" level={1} className="flex-1">
             {title}
           </Label>
@@ -137,7 +137,7 @@ export function Sheet({
             <View className="flex-1">{children}</View>
           )}
           {footer && (
-            <View className="border-t border-hairline">
+            <View className="border-t border-divider">
               <View style={styles.content}>{footer}</View>
             </View>
           )}

@@ -8,7 +8,7 @@ interface SpotlightProps extends ViewProps {
   flush?: boolean;
 }
 
-/** The hero card. Text on it takes the `onHero` tone. */
+/** The hero card. Text on it takes the `onHero` colour. */
 export function Spotlight({ flush, children, className = "", ...props }: SpotlightProps): ReactElement {
   const { heroFrom, heroTo } = usePalette();
   return (

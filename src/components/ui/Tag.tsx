@@ -1,23 +1,23 @@
 import { memo, type ReactElement } from "react";
 import { View } from "react-native";
-import type { Tone } from "@/constants/palette";
+import type { ColourName } from "@/constants/palette";
 import { Glyph, type Icon } from "./Glyph";
 import { Label } from "./Label";
 
 interface TagProps {
   label: string;
-  tone?: Tone;
+  colour?: ColourName;
   icon?: Icon;
 }
 
 /** A status. Square-cornered, since pills mean tappable. Put it in a row, or it stretches. */
-export const Tag = memo(function Tag({ label, tone = "brand", icon }: TagProps): ReactElement {
+export const Tag = memo(function Tag({ label, colour = "brand", icon }: TagProps): ReactElement {
   return (
     <View
-      className={`max-w-full flex-row items-center gap-1 rounded-tag border px-1.5 py-0.5 bg-${tone}/10 border-${tone}/25`}
+      className={`max-w-full flex-row items-center gap-1 rounded-tag border px-1.5 py-0.5 bg-${colour}/10 border-${colour}/25`}
     >
-      {icon && <Glyph icon={icon} tone={tone} size="small" />}
-      <Label variant="captionStrong" tone={tone} className="shrink">
+      {icon && <Glyph icon={icon} colour={colour} size="small" />}
+      <Label variant="captionStrong" colour={colour} className="shrink">
         {label}
       </Label>
     </View>

@@ -1,7 +1,6 @@
 import { router } from "expo-router";
 import CalendarDays from "lucide-react-native/icons/calendar-days";
 import type { ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { Button } from "@/components/ui/Button";
 import { Label } from "@/components/ui/Label";
@@ -9,8 +8,9 @@ import { Spotlight } from "@/components/ui/Spotlight";
 import { clockTimeOf } from "@/lib/core/calendar/civil";
 import { useChannelLabel } from "@/lib/hooks/useChannelLabel";
 import { useFormat } from "@/lib/hooks/useFormat";
-import type { ShownMoment } from "@/lib/hooks/useMoment";
-import { showNow } from "@/lib/stores/moment.store";
+import { useT } from "@/lib/hooks/useT";
+import type { ShownMoment } from "@/lib/moment/useMoment";
+import { showNow } from "@/lib/moment/selection.store";
 import type { ChannelId } from "@/types/channel";
 
 /** Which channel and date the screen is for. */
@@ -19,7 +19,7 @@ export function ChannelBanner({
   moment,
   isNow,
 }: { channel: ChannelId } & ShownMoment): ReactElement {
-  const { t } = useTranslation();
+  const t = useT();
   const format = useFormat();
   const labels = useChannelLabel();
   const { epochDay, msOfDay } = moment.clock;
@@ -27,10 +27,10 @@ export function ChannelBanner({
   return (
     <Spotlight>
       <View>
-        <Label variant="captionStrong" tone="onHero">
+        <Label variant="captionStrong" colour="onHero">
           {t("yijing.chosenChannel")}
         </Label>
-        <Label variant="figure" tone="onHero" level={2}>
+        <Label variant="figure" colour="onHero" level={2}>
           {labels.name(channel)}
         </Label>
       </View>

@@ -1,11 +1,11 @@
 import Lock from "lucide-react-native/icons/lock";
 import { memo, type ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { Chip } from "@/components/ui/Chip";
 import { ChipGroup } from "@/components/ui/ChipGroup";
 import { CHANNELS } from "@/constants/tradition";
 import { isChannelLocked } from "@/lib/edition";
-import { openUpgrade } from "@/lib/hooks/paidGate";
+import { useT } from "@/lib/hooks/useT";
+import { openUpgrade } from "@/lib/navigation/openUpgrade";
 import { useChannelLabel } from "@/lib/hooks/useChannelLabel";
 import type { ChannelId } from "@/types/channel";
 
@@ -18,7 +18,7 @@ export const ChannelPicker = memo(function ChannelPicker({
   selected,
   onSelect,
 }: ChannelPickerProps): ReactElement {
-  const { t } = useTranslation();
+  const t = useT();
   const labels = useChannelLabel();
   return (
     <ChipGroup label={t("common.tabs.channels")}>

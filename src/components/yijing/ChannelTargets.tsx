@@ -1,6 +1,5 @@
 import { router } from "expo-router";
 import { memo, type ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { Card } from "@/components/ui/Card";
 import { GroupHeading } from "@/components/ui/GroupHeading";
 import { Label } from "@/components/ui/Label";
@@ -10,6 +9,7 @@ import { mod } from "@/lib/core/arithmetic";
 import { monthPillar } from "@/lib/core/calendar/sexagenary";
 import { hexagramOf, monthHexagram } from "@/lib/core/yijing/hexagrams";
 import { useFormat } from "@/lib/hooks/useFormat";
+import { useT } from "@/lib/hooks/useT";
 import { useSetting } from "@/lib/stores/settings.store";
 import type { ChannelId } from "@/types/channel";
 import { HexagramFigure } from "./HexagramFigure";
@@ -30,7 +30,7 @@ export const ChannelTargets = memo(function ChannelTargets({
   channel,
   term,
 }: ChannelTargetsProps): ReactElement {
-  const { t } = useTranslation();
+  const t = useT();
   const format = useFormat();
   const { hexagram: own, isChosen } = useChannelHexagram(channel);
   const favourable = hexagramOf(useSetting("favourableHexagram"));

@@ -1,7 +1,7 @@
 import { memo, type ReactElement } from "react";
 import { View } from "react-native";
 import Svg, { Path } from "react-native-svg";
-import type { Tone } from "@/constants/palette";
+import type { ColourName } from "@/constants/palette";
 import { LINE_COUNT } from "@/lib/core/yijing/hexagrams";
 import { usePalette } from "@/lib/hooks/usePalette";
 import type { Hexagram } from "@/types/hexagram";
@@ -12,7 +12,7 @@ interface HexagramFigureProps {
   width: number;
   /** Of the band in which each line is centred. */
   lineHeight?: number;
-  tone?: Tone;
+  colour?: ColourName;
 }
 
 /** Draws yang lines whole and yin lines broken. Decorative: its name always stands beside it. */
@@ -20,7 +20,7 @@ export const HexagramFigure = memo(function HexagramFigure({
   lines,
   width,
   lineHeight = width / LINE_COUNT,
-  tone = "ink",
+  colour = "ink",
 }: HexagramFigureProps): ReactElement {
   const half = width * 0.41;
   const path = lines
@@ -32,7 +32,7 @@ export const HexagramFigure = memo(function HexagramFigure({
   return (
     <View aria-hidden>
       <Svg width={width} height={lines.length * lineHeight}>
-        <Path d={path} stroke={usePalette()[tone]} strokeWidth={lineHeight * 0.52} />
+        <Path d={path} stroke={usePalette()[colour]} strokeWidth={lineHeight * 0.52} />
       </Svg>
     </View>
   );

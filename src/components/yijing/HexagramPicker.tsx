@@ -1,7 +1,6 @@
 import { BottomSheetFlatList } from "@gorhom/bottom-sheet";
 import RotateCcw from "lucide-react-native/icons/rotate-ccw";
 import type { ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { Pressable, View } from "react-native";
 import { RouteSheet } from "@/components/shell/RouteSheet";
 import { COLUMN } from "@/components/shell/ScreenFrame";
@@ -10,7 +9,8 @@ import { GroupHeading } from "@/components/ui/GroupHeading";
 import { Label } from "@/components/ui/Label";
 import { range } from "@/lib/core/arithmetic";
 import { HEXAGRAMS, isBalanced } from "@/lib/core/yijing/hexagrams";
-import { goBack } from "@/lib/hooks/goBack";
+import { useT } from "@/lib/hooks/useT";
+import { goBack } from "@/lib/navigation/goBack";
 import type { Hexagram } from "@/types/hexagram";
 import { HexagramFigure } from "./HexagramFigure";
 import { nameOf } from "./HexagramName";
@@ -51,23 +51,23 @@ const BALANCED_FIRST = [
 
 function Tile(props: { hexagram: Hexagram; selected: boolean; onPress: () => void }): ReactElement {
   const { hexagram, selected, onPress } = props;
-  const tone = selected ? "onBrand" : "ink";
+  const colour = selected ? "onBrand" : "ink";
   return (
     <Pressable
       role="radio"
       aria-checked={selected}
       aria-label={nameOf(hexagram)}
-      className={`flex-1 items-center rounded-card border pb-1.5 pt-2.5 active:opacity-70 ${selected ? "border-brand bg-brand" : "border-hairline bg-panel"}`}
+      className={`flex-1 items-center rounded-card border pb-1.5 pt-2.5 active:opacity-70 ${selected ? "border-brand bg-brand" : "border-divider bg-panel"}`}
       onPress={onPress}
     >
-      <HexagramFigure lines={hexagram.lines} width={36} tone={tone} />
-      <Label variant="strong" tone={tone} maxFontSizeMultiplier={1.2} className="pt-1 text-center">
+      <HexagramFigure lines={hexagram.lines} width={36} colour={colour} />
+      <Label variant="strong" colour={colour} maxFontSizeMultiplier={1.2} className="pt-1 text-center">
         {hexagram.number}{" "}
-        <Label hanzi tone={tone} maxFontSizeMultiplier={1.2}>
+        <Label hanzi colour={colour} maxFontSizeMultiplier={1.2}>
           {hexagram.hanzi}
         </Label>
       </Label>
-      <Label variant="caption" tone={tone} maxFontSizeMultiplier={1.2} className="max-w-full text-center">
+      <Label variant="caption" colour={colour} maxFontSizeMultiplier={1.2} className="max-w-full text-center">
         {hexagram.pinyin}
       </Label>
     </Pressable>
@@ -82,7 +82,7 @@ export function HexagramPicker({
   balancedFirst,
   onPick,
 }: HexagramPickerProps): ReactElement {
-  const { t } = useTranslation();
+  const t = useT();
   function pick(hexagram: Hexagram | null): void {
     onPick(hexagram);
     goBack();

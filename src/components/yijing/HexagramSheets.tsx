@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { defaultChannelHexagram, hexagramOf } from "@/lib/core/yijing/hexagrams";
 import { useChannelLabel } from "@/lib/hooks/useChannelLabel";
+import { useT } from "@/lib/hooks/useT";
 import { defaultSettings } from "@/lib/persistence/recordTypes";
 import { changeSettings, useSetting } from "@/lib/stores/settings.store";
 import type { ChannelId } from "@/types/channel";
@@ -9,7 +9,7 @@ import { HexagramPicker } from "./HexagramPicker";
 import { useChannelHexagram } from "./useChannelHexagram";
 
 export function FavourableHexagramSheet(): ReactElement {
-  const { t } = useTranslation();
+  const t = useT();
   const standard = hexagramOf(defaultSettings().favourableHexagram);
   return (
     <HexagramPicker
@@ -23,7 +23,7 @@ export function FavourableHexagramSheet(): ReactElement {
 }
 
 export function ChannelHexagramSheet({ channel }: { channel: ChannelId }): ReactElement {
-  const { t } = useTranslation();
+  const t = useT();
   const others = { ...useSetting("channelHexagrams") };
   delete others[channel];
   return (

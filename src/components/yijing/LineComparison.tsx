@@ -1,10 +1,11 @@
 import type { ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
+import { Footnote } from "@/components/ui/Footnote";
 import { Label } from "@/components/ui/Label";
 import { range } from "@/lib/core/arithmetic";
 import { LINE_COUNT } from "@/lib/core/yijing/hexagrams";
 import { useChannelLabel } from "@/lib/hooks/useChannelLabel";
+import { useT } from "@/lib/hooks/useT";
 import type { ChannelId } from "@/types/channel";
 import type { ChangingLine, Hexagram } from "@/types/hexagram";
 import { HexagramFigure } from "./HexagramFigure";
@@ -23,7 +24,7 @@ const FROM_THE_TOP = range(LINE_COUNT).map((index) => LINE_COUNT - index);
 
 /** The channel's hexagram beside a target. A band with its point joins each pair of lines that differ. */
 export function LineComparison({ channel, own, target, changes }: LineComparisonProps): ReactElement {
-  const { t } = useTranslation();
+  const t = useT();
   const labels = useChannelLabel();
   const spoken = t("yijing.comparison", {
     own: nameOf(own),
@@ -34,15 +35,11 @@ export function LineComparison({ channel, own, target, changes }: LineComparison
     <View accessible role="img" aria-label={spoken} className="w-full max-w-[340px] gap-1.5 self-center">
       <View className="flex-row justify-between gap-3 pl-7 pr-2">
         <View className="flex-1">
-          <Label variant="caption" tone="inkSoft" numberOfLines={1}>
-            {labels.name(channel)}
-          </Label>
+          <Footnote numberOfLines={1}>{labels.name(channel)}</Footnote>
           <HexagramName hexagram={own} />
         </View>
         <View className="max-w-[55%]">
-          <Label variant="caption" tone="inkSoft" className="text-right">
-            {t("yijing.target")}
-          </Label>
+          <Footnote className="text-right">{t("yijing.target")}</Footnote>
           <HexagramName hexagram={target} className="text-right" />
         </View>
       </View>
@@ -55,10 +52,15 @@ export function LineComparison({ channel, own, target, changes }: LineComparison
               className={`flex-row items-center overflow-hidden rounded-tag border-y border-panel ${change ? "bg-wash" : "bg-transparent"}`}
               style={{ height: LINE_HEIGHT }}
             >
-              <Label variant="tab" tone="inkSoft" allowFontScaling={false} className="w-7 text-center">
+              <Label variant="tab" colour="inkSoft" allowFontScaling={false} className="w-7 text-center">
                 {line}
               </Label>
-              <Label variant="tab" tone="brand" allowFontScaling={false} className="flex-1 pr-2 text-center">
+              <Label
+                variant="tab"
+                colour="brand"
+                allowFontScaling={false}
+                className="flex-1 pr-2 text-center"
+              >
                 {change && labels.point(change.point)}
               </Label>
             </View>
@@ -66,7 +68,7 @@ export function LineComparison({ channel, own, target, changes }: LineComparison
         })}
         <View className="absolute left-7 right-2 flex-row justify-between">
           <HexagramFigure lines={own.lines} width={FIGURE_WIDTH} lineHeight={LINE_HEIGHT} />
-          <HexagramFigure lines={target.lines} width={FIGURE_WIDTH} lineHeight={LINE_HEIGHT} tone="brand" />
+          <HexagramFigure lines={target.lines} width={FIGURE_WIDTH} lineHeight={LINE_HEIGHT} colour="brand" />
         </View>
       </View>
     </View>

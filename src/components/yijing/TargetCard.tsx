@@ -1,15 +1,16 @@
 import { router } from "expo-router";
 import Pencil from "lucide-react-native/icons/pencil";
 import { memo, type ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { PointRow } from "@/components/shell/PointRow";
+import { PointRow } from "@/components/points/PointRow";
 import { Button } from "@/components/ui/Button";
 import { Card } from "@/components/ui/Card";
+import { Footnote } from "@/components/ui/Footnote";
 import { GroupHeading } from "@/components/ui/GroupHeading";
 import { Label } from "@/components/ui/Label";
 import { channelOf } from "@/lib/core/channels/channels";
 import { changingLines } from "@/lib/core/yijing/changingLines";
+import { useT } from "@/lib/hooks/useT";
 import type { ChannelId } from "@/types/channel";
 import type { Hexagram } from "@/types/hexagram";
 import { LineComparison } from "./LineComparison";
@@ -30,16 +31,14 @@ const POINT_LISTS = [
 
 /** A target hexagram, and the points that lead to it from the channel's own. */
 export const TargetCard = memo(function TargetCard({ kind, origin, ...pair }: TargetCardProps): ReactElement {
-  const { t } = useTranslation();
+  const t = useT();
   const changes = changingLines(pair.channel, pair.own, pair.target);
   return (
     <Card rail={channelOf(pair.channel).element} testID={`yijing-${kind}`}>
       <View className="flex-row items-center gap-2">
         <View className="flex-1">
           <GroupHeading title={t(`yijing.${kind}`)} />
-          <Label variant="caption" tone="inkSoft">
-            {origin}
-          </Label>
+          <Footnote>{origin}</Footnote>
         </View>
         {kind === "favourable" && (
           <Button
@@ -53,7 +52,7 @@ export const TargetCard = memo(function TargetCard({ kind, origin, ...pair }: Ta
       </View>
       <LineComparison {...pair} changes={changes} />
       {changes.length === 0 ? (
-        <Label tone="inkSoft">{t("yijing.noPoints")}</Label>
+        <Label colour="inkSoft">{t("yijing.noPoints")}</Label>
       ) : (
         POINT_LISTS.map(({ name, field }) => (
           <View key={name} className="gap-1.5">
@@ -63,7 +62,7 @@ export const TargetCard = memo(function TargetCard({ kind, origin, ...pair }: Ta
                 key={index}
                 code={change[field]}
                 tag={t("yijing.line", { line: change.line })}
-                tagTone={name === "main" ? "brand" : "inkSoft"}
+                tagColour={name === "main" ? "brand" : "inkSoft"}
                 codeTestID={`${kind}-${name}`}
               />
             ))}

@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from "react";
 import { ExtrapolatedNotice } from "@/components/shell/ExtrapolatedNotice";
 import { termAt } from "@/lib/core/calendar/solarTerms";
-import { useMoment } from "@/lib/hooks/useMoment";
+import { useMoment } from "@/lib/moment/useMoment";
 import type { ChannelId } from "@/types/channel";
 import { ChannelBanner } from "./ChannelBanner";
 import { ChannelPicker } from "./ChannelPicker";

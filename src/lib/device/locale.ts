@@ -13,8 +13,13 @@ export function deviceLanguage(): Language {
   return spoken.find(Boolean) ?? "en";
 }
 
+/** The offset that the device's own clock has, or will have, at an instant. */
+export function deviceOffsetAt(instantMs: number): number {
+  return 0 - new Date(instantMs).getTimezoneOffset() * MS_PER_MINUTE;
+}
+
 /** A device may name no zone, or one such as "GMT+1"; then its present offset stands in. */
 export function deviceTimeZone(): string {
   const named = getCalendars()[0]?.timeZone;
-  return isTimeZone(named) ? named : offsetName(-new Date().getTimezoneOffset() * MS_PER_MINUTE);
+  return isTimeZone(named) ? named : offsetName(deviceOffsetAt(Date.now()));
 }

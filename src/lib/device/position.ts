@@ -1,6 +1,6 @@
 import { openSettings } from "expo-linking";
 import { Accuracy, getCurrentPositionAsync, requestForegroundPermissionsAsync } from "expo-location";
-import type { Position } from "@/types/place";
+import type { Coordinates } from "@/types/place";
 
 export type PositionFailure = "denied" | "unavailable";
 
@@ -8,7 +8,7 @@ export type PositionFailure = "denied" | "unavailable";
 const TIMEOUT_MS = 15_000;
 
 /** Where the device is, to about a kilometre, which is a few seconds of solar time. */
-export async function devicePosition(): Promise<Position | PositionFailure> {
+export async function devicePosition(): Promise<Coordinates | PositionFailure> {
   let timer: ReturnType<typeof setTimeout> | undefined;
   try {
     const { granted } = await requestForegroundPermissionsAsync();

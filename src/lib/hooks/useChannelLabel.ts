@@ -1,6 +1,6 @@
 import { useMemo } from "react";
-import { pointOf } from "@/lib/core/channels/points";
 import { textsIn } from "@/lib/i18n";
+import { wordPoint, type PointWords } from "@/lib/i18n/pointWords";
 import { useChannelNames } from "@/lib/stores/channelNames.store";
 import { useSetting } from "@/lib/stores/settings.store";
 import type { ChannelId, PointCode } from "@/types/channel";
@@ -8,8 +8,9 @@ import type { ChannelId, PointCode } from "@/types/channel";
 export interface ChannelLabels {
   readonly name: (channel: ChannelId) => string;
   readonly abbr: (channel: ChannelId) => string;
-  /** A point's code under its channel's abbreviation, such as "LU7" or "Di4". */
+  /** A point where only one word fits: its code, or in Chinese and Japanese its name. */
   readonly point: (code: PointCode) => string;
+  readonly words: (code: PointCode) => PointWords;
 }
 
 /** The user's own channel names, or else the language's. */
@@ -22,12 +23,7 @@ export function useChannelLabel(): ChannelLabels {
       custom.find(({ channelId }) => channelId === channel)?.[field] ??
       t(`terms.channel.${field}.${channel}`);
     const abbr = wording("abbr");
-    function point(code: PointCode): string {
-      const { channelId, number } = pointOf(code);
-      const prefix = abbr(channelId);
-      // "M1" and point 1 must not read as "M11".
-      return /[\d０-９]$/.test(prefix) ? `${prefix}-${number}` : `${prefix}${number}`;
-    }
-    return { name: wording("name"), abbr, point };
+    const words = (code: PointCode): PointWords => wordPoint(code, language, abbr);
+    return { name: wording("name"), abbr, words, point: (code) => words(code).lead };
   }, [custom, language]);
 }

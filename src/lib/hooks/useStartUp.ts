@@ -6,8 +6,8 @@ import { loadAsync } from "expo-font";
 import { useEffect, useState } from "react";
 import { FONTS } from "@/constants/scales";
 import { isLocked } from "@/lib/edition";
-import { removeCachedBackups } from "@/lib/backup/files";
-import { speak } from "@/lib/i18n";
+import { removeCachedBackups } from "@/lib/device/files";
+import { switchLanguage } from "@/lib/i18n";
 import { fetchCitiesAhead } from "@/lib/places/placeSearch";
 import { useBirths } from "@/lib/stores/births.store";
 import { useChannelNames } from "@/lib/stores/channelNames.store";
@@ -33,11 +33,11 @@ export function useStartUp(): boolean {
     // Settled, not all: a font that fails to load leaves the system's in its place.
     void Promise.allSettled([loadAsync(FONT_FILES), ...PREFERENCE_STORES.map((store) => store.load())]).then(
       () => {
-        speak(useSettings.getState().value.language);
+        switchLanguage(useSettings.getState().value.language);
         setReady(true);
       },
     );
-    return useSettings.subscribe(({ value }) => speak(value.language));
+    return useSettings.subscribe(({ value }) => switchLanguage(value.language));
   }, []);
 
   useEffect(() => {

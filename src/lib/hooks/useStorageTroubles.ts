@@ -1,4 +1,4 @@
-import type { StoredState } from "@/lib/persistence/createStoredStore";
+import type { PersistentState } from "@/lib/persistence/createPersistentStore";
 import { allowsWriting, type ReadTrouble } from "@/lib/persistence/readRecords";
 import { useBirths } from "@/lib/stores/births.store";
 import { useChannelNames } from "@/lib/stores/channelNames.store";
@@ -13,7 +13,7 @@ export interface StorageTrouble {
   readonly trouble: Trouble;
 }
 
-const troubleOf = ({ trouble, unsaved }: StoredState<unknown>): Trouble | null =>
+const troubleOf = ({ trouble, unsaved }: PersistentState<unknown>): Trouble | null =>
   unsaved && allowsWriting(trouble) ? "unsaved" : trouble;
 
 export function useStorageTroubles(): StorageTrouble[] {

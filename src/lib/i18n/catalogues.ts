@@ -1,12 +1,12 @@
 import type { Language } from "@/types/settings";
-import de from "./locales/de.json";
-import en from "./locales/en.json";
-import es from "./locales/es.json";
-import fr from "./locales/fr.json";
-import it from "./locales/it.json";
-import ja from "./locales/ja.json";
-import ru from "./locales/ru.json";
-import zhHans from "./locales/zh-Hans.json";
+import { de } from "./locales/de";
+import { en } from "./locales/en";
+import { es } from "./locales/es";
+import { fr } from "./locales/fr";
+import { it } from "./locales/it";
+import { ja } from "./locales/ja";
+import { ru } from "./locales/ru";
+import { zhHans } from "./locales/zh-Hans";
 
 declare module "i18next" {
   interface CustomTypeOptions {
@@ -14,7 +14,7 @@ declare module "i18next" {
   }
 }
 
-/** Functions, so that Metro's inline requires evaluate only the language in use. */
+/** Functions over named imports, so that Metro's inline requires evaluate only the language in use. */
 export const CATALOGUES: Readonly<Record<Language, () => object>> = {
   en: () => en,
   de: () => de,

@@ -44,7 +44,7 @@ export function textsIn(language: Language): TFunction {
 }
 
 /** Switches the interface's language. */
-export function speak(language: Language): void {
+export function switchLanguage(language: Language): void {
   if (i18n.language === language) return;
   textsIn(language);
   void i18n.changeLanguage(language);

@@ -1,6 +1,7 @@
 /** The five record types: each has one storage key, and is stored as a list of entries that stand alone. */
 import type { Schema } from "yup";
 import { THEME_COLORS } from "@/constants/palette";
+import { DEFAULT_SCHOOL } from "@/lib/core/school";
 import { deviceLanguage } from "@/lib/device/locale";
 import type { BirthRecord } from "@/types/birth";
 import type { ChannelName } from "@/types/channel";
@@ -38,16 +39,23 @@ export function defaultSettings(): Settings {
     language: deviceLanguage(),
     timeMode: "clock",
     longitude: null,
+    latitude: null,
     useDeviceLocation: false,
     timeZone: null,
     placeName: null,
     themeColor: THEME_COLORS.navy,
     appearance: "light",
-    daySchool: "ziHour",
+    ...DEFAULT_SCHOOL,
     favourableHexagram: 11,
     channelHexagrams: {},
     clinicHours: null,
     clinicWeekdays: [0, 1, 2, 3, 4, 5, 6],
+    clinicBreak: null,
+    clinicDays: [],
+    visitMinutes: null,
+    foldedGroups: ["moon"],
+    yiJingChannel: "LU",
+    biorhythmRecordId: null,
   };
 }
 

@@ -1,6 +1,6 @@
 /** Each stored field's rule, declared once for forms, storage and backups. Validate with `strict: true`. */
 import { array, boolean, mixed, number, object, string, type Schema } from "yup";
-import { APPEARANCES, DAY_SCHOOLS, LANGUAGES, ORDERED_SCREENS, TIME_MODES } from "@/constants/choices";
+import { APPEARANCES, LANGUAGES, ORDERED_SCREENS, SCHOOL_CHOICES, TIME_MODES } from "@/constants/choices";
 import {
   FIRST_CHART_DATE,
   LAST_CHART_DATE,
@@ -8,7 +8,9 @@ import {
   MAX_CHANNEL_ABBR_LENGTH,
   MAX_CHANNEL_NAME_LENGTH,
   MAX_LABEL_LENGTH,
+  MAX_VISIT_MINUTES,
   MIN_BPM,
+  MIN_VISIT_MINUTES,
 } from "@/constants/limits";
 import { CHANNELS } from "@/constants/tradition";
 import { isCivilDate, isClockTime } from "@/lib/core/calendar/civil";
@@ -16,6 +18,7 @@ import { isLongitude } from "@/lib/core/calendar/moment";
 import { isTimeZone } from "@/lib/core/calendar/zones";
 import { isChannelId } from "@/lib/core/channels/channels";
 import type { BirthRecord } from "@/types/birth";
+import type { SchoolChoice } from "@/types/school";
 import type { Settings } from "@/types/settings";
 
 /** Control characters, and halves of a surrogate pair, which UTF-8 cannot hold. */
@@ -33,6 +36,7 @@ export function isName(value: unknown, maxLength: number): value is string {
   );
 }
 
+type RequiredField = Exclude<keyof BirthRecord, "sex">;
 type Check = (value: unknown) => boolean;
 
 const orNull =
@@ -57,7 +61,7 @@ export function checked(check: Check): Schema {
  * Plain checks rather than a schema per field: yup takes a second over thousands of records.
  * The order is that of a stored row.
  */
-export const BIRTH_CHECKS: Readonly<Record<keyof BirthRecord, Check>> = {
+export const BIRTH_CHECKS: Readonly<Record<RequiredField, Check>> = {
   id: (value) => typeof value === "string" && ID_SHAPE.test(value),
   label: (value) => isName(value, MAX_LABEL_LENGTH),
   // Not "up to today": a clock set back must not make a stored record unreadable.
@@ -70,13 +74,16 @@ export const BIRTH_CHECKS: Readonly<Record<keyof BirthRecord, Check>> = {
   updatedAt: isTimestamp,
 };
 
-export const BIRTH_FIELDS = Object.keys(BIRTH_CHECKS) as readonly (keyof BirthRecord)[];
+export const BIRTH_FIELDS = Object.keys(BIRTH_CHECKS) as readonly RequiredField[];
 
-export function isBirthRecord(record: Readonly<Record<keyof BirthRecord, unknown>>): boolean {
+export function isBirthRecord(record: Readonly<Record<RequiredField, unknown>>): boolean {
   return BIRTH_FIELDS.every((field) => BIRTH_CHECKS[field](record[field]));
 }
 
 const hexagramNumber = number().required().integer().min(1).max(64);
+const weekday = number().required().integer().min(0).max(6);
+const clinicHours = object({ from: checked(isClockTime), to: checked(isClockTime) }).noUnknown();
+const groupIds = array(string().required().max(40)).max(100);
 
 export const SETTINGS_FIELDS: Readonly<Record<keyof Settings, Schema>> = {
   language: string().required().oneOf(LANGUAGES),
@@ -89,7 +96,12 @@ export const SETTINGS_FIELDS: Readonly<Record<keyof Settings, Schema>> = {
     .required()
     .matches(/^#[\da-f]{6}$/i),
   appearance: string().required().oneOf(APPEARANCES),
-  daySchool: string().required().oneOf(DAY_SCHOOLS),
+  ...(Object.fromEntries(
+    Object.entries(SCHOOL_CHOICES).map(([choice, values]): [string, Schema] => [
+      choice,
+      string().required().oneOf(values),
+    ]),
+  ) as Record<SchoolChoice, Schema>),
   favourableHexagram: hexagramNumber,
   channelHexagrams: object()
     .required()
@@ -99,11 +111,19 @@ export const SETTINGS_FIELDS: Readonly<Record<keyof Settings, Schema>> = {
           isChannelId(channel) && hexagramNumber.isValidSync(hexagram, { strict: true }),
       ),
     ),
-  clinicHours: object({ from: checked(isClockTime), to: checked(isClockTime) })
-    .noUnknown()
-    .nullable()
-    .defined(),
-  clinicWeekdays: array(number().required().integer().min(0).max(6)).required().max(7),
+  clinicHours: clinicHours.nullable().defined(),
+  clinicBreak: clinicHours.nullable().defined(),
+  clinicDays: array(
+    object({ weekday, hours: clinicHours.required(), break: clinicHours.nullable().defined() }).required(),
+  )
+    .required()
+    .max(7),
+  visitMinutes: number().integer().min(MIN_VISIT_MINUTES).max(MAX_VISIT_MINUTES).nullable().defined(),
+  latitude: number().min(-90).max(90).nullable().defined(),
+  foldedGroups: groupIds.required(),
+  yiJingChannel: string().required().oneOf(CHANNELS),
+  biorhythmRecordId: checked(orNull(BIRTH_CHECKS.id)),
+  clinicWeekdays: array(weekday).required().max(7),
 };
 
 export const channelNameSchema = object({
@@ -114,7 +134,8 @@ export const channelNameSchema = object({
 
 export const groupOrderSchema = object({
   screen: string().required().oneOf(ORDERED_SCREENS),
-  groupIds: array(string().required().max(40)).required().max(100),
+  groupIds: groupIds.required(),
+  hiddenIds: groupIds,
 }).required();
 
 export const metronomeSchema = object({

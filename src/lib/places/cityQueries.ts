@@ -1,6 +1,6 @@
 /** Searches of the bundled list. Reach them through `placeSearch`, which loads this module on demand. */
 import { fold } from "@/lib/core/input/fold";
-import type { PlaceResult, Position, ZoneMatch } from "@/types/place";
+import type { PlaceResult, Coordinates, ZoneMatch } from "@/types/place";
 import type { Language } from "@/types/settings";
 import { BAR, LEAD, ROW_WIDTH, SIZE_SCALE } from "./cityFormat";
 import { cityTable, figureOf, latOf, lngOf, placeAt, rowAt } from "./cityTable";
@@ -94,7 +94,7 @@ const EARTH_RADIUS_KM = 6371;
 const KM_PER_DEGREE = EARTH_RADIUS_KM * RADIANS_PER_DEGREE;
 
 /** The haversine formula. */
-function distanceKm(from: Position, to: Position): number {
+function distanceKm(from: Coordinates, to: Coordinates): number {
   const haversine = (degrees: number): number => Math.sin((degrees * RADIANS_PER_DEGREE) / 2) ** 2;
   const narrowing = Math.cos(from.lat * RADIANS_PER_DEGREE) * Math.cos(to.lat * RADIANS_PER_DEGREE);
   const half = haversine(to.lat - from.lat) + narrowing * haversine(to.lng - from.lng);
@@ -106,7 +106,7 @@ export interface NearestCity {
   readonly km: number;
 }
 
-export function findNearestCity(position: Position, language: Language): NearestCity {
+export function findNearestCity(position: Coordinates, language: Language): NearestCity {
   const { data } = cityTable();
   let best = { row: 0, km: Infinity };
   for (let row = 0; row < data.figures.length / ROW_WIDTH; row++) {

@@ -1,5 +1,5 @@
 /** The way to the bundled town list, which is loaded on first use. */
-import type { PlaceSearch, Position, ZoneMatch } from "@/types/place";
+import type { PlaceSearch, Coordinates, ZoneMatch } from "@/types/place";
 import type { Language } from "@/types/settings";
 import type { NearestCity } from "./cityQueries";
 import { loadCities } from "./loadCities";
@@ -12,7 +12,7 @@ export function bundledZoneSearch(language: Language): PlaceSearch<ZoneMatch> {
   return { search: async (query) => (await loadCities()).findZones(query, language) };
 }
 
-export async function nearestCity(position: Position, language: Language): Promise<NearestCity> {
+export async function nearestCity(position: Coordinates, language: Language): Promise<NearestCity> {
   return (await loadCities()).findNearestCity(position, language);
 }
 

@@ -1,12 +1,12 @@
 import { randomUUID } from "expo-crypto";
 import { recordLimit } from "@/lib/edition";
-import { createStoredStore } from "@/lib/persistence/createStoredStore";
+import { createPersistentStore } from "@/lib/persistence/createPersistentStore";
 import { BIRTHS } from "@/lib/persistence/recordTypes";
 import { isBirthRecord } from "@/lib/persistence/schemas";
 import type { BirthData, BirthRecord } from "@/types/birth";
 
 /** In the order in which they were added. */
-export const useBirths = createStoredStore(BIRTHS);
+export const useBirths = createPersistentStore(BIRTHS);
 
 /** full: the edition's limit is reached. failed: storage did not take it. */
 export type SaveResult =

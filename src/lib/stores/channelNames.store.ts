@@ -1,8 +1,8 @@
-import { createStoredStore } from "@/lib/persistence/createStoredStore";
+import { createPersistentStore } from "@/lib/persistence/createPersistentStore";
 import { CHANNEL_NAMES } from "@/lib/persistence/recordTypes";
 import type { ChannelId, ChannelName } from "@/types/channel";
 
-export const useChannelNames = createStoredStore(CHANNEL_NAMES);
+export const useChannelNames = createPersistentStore(CHANNEL_NAMES);
 
 /** Null returns the channel to the language's wording. Resolves to whether it was saved. */
 export async function saveChannelName(

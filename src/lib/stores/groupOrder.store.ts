@@ -1,11 +1,11 @@
 import { useShallow } from "zustand/react/shallow";
 import { reconcileOrder } from "@/lib/core/order";
 import { isLocked } from "@/lib/edition";
-import { createStoredStore } from "@/lib/persistence/createStoredStore";
+import { createPersistentStore } from "@/lib/persistence/createPersistentStore";
 import { GROUP_ORDERS } from "@/lib/persistence/recordTypes";
 import type { OrderedScreen } from "@/types/settings";
 
-export const useGroupOrders = createStoredStore(GROUP_ORDERS);
+export const useGroupOrders = createPersistentStore(GROUP_ORDERS);
 
 /** A screen's ids in the user's order. The list keeps its identity until the order changes. */
 export function useGroupOrder(screen: OrderedScreen, defaultIds: readonly string[]): string[] {
@@ -15,6 +15,14 @@ export function useGroupOrder(screen: OrderedScreen, defaultIds: readonly string
       return reconcileOrder(defaultIds, stored?.groupIds ?? []);
     }),
   );
+}
+
+const NONE: readonly string[] = [];
+
+/** The groups that the user has hidden on a screen. */
+export function useHiddenGroups(screen: OrderedScreen): readonly string[] {
+  const hidden = useGroupOrders(({ value }) => value.find((order) => order.screen === screen)?.hiddenIds);
+  return (!isLocked("reorder") && hidden) || NONE;
 }
 
 /** Shows the order at once, however long storage takes. An empty list stands for the default order. */

@@ -1,8 +1,8 @@
-import { createStoredStore } from "@/lib/persistence/createStoredStore";
+import { createPersistentStore } from "@/lib/persistence/createPersistentStore";
 import { SETTINGS } from "@/lib/persistence/recordTypes";
 import type { Settings } from "@/types/settings";
 
-export const useSettings = createStoredStore(SETTINGS);
+export const useSettings = createPersistentStore(SETTINGS);
 
 export function useSetting<Field extends keyof Settings>(field: Field): Settings[Field] {
   return useSettings(({ value }) => value[field]);

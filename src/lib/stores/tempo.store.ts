@@ -1,26 +1,26 @@
 import { create, useStore, type StoreApi } from "zustand";
 import { startClicks, type Clicks } from "@/lib/device/clicks";
 import { isLocked } from "@/lib/edition";
-import { createStoredStore } from "@/lib/persistence/createStoredStore";
+import { createPersistentStore } from "@/lib/persistence/createPersistentStore";
 import { METRONOME } from "@/lib/persistence/recordTypes";
 import type { MetronomePrefs } from "@/types/settings";
 
 /** The remembered tempo. Screens read `useChosenTempo`. */
-export const useTempo = createStoredStore(METRONOME);
+export const useTempo = createPersistentStore(METRONOME);
 
 /** The free edition's tempo, which lasts until the app closes. */
-const passingTempo = create(() => ({ value: METRONOME.fromEntries([]) }));
+const unsavedTempo = create(() => ({ value: METRONOME.fromEntries([]) }));
 
 type TempoSource = Omit<StoreApi<{ readonly value: MetronomePrefs }>, "setState">;
 
-const tempoSource = (): TempoSource => (isLocked("metronome") ? passingTempo : useTempo);
+const tempoSource = (): TempoSource => (isLocked("metronome") ? unsavedTempo : useTempo);
 
 export function useChosenTempo(): MetronomePrefs {
   return useStore(tempoSource(), ({ value }) => value);
 }
 
 export function chooseTempo({ presetId, bpm }: MetronomePrefs): void {
-  if (isLocked("metronome")) passingTempo.setState({ value: { presetId, bpm } });
+  if (isLocked("metronome")) unsavedTempo.setState({ value: { presetId, bpm } });
   else void useTempo.change(() => ({ presetId, bpm }));
 }
 

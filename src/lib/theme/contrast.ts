@@ -8,7 +8,7 @@ function hexOf(channels: readonly number[]): string {
   return `#${channels.map((value) => Math.round(value).toString(16).padStart(2, "0")).join("")}`;
 }
 
-/** The same hue and saturation, with its strongest channel at `peak`. Black stays black. */
+/** The same colour and saturation, with its strongest channel at `peak`. Black stays black. */
 export function brighten(hex: string, peak: number): string {
   const channels = channelsOf(hex);
   return hexOf(channels.map((value) => (value * peak) / Math.max(...channels, 1)));

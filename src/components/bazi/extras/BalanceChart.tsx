@@ -1,16 +1,17 @@
 import type { ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
+import { Footnote } from "@/components/ui/Footnote";
 import { Label } from "@/components/ui/Label";
 import { ELEMENTS } from "@/constants/tradition";
 import { elementBalance } from "@/lib/core/bazi/balance";
 import { settledPillars } from "@/lib/core/bazi/chart";
 import { useFormat } from "@/lib/hooks/useFormat";
-import { Footnote, LeftOutNote, PairRow, SlotNames, type ExtraProps } from "./parts";
+import { useT } from "@/lib/hooks/useT";
+import { LeftOutNote, PairRow, SlotNames, type ExtraProps } from "./parts";
 
 /** The five elements of A against B. Bars show shares, so that three pillars compare with four. */
 export function BalanceChart({ filled }: ExtraProps): ReactElement {
-  const { t } = useTranslation();
+  const t = useT();
   const format = useFormat();
   const sides = filled.map(({ id, casting }) => {
     const pillars = settledPillars(id, casting.chart).map(({ pillar }) => pillar);
@@ -38,12 +39,12 @@ export function BalanceChart({ filled }: ExtraProps): ReactElement {
                 className="grow justify-between gap-1"
               >
                 <View className="flex-row flex-wrap justify-between gap-x-1">
-                  <Label variant="captionStrong" tone={element}>
+                  <Label variant="captionStrong" colour={element}>
                     {name}
                   </Label>
                   <Label variant="caption">{figure}</Label>
                 </View>
-                <View className="h-2.5 overflow-hidden rounded-full bg-hairline/40">
+                <View className="h-2.5 overflow-hidden rounded-full bg-divider/40">
                   <View
                     className={`h-full rounded-full bg-${element}`}
                     style={{ width: `${(100 * share) / longest}%` }}

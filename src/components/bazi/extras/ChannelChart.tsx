@@ -1,23 +1,24 @@
 import { Fragment, type ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
+import { Footnote } from "@/components/ui/Footnote";
 import { Label } from "@/components/ui/Label";
 import { POSITIONS } from "@/constants/bazi";
 import { channelOfBranch, channelOfStem } from "@/lib/core/channels/channels";
 import { useChannelLabel } from "@/lib/hooks/useChannelLabel";
+import { useT } from "@/lib/hooks/useT";
 import type { ChannelId } from "@/types/channel";
 import { SignTile } from "../SignTile";
 import { signOf, type Sign } from "../wording";
-import { Footnote, PairRow, SlotNames, type ExtraProps } from "./parts";
+import { PairRow, SlotNames, type ExtraProps } from "./parts";
 
 /** The pillars as channels. */
 export function ChannelChart({ filled }: ExtraProps): ReactElement {
-  const { t } = useTranslation();
+  const t = useT();
   const channels = useChannelLabel();
 
   const line = ({ hanzi, element }: Sign, channel: ChannelId): ReactElement => (
     <View className="flex-row items-center gap-2">
-      <SignTile hanzi={hanzi} tone={element} />
+      <SignTile hanzi={hanzi} colour={element} />
       <View className="flex-1">
         <Label variant="captionStrong">{channels.abbr(channel)}</Label>
         <Footnote>{channels.name(channel)}</Footnote>
@@ -37,7 +38,7 @@ export function ChannelChart({ filled }: ExtraProps): ReactElement {
               chart[position].map(({ stem, branch }, choice) => (
                 <Fragment key={choice}>
                   {choice > 0 && (
-                    <Label variant="captionStrong" tone="caution">
+                    <Label variant="captionStrong" colour="caution">
                       {t("bazi.or")}
                     </Label>
                   )}

@@ -3,12 +3,12 @@ import CloudSun from "lucide-react-native/icons/cloud-sun";
 import Spline from "lucide-react-native/icons/spline";
 import Waypoints from "lucide-react-native/icons/waypoints";
 import { memo, useDeferredValue, type ReactElement } from "react";
-import { useTranslation } from "react-i18next";
-import { LockedRow } from "@/components/shell/LockedRow";
+import { LockedRow } from "@/components/paywall/LockedRow";
 import { Card } from "@/components/ui/Card";
 import { GroupHeading } from "@/components/ui/GroupHeading";
 import { Label } from "@/components/ui/Label";
 import { isLocked } from "@/lib/edition";
+import { useT } from "@/lib/hooks/useT";
 import type { FilledSlot } from "../useFilledSlot";
 import { BalanceChart } from "./BalanceChart";
 import { ChannelChart } from "./ChannelChart";
@@ -26,7 +26,7 @@ const EXTRAS = [
 const NONE: readonly FilledSlot[] = [];
 
 const ExtraCards = memo(function ExtraCards({ filled }: ExtraProps): ReactElement[] {
-  const { t } = useTranslation();
+  const t = useT();
   return EXTRAS.map(({ id, Chart }) => (
     <Card key={id} testID={`extra-${id}`}>
       <Label variant="title" level={3}>
@@ -38,7 +38,7 @@ const ExtraCards = memo(function ExtraCards({ filled }: ExtraProps): ReactElemen
 });
 
 const LockedExtras = memo(function LockedExtras(): ReactElement[] {
-  const { t } = useTranslation();
+  const t = useT();
   return EXTRAS.map(({ id, icon }) => (
     <LockedRow
       key={id}
@@ -51,19 +51,19 @@ const LockedExtras = memo(function LockedExtras(): ReactElement[] {
 });
 
 function OpenExtras({ filled }: ExtraProps): ReactElement {
-  const { t } = useTranslation();
+  const t = useT();
   // They lie below the fold, so the pillars are painted first.
   const deferred = useDeferredValue(filled, NONE);
   return deferred.length > 0 ? (
     <ExtraCards filled={deferred} />
   ) : (
-    <Label tone="inkSoft">{t("bazi.extras.waiting")}</Label>
+    <Label colour="inkSoft">{t("bazi.extras.waiting")}</Label>
   );
 }
 
 /** The paid charts, or their locks. */
 export function Extras({ filled }: ExtraProps): ReactElement {
-  const { t } = useTranslation();
+  const t = useT();
   return (
     <>
       <GroupHeading title={t("bazi.extras.title")} />

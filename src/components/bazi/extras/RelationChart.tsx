@@ -1,20 +1,21 @@
 import { useState, type ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { Chip } from "@/components/ui/Chip";
 import { ChipGroup } from "@/components/ui/ChipGroup";
+import { Footnote } from "@/components/ui/Footnote";
 import { Label } from "@/components/ui/Label";
 import { settledPillars } from "@/lib/core/bazi/chart";
 import { relationsBetween, relationsWithin, type Relation } from "@/lib/core/bazi/relations";
+import { useT } from "@/lib/hooks/useT";
 import type { SlotId } from "@/types/bazi";
 import { signOf } from "../wording";
-import { Footnote, LeftOutNote, type ExtraProps } from "./parts";
-import { RelationLinks, toneOf } from "./RelationLinks";
+import { LeftOutNote, type ExtraProps } from "./parts";
+import { RelationLinks, colourOf } from "./RelationLinks";
 
 type Scope = SlotId | "both";
 
 function RelationRow({ relation, number }: { relation: Relation; number: number }): ReactElement {
-  const { t } = useTranslation();
+  const t = useT();
   const { kind, layer, element, members } = relation;
   const name = t(`bazi.relations.kind.${kind}`);
   const parties = members.map(({ slot, position, pillar }) => {
@@ -23,8 +24,8 @@ function RelationRow({ relation, number }: { relation: Relation; number: number 
   });
   return (
     <View role="listitem" className="flex-row items-start gap-2">
-      <View className={`min-w-5.5 items-center rounded-tag px-1 py-0.5 bg-${toneOf(relation)}/10`}>
-        <Label variant="captionStrong" tone={toneOf(relation)}>
+      <View className={`min-w-5.5 items-center rounded-tag px-1 py-0.5 bg-${colourOf(relation)}/10`}>
+        <Label variant="captionStrong" colour={colourOf(relation)}>
           {number}
         </Label>
       </View>
@@ -38,7 +39,7 @@ function RelationRow({ relation, number }: { relation: Relation; number: number 
 
 /** Relationships between the charts or within one, as links and in words. */
 export function RelationChart({ filled }: ExtraProps): ReactElement {
-  const { t } = useTranslation();
+  const t = useT();
   const [wanted, setWanted] = useState<Scope>("both");
   const scope = filled.length === 1 ? filled[0].id : wanted;
   const shown = filled.filter(({ id }) => scope === "both" || id === scope);

@@ -1,11 +1,11 @@
 import { Fragment, type ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { useWindowDimensions } from "react-native";
 import Svg, { Circle, Line } from "react-native-svg";
-import type { Tone } from "@/constants/palette";
+import type { ColourName } from "@/constants/palette";
 import { GUTTER } from "@/constants/scales";
 import type { Layer, Relation } from "@/lib/core/bazi/relations";
 import { usePalette } from "@/lib/hooks/usePalette";
+import { useT } from "@/lib/hooks/useT";
 import type { PlacedPillar } from "@/types/bazi";
 import { DrawnSign } from "../DrawnSign";
 import { SMALL_FONT, TILE_GAP } from "../gridLayout";
@@ -26,11 +26,11 @@ const BADGE_RADIUS = 8.5;
 const CHART_GAP = 10;
 const MAX_WIDTH = 460;
 
-export const toneOf = ({ element }: Relation): Tone => (element ? "good" : "alarm");
+export const colourOf = ({ element }: Relation): ColourName => (element ? "good" : "alarm");
 
 /** The pillars in a row, with links between stems above them and between branches below. */
 export function RelationLinks({ pillars, relations }: RelationLinksProps): ReactElement {
-  const { t } = useTranslation();
+  const t = useT();
   const palette = usePalette();
   // Inside the page's gutters, and the card's padding and edges.
   const width = Math.min(useWindowDimensions().width - 4 * GUTTER - 2, MAX_WIDTH);
@@ -53,7 +53,7 @@ export function RelationLinks({ pillars, relations }: RelationLinksProps): React
   ].map((link, index) => ({
     ...link,
     xs: relations[index].members.map(xOf).sort((a, b) => a - b),
-    color: palette[toneOf(relations[index])],
+    color: palette[colourOf(relations[index])],
     dashes: relations[index].element ? undefined : "4 3",
   }));
 
@@ -61,7 +61,7 @@ export function RelationLinks({ pillars, relations }: RelationLinksProps): React
     <Svg aria-hidden width={width} height={height} style={{ alignSelf: "center" }}>
       {links.map(({ xs, y, fromY }, index) =>
         xs.map((x) => (
-          <Line key={`${index}-${x}`} x1={x} x2={x} y1={fromY} y2={y} stroke={palette.hairline} />
+          <Line key={`${index}-${x}`} x1={x} x2={x} y1={fromY} y2={y} stroke={palette.divider} />
         )),
       )}
       {pillars.map((placed) => {
@@ -73,7 +73,7 @@ export function RelationLinks({ pillars, relations }: RelationLinksProps): React
               x={xOf(placed)}
               y={captionY + CAPTION / 2}
               size={SMALL_FONT}
-              tone="inkSoft"
+              colour="inkSoft"
               textAnchor="middle"
             >
               {`${slot}·${t(`bazi.relations.initial.${position}`)}`}
@@ -109,7 +109,7 @@ export function RelationLinks({ pillars, relations }: RelationLinksProps): React
             y={y}
             size={SMALL_FONT}
             face="inter-bold"
-            tone="panel"
+            colour="panel"
             textAnchor="middle"
           >
             {String(index + 1)}

@@ -1,7 +1,7 @@
 import type { TFunction } from "i18next";
 import type { ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
+import { Footnote } from "@/components/ui/Footnote";
 import { Label } from "@/components/ui/Label";
 import { Notice } from "@/components/ui/Notice";
 import { Tag } from "@/components/ui/Tag";
@@ -10,11 +10,12 @@ import { settledPillars } from "@/lib/core/bazi/chart";
 import { QI_ELEMENTS, seasonalQi, type SeasonalQi } from "@/lib/core/bazi/seasonalQi";
 import { clockTimeOf } from "@/lib/core/calendar/civil";
 import { momentAt } from "@/lib/core/calendar/moment";
+import { useT } from "@/lib/hooks/useT";
 import type { PlacedPillar } from "@/types/bazi";
 import type { Division, Element } from "@/types/channel";
 import { SignTile } from "../SignTile";
 import { pillarName, placedName, signOf } from "../wording";
-import { Footnote, LeftOutNote, PairRow, SlotNames, type ExtraProps } from "./parts";
+import { LeftOutNote, PairRow, SlotNames, type ExtraProps } from "./parts";
 import { StepTable } from "./StepTable";
 
 /** A date without a time is read at its end, so a step that began during it has to be named. */
@@ -27,7 +28,7 @@ function notesOn(t: TFunction, casting: Casting, { qi, movements, aheadOfBazi }:
 }
 
 function PillarStrip({ pillars }: { pillars: readonly PlacedPillar[] }): ReactElement {
-  const { t } = useTranslation();
+  const t = useT();
   const spoken = pillars.map(({ position, pillar }) => placedName(t, position, pillar));
   return (
     <View accessible role="img" aria-label={spoken.join(", ")} className="flex-row flex-wrap gap-0.5">
@@ -35,7 +36,7 @@ function PillarStrip({ pillars }: { pillars: readonly PlacedPillar[] }): ReactEl
         <View key={position} className="items-center gap-0.5">
           <Footnote>{t(`bazi.relations.initial.${position}`)}</Footnote>
           {[signOf("stem", pillar.stem), signOf("branch", pillar.branch)].map(({ hanzi, element }) => (
-            <SignTile key={hanzi} hanzi={hanzi} tone={element} />
+            <SignTile key={hanzi} hanzi={hanzi} colour={element} />
           ))}
         </View>
       ))}
@@ -45,7 +46,7 @@ function PillarStrip({ pillars }: { pillars: readonly PlacedPillar[] }): ReactEl
 
 /** The four pillars with the five movements and six qi of each date's year. */
 export function SeasonalQiChart({ filled }: ExtraProps): ReactElement {
-  const { t } = useTranslation();
+  const t = useT();
   const sides = filled.map(({ id, casting }) => {
     const { instantMs, basis } = casting.timed ? casting.moment : casting.last;
     return { id, casting, timeZone: basis.timeZone, ...seasonalQi(instantMs) };
@@ -53,14 +54,14 @@ export function SeasonalQiChart({ filled }: ExtraProps): ReactElement {
 
   const describeQi = (qi: Division): ReactElement => (
     <View>
-      <Label variant="captionStrong" tone={QI_ELEMENTS[qi]}>
+      <Label variant="captionStrong" colour={QI_ELEMENTS[qi]}>
         {t(`terms.division.${qi}`)}
       </Label>
       <Label variant="caption">{t(`bazi.qi.climate.${qi}`)}</Label>
     </View>
   );
   const describeMovement = (element: Element): ReactElement => (
-    <Label variant="captionStrong" tone={element}>
+    <Label variant="captionStrong" colour={element}>
       {t(`terms.element.${element}`)}
     </Label>
   );
@@ -87,7 +88,7 @@ export function SeasonalQiChart({ filled }: ExtraProps): ReactElement {
       )}
       <PairRow title={t("bazi.qi.movement")} sides={sides}>
         {({ movement, strength }) => (
-          <Label variant="strong" tone={movement}>
+          <Label variant="strong" colour={movement}>
             {t(`bazi.qi.${strength}`, { element: t(`terms.element.${movement}`) })}
           </Label>
         )}

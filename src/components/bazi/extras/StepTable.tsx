@@ -1,13 +1,13 @@
 import type { ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
+import { Footnote } from "@/components/ui/Footnote";
 import { GroupHeading } from "@/components/ui/GroupHeading";
 import { Label } from "@/components/ui/Label";
 import type { Steps } from "@/lib/core/bazi/seasonalQi";
 import { epochDayAt } from "@/lib/core/calendar/zones";
 import { useFormat } from "@/lib/hooks/useFormat";
+import { useT } from "@/lib/hooks/useT";
 import type { SlotId } from "@/types/bazi";
-import { Footnote } from "./parts";
 
 interface StepTableProps<Force> {
   title: string;
@@ -17,7 +17,7 @@ interface StepTableProps<Force> {
 
 /** A year's steps: the host, which is the same every year, and each date's guest. */
 export function StepTable<Force>({ title, sides, describe }: StepTableProps<Force>): ReactElement {
-  const { t } = useTranslation();
+  const t = useT();
   const format = useFormat();
   const headings = [t("bazi.qi.host"), ...sides.map(({ id }) => t("bazi.qi.guest", { slot: id }))];
   return (
@@ -32,7 +32,7 @@ export function StepTable<Force>({ title, sides, describe }: StepTableProps<Forc
           ))}
         </View>
         {sides[0].steps.map(({ host }, step) => (
-          <View key={step} role="row" className="flex-row border-t border-hairline">
+          <View key={step} role="row" className="flex-row border-t border-divider">
             <View role="rowheader" className="flex-1 p-1.5">
               {describe(host)}
             </View>
@@ -49,7 +49,7 @@ export function StepTable<Force>({ title, sides, describe }: StepTableProps<Forc
                   })}
                 </Footnote>
                 {step === current && (
-                  <Label variant="overline" tone="brand">
+                  <Label variant="overline" colour="brand">
                     {t("bazi.qi.current")}
                   </Label>
                 )}

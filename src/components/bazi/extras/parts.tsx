@@ -1,9 +1,10 @@
 /** What the extra charts share. */
 import type { ReactElement, ReactNode } from "react";
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
+import { Footnote } from "@/components/ui/Footnote";
 import { GroupHeading } from "@/components/ui/GroupHeading";
 import { Label } from "@/components/ui/Label";
+import { useT } from "@/lib/hooks/useT";
 import type { FilledSlot } from "../useFilledSlot";
 import { slotName } from "../wording";
 
@@ -12,16 +13,8 @@ export interface ExtraProps {
   filled: readonly FilledSlot[];
 }
 
-export function Footnote({ children }: { children: string }): ReactElement {
-  return (
-    <Label variant="caption" tone="inkSoft">
-      {children}
-    </Label>
-  );
-}
-
 export function LeftOutNote({ filled }: ExtraProps): ReactElement | null {
-  const { t } = useTranslation();
+  const t = useT();
   return filled.every(({ casting }) => casting.timed) ? null : (
     <Footnote>{t("bazi.extras.leftOut")}</Footnote>
   );
@@ -51,11 +44,11 @@ export function PairRow<Side>({ title, sides, children }: PairRowProps<Side>): R
 
 /** Heads the columns with whose they are. */
 export function SlotNames({ filled }: ExtraProps): ReactElement {
-  const { t } = useTranslation();
+  const t = useT();
   return (
     <PairRow sides={filled}>
       {(slot) => (
-        <Label variant="strong" tone="brand" numberOfLines={1}>
+        <Label variant="strong" colour="brand" numberOfLines={1}>
           {t("bazi.slot.named", { slot: slot.id, text: slotName(t, slot) })}
         </Label>
       )}

@@ -1,5 +1,5 @@
 import { act, fireEvent, render, screen } from "@testing-library/react-native";
-import { speak } from "@/lib/i18n";
+import { switchLanguage } from "@/lib/i18n";
 import { device } from "@test/stand-ins/device";
 import { FIXED_PLACES, placeSearchStandIn } from "@test/stand-ins/placeSearch";
 import { PlaceSearchField } from "../PlaceSearchField";
@@ -15,7 +15,7 @@ function show(options?: Parameters<typeof placeSearchStandIn>[0]) {
 
 beforeEach(() => {
   jest.useFakeTimers();
-  speak("en");
+  switchLanguage("en");
   device.edition = "paid";
 });
 

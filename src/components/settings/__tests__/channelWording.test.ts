@@ -1,13 +1,13 @@
 import * as fc from "fast-check";
 import { LANGUAGES } from "@/constants/choices";
-import { i18n, speak } from "@/lib/i18n";
+import { i18n, switchLanguage } from "@/lib/i18n";
 import { channelNameSchema } from "@/lib/persistence/schemas";
 import type { ChannelId } from "@/types/channel";
 import type { Language } from "@/types/settings";
-import { clashingChannels, parseWording, rivalOf } from "../channelWording";
+import { clashingChannels, parseWording, channelSharingAbbr } from "../channelWording";
 
 function abbreviationsIn(language: Language) {
-  speak(language);
+  switchLanguage(language);
   return (channel: ChannelId) => i18n.getFixedT(language)(`terms.channel.abbr.${channel}`);
 }
 
@@ -51,7 +51,7 @@ test.each<[Language, string, ChannelId | undefined]>([
   ["en", "LU", undefined],
   ["en", "LIV", undefined],
 ])("in %s, the Lung as %s would read like %s", (language, abbr, rival) => {
-  expect(rivalOf("LU", abbr, abbreviationsIn(language))).toBe(rival);
+  expect(channelSharingAbbr("LU", abbr, abbreviationsIn(language))).toBe(rival);
 });
 
 test.each(LANGUAGES)("no two of the abbreviations of %s read alike", (language) => {

@@ -1,6 +1,6 @@
 import * as fc from "fast-check";
 import { PAID_RECORD_LIMIT } from "@/constants/limits";
-import { currentUserData, replaceUserData } from "@/lib/hooks/userData";
+import { currentUserData, replaceUserData } from "@/lib/stores/userData";
 import { useBirths } from "@/lib/stores/births.store";
 import { useChannelNames } from "@/lib/stores/channelNames.store";
 import { useGroupOrders } from "@/lib/stores/groupOrder.store";

@@ -3,7 +3,7 @@ import type { Moment, TimeBasis, TimeWindow } from "../../../types/calendar";
 import { mod, range } from "../arithmetic";
 import { dialMs } from "./civil";
 import { momentAt, momentAtWallClock } from "./moment";
-import { epochDayOfHour, HOURS_PER_DAY } from "./sexagenary";
+import { epochDayOfHour, DOUBLE_HOURS_PER_DAY } from "./sexagenary";
 import { termAt, termStartMs } from "./solarTerms";
 import { MS_PER_DAY, MS_PER_MINUTE } from "./units";
 import { DOUBLE_HOURS, windowsFrom, type SlotWindow } from "./windows";
@@ -43,7 +43,7 @@ export function hourChoices(epochDay: number, basis: TimeBasis): HourChoice[] {
   const byBranch = new Map<number, SlotWindow>();
   for (const window of windowsFrom(fromMs, basis, DOUBLE_HOURS)) {
     if (window.startMs >= untilMs) break;
-    const branch = mod(window.slot, HOURS_PER_DAY);
+    const branch = mod(window.slot, DOUBLE_HOURS_PER_DAY);
     if (!byBranch.has(branch) || epochDayOfHour(window.slot) === epochDay) byBranch.set(branch, window);
   }
   return [...byBranch]

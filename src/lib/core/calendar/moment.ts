@@ -12,17 +12,20 @@ export function isLongitude(value: unknown): value is number {
 function buildMoment(
   instantMs: number,
   basis: TimeBasis,
-  { offsetMs, summerTime }: ZonePeriod,
+  { offsetMs, savingMs }: ZonePeriod,
   ambiguity: ResolvedMoment["ambiguity"],
 ): ResolvedMoment {
   const clock = readingOf(instantMs + offsetMs);
+  const summerTime = savingMs > 0;
   if (basis.mode !== "solar" || basis.longitude === null) {
-    return { instantMs, basis, offsetMs, summerTime, clock, effective: clock, solar: null, ambiguity };
+    const effective = basis.standardTime ? readingOf(instantMs + offsetMs - savingMs) : clock;
+    return { instantMs, basis, offsetMs, summerTime, clock, effective, solar: null, ambiguity };
   }
   if (!isLongitude(basis.longitude)) throw new RangeError(`Longitude beyond ±180°: ${basis.longitude}`);
   const longitudeMs = Math.round(basis.longitude * MS_PER_DEGREE);
   const equationMs = Math.round(equationOfTimeMs(instantMs));
-  const dateLineDays = Math.floor((offsetMs - longitudeMs - equationMs) / MS_PER_DAY + 0.5);
+  // Nothing that changes with the season counts here, or a day would repeat when it tipped the shift.
+  const dateLineDays = Math.floor((offsetMs - savingMs - longitudeMs) / MS_PER_DAY + 0.5);
   const effective = readingOf(instantMs + longitudeMs + equationMs + dateLineDays * MS_PER_DAY);
   const solar = { longitudeMs, equationOfTimeMs: equationMs, dateLineDays };
   return { instantMs, basis, offsetMs, summerTime, clock, effective, solar, ambiguity };

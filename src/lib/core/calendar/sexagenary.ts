@@ -7,7 +7,7 @@ import { dialMs, julianDayNumber } from "./civil";
 import { termAt, TERMS_PER_YEAR } from "./solarTerms";
 import { MS_PER_HOUR } from "./units";
 
-export const HOURS_PER_DAY = 12;
+export const DOUBLE_HOURS_PER_DAY = 12;
 
 const CYCLE: readonly Pillar[] = range(60).map((index) => ({ index, stem: index % 10, branch: index % 12 }));
 
@@ -49,11 +49,11 @@ export function doubleHourOf(reading: Reading): number {
 
 /** The day that a double hour belongs to when the day turns at 23:00. */
 export function epochDayOfHour(doubleHour: number): number {
-  return Math.floor(doubleHour / HOURS_PER_DAY);
+  return Math.floor(doubleHour / DOUBLE_HOURS_PER_DAY);
 }
 
 /** Hour pillars run on without a break, and a Jia-Zi day starts with a Jia-Zi hour. */
-const FIRST_HOUR_INDEX = dayPillar(0).index * HOURS_PER_DAY;
+const FIRST_HOUR_INDEX = dayPillar(0).index * DOUBLE_HOURS_PER_DAY;
 
 export function hourPillar(doubleHour: number): Pillar {
   return pillarAt(FIRST_HOUR_INDEX + doubleHour);

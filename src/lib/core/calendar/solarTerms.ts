@@ -1,5 +1,6 @@
 /** The 24 solar terms, numbered in one unbroken run so that year and month follow by division. */
 import { mod } from "../arithmetic";
+import { cached } from "../cached";
 import { roughErrorDeg, roughSunLongitudeDeg, signedAngleDeg, sunLongitudeDeg } from "./sun";
 import { MS_PER_TROPICAL_YEAR } from "./units";
 
@@ -18,8 +19,7 @@ function termLongitudeDeg(term: number): number {
   return mod(START_OF_SPRING_DEG + term * DEGREES_PER_TERM, 360);
 }
 
-/** The instant at which a term begins. */
-export function termStartMs(term: number): number {
+function solveTermMs(term: number): number {
   const shortfallDeg = (instantMs: number): number =>
     signedAngleDeg(termLongitudeDeg(term) - sunLongitudeDeg(instantMs));
   // Secant steps; the sun's speed barely changes, so three or four reach the millisecond.
@@ -34,6 +34,9 @@ export function termStartMs(term: number): number {
   }
   return Math.round(instantMs + stepMs);
 }
+
+/** The instant at which a term begins. */
+export const termStartMs: (term: number) => number = cached(solveTermMs);
 
 /** The term in force at an instant. The full series is summed only close to a boundary. */
 export function termAt(instantMs: number): number {
@@ -51,6 +54,6 @@ export function solarTermMs(year: number, longitudeDeg: number): number {
     throw new RangeError(`Not a year and a longitude: ${year}, ${longitudeDeg}`);
   }
   const term = year * TERMS_PER_YEAR + mod(longitudeDeg - START_OF_SPRING_DEG, 360) / DEGREES_PER_TERM;
-  const startMs = termStartMs(term);
-  return startMs < Date.UTC(year + 1, 0, 1) ? startMs : termStartMs(term - TERMS_PER_YEAR);
+  const startMs = solveTermMs(term);
+  return startMs < Date.UTC(year + 1, 0, 1) ? startMs : solveTermMs(term - TERMS_PER_YEAR);
 }

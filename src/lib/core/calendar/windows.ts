@@ -6,27 +6,48 @@ import type { Moment, TimeBasis, TimeWindow } from "../../../types/calendar";
 import { mod } from "../arithmetic";
 import { dialMs } from "./civil";
 import { momentAt } from "./moment";
-import { epochDayOfHour, HOURS_PER_DAY } from "./sexagenary";
-import { MS_PER_HOUR, MS_PER_MINUTE } from "./units";
+import { epochDayOfHour, DOUBLE_HOURS_PER_DAY } from "./sexagenary";
+import { MS_PER_DAY, MS_PER_HOUR, MS_PER_MINUTE } from "./units";
 import { zonePeriodAt } from "./zones";
 
-/** Equal slots laid over the effective time; slot 0 starts at the reading `originMs`. */
+/** Numbered slots laid over the effective time, whose readings are given as `dialMs` gives them. */
 export interface SlotGrid {
-  readonly lengthMs: number;
-  readonly originMs: number;
+  readonly perDay: number;
+  readonly slotAt: (dial: number) => number;
+  readonly startOf: (slot: number) => number;
 }
 
 export interface SlotWindow extends TimeWindow {
   readonly slot: number;
 }
 
-/** Its slots are the numbers that `doubleHourOf` gives. */
-export const DOUBLE_HOURS: SlotGrid = { lengthMs: 2 * MS_PER_HOUR, originMs: -MS_PER_HOUR };
+/** Equal slots, of which the first starts at the reading `originMs`: 23:00 unless it is given. */
+export function evenGrid(perDay: number, originMs: number = -MS_PER_HOUR): SlotGrid {
+  const lengthMs = MS_PER_DAY / perDay;
+  return {
+    perDay,
+    slotAt: (dial) => Math.floor((dial - originMs) / lengthMs),
+    startOf: (slot) => originMs + slot * lengthMs,
+  };
+}
 
-const sinceOriginMs = (moment: Moment, grid: SlotGrid): number => dialMs(moment.effective) - grid.originMs;
+/** Its slots are the numbers that `doubleHourOf` gives. */
+export const DOUBLE_HOURS: SlotGrid = evenGrid(DOUBLE_HOURS_PER_DAY);
+
+const SPLIT_SLOTS_PER_DAY = DOUBLE_HOURS_PER_DAY + 1;
+
+/** The double hours, with the Zi hour as two slots: before midnight and after. */
+export const SPLIT_AT_MIDNIGHT: SlotGrid = {
+  perDay: SPLIT_SLOTS_PER_DAY,
+  slotAt: (dial) => DOUBLE_HOURS.slotAt(dial) + Math.floor(dial / MS_PER_DAY),
+  startOf(slot) {
+    const epochDay = Math.floor(slot / SPLIT_SLOTS_PER_DAY);
+    return Math.max(epochDay * MS_PER_DAY, DOUBLE_HOURS.startOf(slot - epochDay));
+  },
+};
 
 export function slotOf(moment: Moment, grid: SlotGrid): number {
-  return Math.floor(sinceOriginMs(moment, grid) / grid.lengthMs);
+  return grid.slotAt(dialMs(moment.effective));
 }
 
 /** The first whole clock minute at or after an instant. Old offsets have seconds in them. */
@@ -41,9 +62,7 @@ function leaveSlot(start: Moment, grid: SlotGrid): Moment {
   let moment = start;
   do {
     // Rounded down, because the equation of time drifts by seconds while we wait.
-    const minutesLeft = Math.floor(
-      (grid.lengthMs - mod(sinceOriginMs(moment, grid), grid.lengthMs)) / MS_PER_MINUTE,
-    );
+    const minutesLeft = Math.floor((grid.startOf(slot + 1) - dialMs(moment.effective)) / MS_PER_MINUTE);
     const aimMs = moment.instantMs + Math.max(1, minutesLeft) * MS_PER_MINUTE;
     const { untilMs } = zonePeriodAt(basis.timeZone, moment.instantMs);
     moment = momentAt(aimMs < untilMs ? aimMs : ceilToClockMinute(untilMs, basis.timeZone), basis);
@@ -62,7 +81,7 @@ export function* windowsFrom(
   let start = minuteAt(instantMs);
   const firstSlot = slotOf(start, grid);
   while (slotOf(start, grid) === firstSlot) {
-    start = minuteAt(start.instantMs - mod(sinceOriginMs(start, grid), grid.lengthMs) - 1);
+    start = minuteAt(start.instantMs - (dialMs(start.effective) - grid.startOf(firstSlot)) - 1);
   }
   for (;;) {
     const end = leaveSlot(start, grid);
@@ -84,18 +103,30 @@ export function windowAt({ instantMs, basis }: Moment, grid: SlotGrid): SlotWind
 export function windowsOfSlots(moment: Moment, grid: SlotGrid, first: number, last: number): SlotWindow[] {
   const marginMs = 2 * MS_PER_HOUR;
   const estimateMs = (slot: number): number =>
-    moment.instantMs + (slot - slotOf(moment, grid)) * grid.lengthMs;
+    moment.instantMs + grid.startOf(slot) - dialMs(moment.effective);
   const stopMs = estimateMs(last + 1) + marginMs;
   const found: SlotWindow[] = [];
   for (const window of windowsFrom(estimateMs(first) - marginMs, moment.basis, grid)) {
-    if (window.startMs > stopMs) break;
     if (window.slot >= first && window.slot <= last) found.push(window);
+    if (window.endMs >= stopMs) break;
   }
   return found;
 }
 
+/** The windows of a grid that make up one double hour's window. */
+export function windowsWithin(hour: SlotWindow, basis: TimeBasis, grid: SlotGrid): SlotWindow[] {
+  const slot = grid.slotAt(DOUBLE_HOURS.startOf(hour.slot));
+  if (grid.startOf(slot + 1) === DOUBLE_HOURS.startOf(hour.slot + 1)) return [{ ...hour, slot }];
+  const windows: SlotWindow[] = [];
+  for (const window of windowsFrom(hour.startMs, basis, grid)) {
+    windows.push(window);
+    if (window.endMs >= hour.endMs) break;
+  }
+  return windows;
+}
+
 /** The double hours of the moment's day, from Zi at 23:00 the night before. */
 export function windowsOfDay(moment: Moment): SlotWindow[] {
-  const ziHour = epochDayOfHour(slotOf(moment, DOUBLE_HOURS)) * HOURS_PER_DAY;
-  return windowsOfSlots(moment, DOUBLE_HOURS, ziHour, ziHour + HOURS_PER_DAY - 1);
+  const ziHour = epochDayOfHour(slotOf(moment, DOUBLE_HOURS)) * DOUBLE_HOURS_PER_DAY;
+  return windowsOfSlots(moment, DOUBLE_HOURS, ziHour, ziHour + DOUBLE_HOURS_PER_DAY - 1);
 }

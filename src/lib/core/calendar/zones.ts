@@ -1,41 +1,16 @@
 /** The one module that knows time zones. The data is bundled, because phones disagree about history. */
-import moment from "moment-timezone/moment-timezone";
-import data from "../../../constants/data/zones.json";
 import type { Ambiguity } from "../../../types/calendar";
-import { countAtMost } from "../arithmetic";
-import { clockTimeOf, daysInMonth, weekdayOf } from "./civil";
+import { clockTimeOf } from "./civil";
+import { periodUnder, type NewerLaw } from "./newerLaw";
 import { MS_PER_DAY, MS_PER_HOUR, MS_PER_MINUTE, MS_PER_SECOND } from "./units";
+import { bundledPeriodAt, isSameZone, type ZonePeriod } from "./zoneData";
 
-/** A stretch of time during which a zone keeps one offset. */
-export interface ZonePeriod {
-  readonly offsetMs: number;
-  readonly summerTime: boolean;
-  /** The first instant at which the offset may differ. */
-  readonly untilMs: number;
-}
+export { isSouthernZone, isTimeZone, ZONE_DATA_VERSION, type ZonePeriod } from "./zoneData";
 
-interface History {
-  readonly untils: readonly number[];
-  readonly periods: readonly ZonePeriod[];
-}
-
-export const ZONE_DATA_VERSION: string = data.version;
-
-const PACKED: Readonly<Record<string, string>> = data.zones;
-const LINKS: Readonly<Record<string, string>> = data.links;
-const FIXED_OFFSET = /^UTC([+-])(0\d|1[0-4]):([0-5]\d)$/;
-const DATA_END_MS = Date.UTC(data.lastYear, 0, 1);
 /** No offset reaches this, so a wall time's instant lies within it. */
 const WIDEST_OFFSET_MS = 16 * MS_PER_HOUR;
-
-const histories = new Map<string, History>();
-
-export function isTimeZone(value: unknown): value is string {
-  return (
-    typeof value === "string" &&
-    (Object.hasOwn(PACKED, value) || Object.hasOwn(LINKS, value) || FIXED_OFFSET.test(value))
-  );
-}
+/** Today's table and chain begin up to this long ago, and must be on one clock with the present. */
+const PRESENT_MS = 28 * MS_PER_HOUR;
 
 /** "UTC+05:30". For whole minutes this is also the name of the fixed-offset zone. */
 export function offsetName(offsetMs: number): string {
@@ -45,50 +20,23 @@ export function offsetName(offsetMs: number): string {
   return `UTC${offsetMs < 0 ? "-" : "+"}${clockTimeOf(size)}${rest}`;
 }
 
-function readPeriods(timeZone: string): ZonePeriod[] {
-  if (!isTimeZone(timeZone)) throw new RangeError(`Unknown time zone: ${timeZone}`);
-  const fixed = FIXED_OFFSET.exec(timeZone);
-  if (fixed) {
-    const offsetMs = (fixed[1] === "-" ? -1 : 1) * (+fixed[2] * MS_PER_HOUR + +fixed[3] * MS_PER_MINUTE);
-    return [{ offsetMs, summerTime: false, untilMs: Infinity }];
-  }
-  const { untils, offsets, abbrs } = moment.tz.unpack(PACKED[LINKS[timeZone] ?? timeZone]);
-  return offsets.map((minutesWest, index) => ({
-    offsetMs: 0 - Math.round(minutesWest * 60) * MS_PER_SECOND,
-    summerTime: abbrs[index] === "S",
-    untilMs: untils[index] ?? Infinity,
-  }));
-}
+let newerLaw: NewerLaw | null = null;
 
-function historyOf(timeZone: string): History {
-  let history = histories.get(timeZone);
-  if (!history) {
-    const periods = readPeriods(timeZone);
-    history = { periods, untils: periods.map((period) => period.untilMs) };
-    histories.set(timeZone, history);
-  }
-  return history;
-}
-
-const yearStartMs = (year: number): number => Date.UTC(year, 0, 1);
-const yearShape = (year: number): number =>
-  daysInMonth(year, 2) * 7 + weekdayOf(yearStartMs(year) / MS_PER_DAY);
-
-/** Past the data, today's rules go on: a year borrows from the last one with the same calendar. */
-function projectedPeriod(timeZone: string, instantMs: number): ZonePeriod {
-  const year = new Date(instantMs).getUTCFullYear();
-  const shape = yearShape(year);
-  let twin = data.lastYear - 1;
-  while (yearShape(twin) !== shape) twin -= 1;
-  const shiftMs = yearStartMs(year) - yearStartMs(twin);
-  const period = zonePeriodAt(timeZone, instantMs - shiftMs);
-  return { ...period, untilMs: Math.min(period.untilMs + shiftMs, yearStartMs(year + 1)) };
+/**
+ * Takes the device's word for its zone. Where that differs from our data at `nowMs`, the law has changed,
+ * and the device's offsets hold from then on, for every user of the zone. History stays with our data.
+ */
+export function heedDevice(timeZone: string, nowMs: number, offsetAt: NewerLaw["offsetAt"]): void {
+  if (newerLaw?.timeZone === timeZone && newerLaw.fromMs <= nowMs) return;
+  const agrees = bundledPeriodAt(timeZone, nowMs).offsetMs === offsetAt(nowMs);
+  newerLaw = agrees ? null : { timeZone, fromMs: nowMs - PRESENT_MS, offsetAt };
 }
 
 export function zonePeriodAt(timeZone: string, instantMs: number): ZonePeriod {
-  if (instantMs >= DATA_END_MS) return projectedPeriod(timeZone, instantMs);
-  const { untils, periods } = historyOf(timeZone);
-  return periods[countAtMost(untils, instantMs)];
+  if (!newerLaw || !isSameZone(timeZone, newerLaw.timeZone)) return bundledPeriodAt(timeZone, instantMs);
+  if (instantMs >= newerLaw.fromMs) return periodUnder(newerLaw, instantMs);
+  const period = bundledPeriodAt(timeZone, instantMs);
+  return { ...period, untilMs: Math.min(period.untilMs, newerLaw.fromMs) };
 }
 
 export interface WallClockInstant {

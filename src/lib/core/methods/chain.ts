@@ -1,7 +1,13 @@
 /** Xu Feng's chains (Zhenjiu Daquan): each day's stem opens six points, one every second double hour. */
 import type { ChannelId, PointCode } from "../../../types/channel";
 import type { OpenPoint } from "../../../types/method";
-import { dayPillar, epochDayOfHour, HOURS_PER_DAY, polarityOf, stemElement } from "../calendar/sexagenary";
+import {
+  dayPillar,
+  epochDayOfHour,
+  DOUBLE_HOURS_PER_DAY,
+  polarityOf,
+  stemElement,
+} from "../calendar/sexagenary";
 import { channelOfStem } from "../channels/channels";
 import { childOf, motherOf } from "../channels/elements";
 import { findPoint, shuPoint } from "../channels/points";
@@ -31,7 +37,7 @@ export function firstBranchOf(stem: number): number {
 
 function chainOfDay(epochDay: number): Chain {
   const { stem } = dayPillar(epochDay);
-  return { stem, firstHour: epochDay * HOURS_PER_DAY + firstBranchOf(stem) };
+  return { stem, firstHour: epochDay * DOUBLE_HOURS_PER_DAY + firstBranchOf(stem) };
 }
 
 export function hourOfStep(chain: Chain, step: number): number {

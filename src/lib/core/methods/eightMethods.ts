@@ -2,7 +2,10 @@
 import type { Pillar } from "../../../types/calendar";
 import type { PointCode, Polarity, TrigramId, VesselId } from "../../../types/channel";
 import type { OpenPoint, Verdict } from "../../../types/method";
-import { dayPillar, epochDayOfHour, hourPillar, polarityOf } from "../calendar/sexagenary";
+import type { School } from "../../../types/school";
+import { readingOf } from "../calendar/civil";
+import { dayPillar, doubleHourOf, epochDayOfHour, hourPillar, polarityOf } from "../calendar/sexagenary";
+import { DOUBLE_HOURS, SPLIT_AT_MIDNIGHT, type SlotGrid } from "../calendar/windows";
 import { confluenceOf } from "../channels/points";
 
 type Palace = readonly [TrigramId, PointCode];
@@ -29,7 +32,7 @@ const NUMBERS = {
   hourBranch: [9, 8, 7, 6, 5, 4, 9, 8, 7, 6, 5, 4],
 };
 
-/** The Luo Shu's palaces. The centre, 5, lodges in Kun for everyone. */
+/** The Luo Shu's palaces. The centre, 5, lodges in Kun. */
 const LING_GUI_PALACES: Readonly<Record<number, Palace>> = {
   1: ["kan", "BL62"],
   2: ["kun", "KI6"],
@@ -42,6 +45,8 @@ const LING_GUI_PALACES: Readonly<Record<number, Palace>> = {
   9: ["li", "LU7"],
 };
 
+const [CENTRE, GEN] = [5, 8];
+
 export interface LingGuiRule extends PalaceRule {
   readonly id: "remainder";
   readonly day: Pillar;
@@ -53,10 +58,20 @@ export interface LingGuiRule extends PalaceRule {
   readonly divisor: number;
   /** The remainder, or the divisor when there is none. */
   readonly palace: number;
+  /** The centre lodges in Kun for men and in Gen for women. `trigram` and `vessel` are then the men's. */
+  readonly bySex: boolean;
 }
 
-export function lingGui(doubleHour: number): Verdict<LingGuiRule> {
-  const day = dayPillar(epochDayOfHour(doubleHour));
+/** The method counts the day's pillar, so it changes at midnight in the school whose day turns then. */
+export function lingGuiGrid({ daySchool }: School): SlotGrid {
+  return daySchool === "midnight" ? SPLIT_AT_MIDNIGHT : DOUBLE_HOURS;
+}
+
+/** For a slot of `lingGuiGrid`. */
+export function lingGui(slot: number, school: School): Verdict<LingGuiRule> {
+  const start = readingOf(lingGuiGrid(school).startOf(slot));
+  const doubleHour = doubleHourOf(start);
+  const day = dayPillar(school.daySchool === "midnight" ? start.epochDay : epochDayOfHour(doubleHour));
   const hour = hourPillar(doubleHour);
   const numbers = [
     NUMBERS.dayStem[day.stem],
@@ -68,7 +83,8 @@ export function lingGui(doubleHour: number): Verdict<LingGuiRule> {
   const polarity = polarityOf(day.stem);
   const divisor = polarity === "yang" ? 9 : 6;
   const palace = sum % divisor || divisor;
-  return openPalace(LING_GUI_PALACES[palace], {
+  const bySex = palace === CENTRE && school.lingGuiFive === "bySex";
+  const { points, rule } = openPalace(LING_GUI_PALACES[palace], {
     id: "remainder" as const,
     day,
     hour,
@@ -77,7 +93,15 @@ export function lingGui(doubleHour: number): Verdict<LingGuiRule> {
     polarity,
     divisor,
     palace,
+    bySex,
   });
+  if (!bySex) return { points, rule };
+  const forMen = points.map((point): OpenPoint => ({ ...point, sex: "male" }));
+  const forWomen = openPalace(LING_GUI_PALACES[GEN], {}).points.map((point): OpenPoint => ({
+    ...point,
+    sex: "female",
+  }));
+  return { points: [...forMen, ...forWomen], rule };
 }
 
 /** By hour stem, Jia to Gui. */

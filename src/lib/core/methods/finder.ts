@@ -2,10 +2,12 @@
 import type { TimeBasis, TimeWindow } from "../../../types/calendar";
 import type { ChannelId, PointCode, VesselId } from "../../../types/channel";
 import type { OpenPoint } from "../../../types/method";
+import type { School } from "../../../types/school";
 import { cyclic, range } from "../arithmetic";
-import { HOURS_PER_DAY } from "../calendar/sexagenary";
-import { DOUBLE_HOURS, windowsFrom, type SlotGrid, type SlotWindow } from "../calendar/windows";
+import { cached } from "../cached";
+import { DOUBLE_HOURS, windowsFrom, windowsWithin } from "../calendar/windows";
 import { confluenceOf, pointOf, POINTS } from "../channels/points";
+import { basisIn, DEFAULT_SCHOOL } from "../school";
 import { withinClinicHours, type ClinicWeek } from "./clinicHours";
 import { offeredPoints, SLOT_METHOD_IDS, SLOT_METHODS, type SlotMethodId } from "./slotMethods";
 
@@ -22,6 +24,7 @@ export interface Search {
   readonly clinic: ClinicWeek;
   readonly basis: TimeBasis;
   readonly period: TimeWindow;
+  readonly school?: School;
 }
 
 export interface Opening {
@@ -32,20 +35,13 @@ export interface Opening {
   readonly window: TimeWindow;
 }
 
-const slotsPerHour = ({ lengthMs }: SlotGrid): number => DOUBLE_HOURS.lengthMs / lengthMs;
-
-/** Ling Gui follows the day's whole pillar; the others only its stem. */
-const repeatsAfterDays = (method: SlotMethodId): number => (method === "lingGui" ? 60 : 10);
-
-const cycles = new Map<SlotMethodId, readonly (readonly OpenPoint[])[]>();
-
-/** The method's points for each slot, until they repeat. */
-function cycleOf(method: SlotMethodId): readonly (readonly OpenPoint[])[] {
-  const slots = repeatsAfterDays(method) * HOURS_PER_DAY * slotsPerHour(SLOT_METHODS[method].grid);
-  const cycle = cycles.get(method) ?? range(slots).map((slot) => offeredPoints(method, slot));
-  cycles.set(method, cycle);
-  return cycle;
-}
+/** In a school, a method's points for each slot, until they repeat. */
+const cyclesIn = cached((school: School) =>
+  cached((method: SlotMethodId) => {
+    const { cycleDays, grid } = SLOT_METHODS[method];
+    return range(cycleDays * grid(school).perDay).map((slot) => offeredPoints(method, slot, school));
+  }),
+);
 
 /** A vessel is opened only by the two methods that are about vessels: GB41 as a stream point is not the Dai Mai. */
 function isWanted(target: Target, method: SlotMethodId, code: PointCode): boolean {
@@ -55,27 +51,18 @@ function isWanted(target: Target, method: SlotMethodId, code: PointCode): boolea
 }
 
 /** Of all methods, those that ever open the target. */
-export function methodsOpening(target: Target): SlotMethodId[] {
+export function methodsOpening(target: Target, school: School = DEFAULT_SCHOOL): SlotMethodId[] {
   return SLOT_METHOD_IDS.filter((method) =>
-    cycleOf(method).some((points) => points.some(({ code }) => isWanted(target, method, code))),
+    cyclesIn(school)(method).some((points) => points.some(({ code }) => isWanted(target, method, code))),
   );
 }
 
 /** The points of a channel that some method opens. */
-export function findablePoints(channel: ChannelId): PointCode[] {
+export function findablePoints(channel: ChannelId, school: School = DEFAULT_SCHOOL): PointCode[] {
   return POINTS.filter(
-    ({ channelId, code }) => channelId === channel && methodsOpening({ kind: "point", id: code }).length > 0,
+    ({ channelId, code }) =>
+      channelId === channel && methodsOpening({ kind: "point", id: code }, school).length > 0,
   ).map(({ code }) => code);
-}
-
-function windowsWithin(hour: SlotWindow, basis: TimeBasis, grid: SlotGrid): SlotWindow[] {
-  if (grid === DOUBLE_HOURS) return [hour];
-  const windows: SlotWindow[] = [];
-  for (const window of windowsFrom(hour.startMs, basis, grid)) {
-    if (window.startMs >= hour.endMs) break;
-    windows.push(window);
-  }
-  return windows;
 }
 
 /** Openings in the order of their start. They are found as they are asked for. */
@@ -84,14 +71,16 @@ export function* findOpenings({
   methods,
   withPaired,
   clinic,
-  basis,
+  basis: givenBasis,
   period,
+  school = DEFAULT_SCHOOL,
 }: Search): Generator<Opening, void> {
+  const basis = basisIn(school, givenBasis);
   const searches = methods
     .map((method) => ({
       method,
-      grid: SLOT_METHODS[method].grid,
-      hits: cycleOf(method).map((points) =>
+      grid: SLOT_METHODS[method].grid(school),
+      hits: cyclesIn(school)(method).map((points) =>
         points.filter(({ code, use }) => (withPaired || use !== "paired") && isWanted(target, method, code)),
       ),
     }))
@@ -109,8 +98,9 @@ export function* findOpenings({
     if (hour.startMs >= period.endMs) return;
     if (usableParts(hour).length === 0) continue;
     const openings = searches.flatMap(({ method, grid, hits }) => {
-      const count = slotsPerHour(grid);
-      if (range(count).every((step) => cyclic(hits, hour.slot * count + step).length === 0)) return [];
+      const first = grid.slotAt(DOUBLE_HOURS.startOf(hour.slot));
+      const count = grid.slotAt(DOUBLE_HOURS.startOf(hour.slot + 1)) - first;
+      if (range(count).every((step) => cyclic(hits, first + step).length === 0)) return [];
       return windowsWithin(hour, basis, grid).flatMap((slotWindow) => {
         const points = cyclic(hits, slotWindow.slot);
         return points.length === 0

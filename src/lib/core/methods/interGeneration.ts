@@ -1,8 +1,8 @@
 /** Yang Zi Shi Ke (Ziwu Liuzhu Zhenjing): every double hour runs through a chain of its own stem. */
 import type { OpenPoint, Verdict } from "../../../types/method";
 import { mod } from "../arithmetic";
-import { dayPillar, epochDayOfHour, hourPillar, HOURS_PER_DAY } from "../calendar/sexagenary";
-import { DOUBLE_HOURS, type SlotGrid } from "../calendar/windows";
+import { dayPillar, epochDayOfHour, hourPillar, DOUBLE_HOURS_PER_DAY } from "../calendar/sexagenary";
+import { evenGrid, type SlotGrid } from "../calendar/windows";
 import { channelOfStem } from "../channels/channels";
 import { findPoint, shuPoint } from "../channels/points";
 import { collectingChannel, stepPoint, STREAM_STEP } from "./chain";
@@ -10,7 +10,7 @@ import { collectingChannel, stepPoint, STREAM_STEP } from "./chain";
 export const SLOTS_PER_HOUR = 5;
 
 /** Sixty slots of 24 minutes a day, from 23:00. */
-export const FIFTHS: SlotGrid = { ...DOUBLE_HOURS, lengthMs: DOUBLE_HOURS.lengthMs / SLOTS_PER_HOUR };
+export const FIFTHS: SlotGrid = evenGrid(DOUBLE_HOURS_PER_DAY * SLOTS_PER_HOUR);
 
 export interface InterGenerationRule {
   readonly id: "hourStem" | "collecting";
@@ -22,7 +22,7 @@ export interface InterGenerationRule {
 /** The day's first hour whose stem comes before the day's. Ren and Gui days have a second, which is ordinary. */
 function isCollectingHour(doubleHour: number): boolean {
   const dayStem = dayPillar(epochDayOfHour(doubleHour)).stem;
-  return hourPillar(doubleHour).stem === mod(dayStem - 1, 10) && mod(doubleHour, HOURS_PER_DAY) < 10;
+  return hourPillar(doubleHour).stem === mod(dayStem - 1, 10) && mod(doubleHour, DOUBLE_HOURS_PER_DAY) < 10;
 }
 
 export function interGeneration(slot: number): Verdict<InterGenerationRule> {

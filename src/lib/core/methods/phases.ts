@@ -1,11 +1,11 @@
 /** The plain channel clock: where each channel stands between its peak and its lowest hour. No points. */
 import { CHANNELS } from "../../../constants/tradition";
-import type { Moment, TimeWindow } from "../../../types/calendar";
+import type { TimeWindow } from "../../../types/calendar";
 import type { ChannelId } from "../../../types/channel";
 import type { Verdict } from "../../../types/method";
-import { mod } from "../arithmetic";
-import { HOURS_PER_DAY } from "../calendar/sexagenary";
-import { DOUBLE_HOURS, slotOf, windowsOfDay } from "../calendar/windows";
+import { cyclic, mod, range } from "../arithmetic";
+import { DOUBLE_HOURS_PER_DAY } from "../calendar/sexagenary";
+import type { SlotWindow } from "../calendar/windows";
 import { branchOfChannel } from "../channels/channels";
 
 export type Phase = "peak" | "tonify" | "falling" | "lowest" | "rising";
@@ -32,16 +32,18 @@ function phaseAfter(hoursSincePeak: number): Phase {
   return hoursSincePeak < LANDMARKS.lowest ? "falling" : "rising";
 }
 
-export function phases(moment: Moment): Verdict<PhasesRule> {
-  const doubleHour = slotOf(moment, DOUBLE_HOURS);
-  const windows = windowsOfDay(moment);
+/** `windows` are those of the double hours, and cover the day's. */
+export function phases(doubleHour: number, windows: readonly SlotWindow[]): Verdict<PhasesRule> {
+  const ziHour = doubleHour - mod(doubleHour, DOUBLE_HOURS_PER_DAY);
+  const byBranch = range(DOUBLE_HOURS_PER_DAY).map(
+    (branch) => windows.find(({ slot }) => slot === ziHour + branch) ?? null,
+  );
   const channels = CHANNELS.map((channel) => {
-    const hoursAfterPeak = (hour: number): number => mod(hour - branchOfChannel(channel), HOURS_PER_DAY);
-    const windowOf = (landmark: number): TimeWindow | null =>
-      windows.find(({ slot }) => hoursAfterPeak(slot) === landmark) ?? null;
+    const peak = branchOfChannel(channel);
+    const windowOf = (landmark: number): TimeWindow | null => cyclic(byBranch, peak + landmark);
     return {
       channel,
-      phase: phaseAfter(hoursAfterPeak(doubleHour)),
+      phase: phaseAfter(mod(doubleHour - peak, DOUBLE_HOURS_PER_DAY)),
       hours: {
         peak: windowOf(LANDMARKS.peak),
         tonify: windowOf(LANDMARKS.tonify),

@@ -2,13 +2,13 @@
 import type { ChannelId } from "../../../types/channel";
 import type { Verdict } from "../../../types/method";
 import { cyclic, mod } from "../arithmetic";
-import { MS_PER_DAY, MS_PER_HOUR } from "../calendar/units";
-import type { SlotGrid } from "../calendar/windows";
+import { MS_PER_HOUR } from "../calendar/units";
+import { evenGrid, type SlotGrid } from "../calendar/windows";
 
 const MARKS_PER_DAY = 100;
 
 /** The text counts from dawn. Taking that as the start of the Yin hour is our reading. */
-export const WATER_MARKS: SlotGrid = { lengthMs: MS_PER_DAY / MARKS_PER_DAY, originMs: 3 * MS_PER_HOUR };
+export const WATER_MARKS: SlotGrid = evenGrid(MARKS_PER_DAY, 3 * MS_PER_HOUR);
 
 const STATIONS = [
   { station: "taiyang", channels: ["BL", "SI"] },

@@ -1,10 +1,11 @@
-/** The four readings of Xu Feng's chains: ebb–flow, adopting stems, same clan and husband/wife. */
-import type { Moment, TimeWindow } from "../../../types/calendar";
+/** The four readings of the chains. Same clan and husband/wife keep to Xu Feng's in every school. */
+import type { TimeWindow } from "../../../types/calendar";
 import type { PointCode } from "../../../types/channel";
 import type { OpenPoint, Verdict } from "../../../types/method";
+import type { School } from "../../../types/school";
 import { mod, range } from "../arithmetic";
-import { dayPillar, epochDayOfHour, hourPillar, HOURS_PER_DAY } from "../calendar/sexagenary";
-import { DOUBLE_HOURS, slotOf, windowsOfSlots } from "../calendar/windows";
+import { dayPillar, epochDayOfHour, hourPillar, DOUBLE_HOURS_PER_DAY } from "../calendar/sexagenary";
+import type { SlotWindow } from "../calendar/windows";
 import { channelOfStem } from "../channels/channels";
 import { shuPoint } from "../channels/points";
 import {
@@ -18,12 +19,19 @@ import {
   stepPoints,
   type ChainStep,
 } from "./chain";
+import { guiGap, yanStepPoints, type GuiGapRule } from "./yan";
 
+/** `wholeChannel` is Yan Mingguang's closing step. */
 export type EbbFlowRule =
-  ({ readonly id: "chainStep" } & ChainStep) | { readonly id: "closed"; readonly fill: PointCode | null };
+  | ({ readonly id: "chainStep" | "wholeChannel" } & ChainStep)
+  | GuiGapRule
+  | { readonly id: "closed"; readonly fill: PointCode | null };
+
+const pointsOfStep = (step: ChainStep, { naJia }: School): OpenPoint[] =>
+  naJia === "yan" ? yanStepPoints(step) : stepPoints(step);
 
 const combinedDayStep = (doubleHour: number): ChainStep | null =>
-  stepAt(doubleHour + COMBINING_DISTANCE * HOURS_PER_DAY);
+  stepAt(doubleHour + COMBINING_DISTANCE * DOUBLE_HOURS_PER_DAY);
 
 /** The modern 1-4-2-5-3-0 order as ranks: well, river, spring, sea, stream. The "0" is never a closed hour. */
 const FILL_RANKS = [0, 3, 1, 4, 2];
@@ -34,13 +42,16 @@ function fillPoint(doubleHour: number): PointCode {
 }
 
 /** The fill is offered only where the combined day is closed too; elsewhere it would contradict Xu Feng. */
-export function ebbFlow(doubleHour: number): Verdict<EbbFlowRule> {
+export function ebbFlow(doubleHour: number, school: School): Verdict<EbbFlowRule> {
+  const isYan = school.naJia === "yan";
   const step = stepAt(doubleHour);
-  if (step) return { points: stepPoints(step), rule: { id: "chainStep", ...step } };
-  return {
-    points: [],
-    rule: { id: "closed", fill: combinedDayStep(doubleHour) ? null : fillPoint(doubleHour) },
-  };
+  if (step) {
+    const id = isYan && step.step === CLOSING_STEP ? "wholeChannel" : "chainStep";
+    return { points: pointsOfStep(step, school), rule: { id, ...step } };
+  }
+  const gap = isYan ? guiGap(doubleHour) : null;
+  const fills = !isYan && school.modernFill === "on" && !combinedDayStep(doubleHour);
+  return gap ?? { points: [], rule: { id: "closed", fill: fills ? fillPoint(doubleHour) : null } };
 }
 
 export interface ChainOpening {
@@ -57,18 +68,21 @@ export interface AdoptingStemsRule {
   readonly marked: number;
 }
 
-export function adoptingStems(moment: Moment): Verdict<AdoptingStemsRule> {
-  const doubleHour = slotOf(moment, DOUBLE_HOURS);
+/** `windows` are those of the double hours, and cover the chain's. */
+export function adoptingStems(
+  doubleHour: number,
+  windows: readonly SlotWindow[],
+  school: School,
+): Verdict<AdoptingStemsRule> {
   const chain = chainAt(doubleHour);
   const hours = range(CLOSING_STEP + 1).map((step) => hourOfStep(chain, step));
-  const windows = windowsOfSlots(moment, DOUBLE_HOURS, chain.firstHour, hours[CLOSING_STEP]);
   return {
-    points: ebbFlow(doubleHour).points,
+    points: ebbFlow(doubleHour, school).points,
     rule: {
       id: doubleHour < chain.firstHour ? "coming" : "onDuty",
       stem: chain.stem,
       openings: hours.map((hour, step) => ({
-        points: stepPoints({ stem: chain.stem, step }),
+        points: pointsOfStep({ stem: chain.stem, step }, school),
         window: windows.find(({ slot }) => slot === hour) ?? null,
       })),
       marked: hours.findIndex((hour) => hour >= doubleHour),

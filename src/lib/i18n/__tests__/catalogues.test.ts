@@ -1,6 +1,6 @@
 import { readdirSync, readFileSync } from "node:fs";
 import { LANGUAGES } from "@/constants/choices";
-import { i18n, speak } from "..";
+import { i18n, switchLanguage } from "..";
 import { CATALOGUES } from "../catalogues";
 import { formatIn } from "../format";
 
@@ -53,7 +53,7 @@ test("every key is used", () => {
 });
 
 test("Russian counts days in three forms", () => {
-  speak("ru");
+  switchLanguage("ru");
   expect([2, 5, 21].map((count) => i18n.t("finder.inDays", { count }))).toEqual([
     "через 2 дня",
     "через 5 дней",

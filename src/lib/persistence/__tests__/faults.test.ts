@@ -1,7 +1,7 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import * as fc from "fast-check";
 import { PAID_RECORD_LIMIT } from "@/constants/limits";
-import { currentUserData, isAllDataRead, replaceUserData } from "@/lib/hooks/userData";
+import { currentUserData, isAllDataRead, replaceUserData } from "@/lib/stores/userData";
 import { useBirths } from "@/lib/stores/births.store";
 import { useChannelNames } from "@/lib/stores/channelNames.store";
 import { useGroupOrders } from "@/lib/stores/groupOrder.store";
@@ -18,7 +18,7 @@ import {
   storedTexts,
   storeTexts,
 } from "@test/stand-ins/faultyStorage";
-import type { StoredStore } from "../createStoredStore";
+import type { PersistentStore } from "../createPersistentStore";
 
 type Key = keyof UserData;
 
@@ -28,7 +28,7 @@ const STORES = {
   birthRecords: useBirths,
   groupOrders: useGroupOrders,
   metronome: useTempo,
-} as Record<Key, StoredStore<unknown>>;
+} as Record<Key, PersistentStore<unknown>>;
 const KEYS = Object.keys(STORES) as Key[];
 /** Differs from the sample under every key. */
 const IMPORTED = largestData(2);

@@ -1,19 +1,19 @@
 import * as fc from "fast-check";
-import { PALETTES, THEME_COLORS, TONES, type Palette, type Scheme } from "@/constants/palette";
+import { PALETTES, THEME_COLORS, COLOUR_NAMES, type Palette, type Scheme } from "@/constants/palette";
 import { blend, contrastRatio } from "../contrast";
 import { resolvePalette } from "../resolvePalette";
 
 const SCHEMES: Scheme[] = ["light", "dark"];
-const ON_GROUNDS = TONES.filter((tone) => tone !== "onBrand" && tone !== "onHero");
+const ON_GROUNDS = COLOUR_NAMES.filter((colour) => colour !== "onBrand" && colour !== "onHero");
 
 /** Every text colour on every ground that the components put it on. */
 function textOnGrounds(palette: Palette): [name: string, text: string, ground: string][] {
   const { canvas, panel, wash, onHero, heroFrom, heroTo, brand, onBrand } = palette;
-  const tones = ON_GROUNDS.flatMap((tone) => {
-    const tints = [canvas, panel].map((ground) => blend(palette[tone], ground, 0.1));
+  const colours = ON_GROUNDS.flatMap((colour) => {
+    const tints = [canvas, panel].map((ground) => blend(palette[colour], ground, 0.1));
     return [
-      ...[canvas, panel, wash, ...tints].map((ground) => [tone, palette[tone], ground]),
-      ...tints.map((tint) => [`ink in a ${tone} notice`, palette.ink, tint]),
+      ...[canvas, panel, wash, ...tints].map((ground) => [colour, palette[colour], ground]),
+      ...tints.map((tint) => [`ink in a ${colour} notice`, palette.ink, tint]),
     ];
   });
   const hero = [heroFrom, blend(heroFrom, heroTo, 0.5), heroTo].flatMap((gradient) => {
@@ -21,7 +21,7 @@ function textOnGrounds(palette: Palette): [name: string, text: string, ground: s
     const buttonOnDisc = blend(onHero, disc, 0.1);
     return [gradient, disc, buttonOnDisc].map((ground) => ["onHero", onHero, ground]);
   });
-  return [...tones, ...hero, ["onBrand", onBrand, brand]] as [string, string, string][];
+  return [...colours, ...hero, ["onBrand", onBrand, brand]] as [string, string, string][];
 }
 
 const unreadable = (palette: Palette) =>

@@ -1,0 +1,72 @@
+import { memo, type ReactElement } from "react";
+import { Pressable, View } from "react-native";
+import { Label } from "@/components/ui/Label";
+import { Tag } from "@/components/ui/Tag";
+import type { ColourName } from "@/constants/palette";
+import { pointOf } from "@/lib/core/channels/points";
+import { useChannelLabel } from "@/lib/hooks/useChannelLabel";
+import { useT } from "@/lib/hooks/useT";
+import { openPoint } from "@/lib/navigation/openPoint";
+import type { PointCode } from "@/types/channel";
+
+interface PointRowProps {
+  code: PointCode;
+  /** What the point is for here, such as "Tonify" or "Source". */
+  tag?: string;
+  tagColour?: ColourName;
+  /** Stands in place of the point's rank and element, after the channel's name. */
+  detail?: string;
+  /** The card's main point. */
+  prominent?: boolean;
+  codeTestID?: string;
+}
+
+/** A point's code, names, channel, rank and element. Tapping it opens the point's page. */
+export const PointRow = memo(function PointRow({
+  code,
+  tag,
+  tagColour,
+  detail,
+  prominent,
+  codeTestID,
+}: PointRowProps): ReactElement {
+  const t = useT();
+  const labels = useChannelLabel();
+  const { channelId, roles, element, hanzi, pinyin } = pointOf(code);
+  const facts = detail ?? roles.slice(0, 1).map((role) => t(`terms.role.${role}`))[0];
+  return (
+    <Pressable
+      role="button"
+      className="min-h-11 flex-row items-center gap-2.5 active:opacity-70"
+      onPress={() => openPoint(code)}
+    >
+      <Label
+        variant={prominent ? "display" : "figure"}
+        testID={codeTestID}
+        maxFontSizeMultiplier={1.2}
+        className="min-w-20"
+      >
+        {labels.point(code)}
+      </Label>
+      <View className="flex-1 border-l border-divider pl-2.5">
+        <View className="flex-row flex-wrap items-center justify-between gap-x-2">
+          <Label variant="strong" className="shrink">
+            {pinyin} <Label hanzi>{hanzi}</Label>
+          </Label>
+          {tag !== undefined && <Tag label={tag} colour={tagColour} />}
+        </View>
+        <Label variant="caption" colour="inkSoft">
+          {[labels.name(channelId), facts].filter(Boolean).join(" · ")}
+          {element && detail === undefined && (
+            <>
+              {" · "}
+              <Label variant="captionStrong" colour={element}>
+                {t(`terms.element.${element}`)}
+              </Label>
+            </>
+          )}
+        </Label>
+      </View>
+    </Pressable>
+  );
+});

@@ -1,0 +1,46 @@
+/** The one place where a point is worded. */
+import { HAN_LANGUAGES } from "@/constants/choices";
+import { pointOf } from "@/lib/core/channels/points";
+import type { ChannelId, PointCode } from "@/types/channel";
+import type { Language } from "@/types/settings";
+
+export interface PointWords {
+  /** Under the channel's abbreviation, such as "LU7" or "Di4". No line breaks inside it. */
+  readonly code: string;
+  /** "Lièquē", or the name in the reader's characters. */
+  readonly name: string;
+  /** Shown where there is room: the characters beside pinyin, the kana in Japanese, nothing in Chinese. */
+  readonly gloss: string;
+  /** Readers of Chinese and Japanese know a point by its name. */
+  readonly nameLeads: boolean;
+  /** The code or the name: what comes first, and what stands alone where only one fits. */
+  readonly lead: string;
+  /** Both, in the reader's order: "LU7 Lièquē" or "列缺 LU7". */
+  readonly both: string;
+}
+
+const WORD_JOINER = "\u2060";
+/** Browsers and phones never break between these, but may at a hyphen, a space or a Han character. */
+const UNBREAKABLE = /^[\w\u00c0-\u04ff]*$/;
+
+function codeUnder(abbr: string, number: number): string {
+  // "M1" and point 1 must not read as "M11".
+  const code = /[\d０-９]$/.test(abbr) ? `${abbr}-${number}` : `${abbr}${number}`;
+  if (UNBREAKABLE.test(abbr)) return code;
+  return code
+    .replaceAll(" ", "\u00a0")
+    .replace(/[-/\u2e80-\u9fff\uac00-\ud7af\uff00-\uffef]/g, `$&${WORD_JOINER}`);
+}
+
+export function wordPoint(
+  id: PointCode,
+  language: Language,
+  abbrOf: (channel: ChannelId) => string,
+): PointWords {
+  const { channelId, number, hanzi, pinyin, kanji, kana } = pointOf(id);
+  const code = codeUnder(abbrOf(channelId), number);
+  const nameLeads = HAN_LANGUAGES.includes(language);
+  const [name, gloss] = language === "ja" ? [kanji, kana] : nameLeads ? [hanzi, ""] : [pinyin, hanzi];
+  const [lead, second] = nameLeads ? [name, code] : [code, name];
+  return { code, name, gloss, nameLeads, lead, both: `${lead} ${second}` };
+}

@@ -1,0 +1,52 @@
+import { useMemo } from "react";
+import { momentAt } from "@/lib/core/calendar/moment";
+import { epochDayAt } from "@/lib/core/calendar/zones";
+import { basisIn } from "@/lib/core/school";
+import { dateWindow, isWithin, type DayRange } from "@/lib/edition";
+import { useClock } from "./clock.store";
+import { useSelection } from "./selection.store";
+import { useSetting } from "@/lib/stores/settings.store";
+import type { Moment, TimeBasis } from "@/types/calendar";
+
+/** The chosen place's zone, or else the device's. */
+export function useTimeZone(): string {
+  const deviceZone = useClock((clock) => clock.deviceZone);
+  return useSetting("timeZone") ?? deviceZone;
+}
+
+export function useTimeBasis(): TimeBasis {
+  const timeZone = useTimeZone();
+  const mode = useSetting("timeMode");
+  const longitude = useSetting("longitude");
+  const summerTime = useSetting("summerTime");
+  return useMemo(
+    () => basisIn({ summerTime }, { timeZone, mode, longitude }),
+    [summerTime, timeZone, mode, longitude],
+  );
+}
+
+/** Today's civil date, as days since 1970-01-01. Changes only at midnight. */
+export function useToday(): number {
+  const timeZone = useTimeZone();
+  return useClock(({ nowMs }) => epochDayAt(timeZone, nowMs));
+}
+
+export function useDateWindow(): DayRange {
+  const today = useToday();
+  return useMemo(() => dateWindow(today), [today]);
+}
+
+export interface ShownMoment {
+  readonly moment: Moment;
+  readonly isNow: boolean;
+}
+
+/** The moment that every method receives. A selection that the window has moved past gives way to now. */
+export function useMoment(): ShownMoment {
+  const basis = useTimeBasis();
+  const window = useDateWindow();
+  const selectedMs = useSelection((selection) => selection.selectedMs);
+  const isNow = selectedMs === null || !isWithin(window, epochDayAt(basis.timeZone, selectedMs));
+  const instantMs = useClock(({ nowMs }) => (isNow ? nowMs : selectedMs));
+  return useMemo(() => ({ moment: momentAt(instantMs, basis), isNow }), [instantMs, basis, isNow]);
+}

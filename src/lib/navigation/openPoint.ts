@@ -1,0 +1,6 @@
+import { router } from "expo-router";
+import type { PointCode } from "@/types/channel";
+
+export function openPoint(code: PointCode): void {
+  router.push({ pathname: "/finder", params: { point: code } });
+}
