@@ -1,8 +1,6 @@
-import { memo, type ReactElement } from "react";
+import type { ReactElement } from "react";
 import { Pressable } from "react-native";
-import { Footnote } from "@/components/ui/Footnote";
 import { Label } from "@/components/ui/Label";
-import { pointOf } from "@/lib/core/channels/points";
 import { useChannelLabel } from "@/lib/hooks/useChannelLabel";
 import { openPoint } from "@/lib/navigation/openPoint";
 import type { PointCode } from "@/types/channel";
@@ -14,26 +12,24 @@ interface PointCellProps {
 }
 
 /** A lesser point, two to a row. */
-export const PointCell = memo(function PointCell({
-  code,
-  caption,
-  codeTestID,
-}: PointCellProps): ReactElement {
-  const labels = useChannelLabel();
-  const { pinyin, hanzi } = pointOf(code);
+export function PointCell({ code, caption, codeTestID }: PointCellProps): ReactElement {
+  const words = useChannelLabel().words(code);
   return (
     <Pressable
       role="button"
       className="min-h-11 w-1/2 justify-center py-0.5 pr-1.5 active:opacity-70"
       onPress={() => openPoint(code)}
     >
-      <Label variant="caption">
-        <Label variant="title" testID={codeTestID}>
-          {labels.point(code)}
+      <Label variant={words.nameLeads ? "title" : "caption"} hanzi={words.nameLeads}>
+        {words.nameLeads && `${words.name} `}
+        <Label variant={words.nameLeads ? "caption" : "title"} testID={codeTestID}>
+          {words.code}
         </Label>
-        {` ${pinyin}`}
+        {!words.nameLeads && ` ${words.name}`}
       </Label>
-      <Footnote>{`${hanzi} · ${caption}`}</Footnote>
+      <Label variant="caption" colour="inkSoft">
+        {words.nameLeads ? caption : `${words.gloss} · ${caption}`}
+      </Label>
     </Pressable>
   );
-});
+}

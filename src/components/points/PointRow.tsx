@@ -1,4 +1,4 @@
-import { memo, type ReactElement } from "react";
+import type { ReactElement } from "react";
 import { Pressable, View } from "react-native";
 import { Label } from "@/components/ui/Label";
 import { Tag } from "@/components/ui/Tag";
@@ -22,7 +22,7 @@ interface PointRowProps {
 }
 
 /** A point's code, names, channel, rank and element. Tapping it opens the point's page. */
-export const PointRow = memo(function PointRow({
+export function PointRow({
   code,
   tag,
   tagColour,
@@ -32,8 +32,17 @@ export const PointRow = memo(function PointRow({
 }: PointRowProps): ReactElement {
   const t = useT();
   const labels = useChannelLabel();
-  const { channelId, roles, element, hanzi, pinyin } = pointOf(code);
+  const words = labels.words(code);
+  const { channelId, roles, element } = pointOf(code);
   const facts = detail ?? roles.slice(0, 1).map((role) => t(`terms.role.${role}`))[0];
+  const names = (
+    <Label variant={words.nameLeads ? "caption" : "body"} hanzi={!words.nameLeads} className="shrink">
+      <Label variant="strong" testID={words.nameLeads ? codeTestID : undefined}>
+        {words.nameLeads ? words.code : words.name}
+      </Label>
+      {words.gloss && ` ${words.gloss}`}
+    </Label>
+  );
   return (
     <Pressable
       role="button"
@@ -42,19 +51,22 @@ export const PointRow = memo(function PointRow({
     >
       <Label
         variant={prominent ? "display" : "figure"}
-        testID={codeTestID}
+        hanzi={words.nameLeads}
+        testID={words.nameLeads ? undefined : codeTestID}
         maxFontSizeMultiplier={1.2}
-        className="min-w-20"
+        className={words.nameLeads ? "min-w-16" : "min-w-20"}
       >
-        {labels.point(code)}
+        {words.lead}
       </Label>
       <View className="flex-1 border-l border-divider pl-2.5">
-        <View className="flex-row flex-wrap items-center justify-between gap-x-2">
-          <Label variant="strong" className="shrink">
-            {pinyin} <Label hanzi>{hanzi}</Label>
-          </Label>
-          {tag !== undefined && <Tag label={tag} colour={tagColour} />}
-        </View>
+        {tag === undefined ? (
+          names
+        ) : (
+          <View className="flex-row flex-wrap items-center justify-between gap-x-2">
+            {names}
+            <Tag label={tag} colour={tagColour} />
+          </View>
+        )}
         <Label variant="caption" colour="inkSoft">
           {[labels.name(channelId), facts].filter(Boolean).join(" · ")}
           {element && detail === undefined && (
@@ -69,4 +81,4 @@ export const PointRow = memo(function PointRow({
       </View>
     </Pressable>
   );
-});
+}
