@@ -1,8 +1,16 @@
 import ArrowUpDown from "lucide-react-native/icons/arrow-up-down";
-import { useDeferredValue, type ReactElement, type ReactNode } from "react";
-import { useWindowDimensions, type ScrollView } from "react-native";
+import {
+  useDeferredValue,
+  useImperativeHandle,
+  useRef,
+  type ReactElement,
+  type ReactNode,
+  type Ref,
+} from "react";
+import { useWindowDimensions, View, type ScrollView } from "react-native";
 import Animated, { useAnimatedRef } from "react-native-reanimated";
 import { MenuRow } from "@/components/ui/MenuRow";
+import { CARD_GAP } from "@/constants/scales";
 import { isLocked } from "@/lib/edition";
 import { useT } from "@/lib/hooks/useT";
 import { useGroupOrder } from "@/lib/stores/groupOrder.store";
@@ -18,6 +26,14 @@ export interface Group {
   /** Names the group in the Arrange view and to screen readers. The content shows its own heading. */
   readonly title: string;
   readonly content: ReactNode;
+  /** Roughly how tall the content is, until it has been drawn. */
+  readonly estimatedHeight?: number;
+}
+
+export interface GroupsHandle {
+  /** Brings a group to the top of the screen. */
+  readonly scrollTo: (groupId: string) => void;
+  readonly scrollToTop: () => void;
 }
 
 interface ReorderableGroupsProps {
@@ -26,6 +42,7 @@ interface ReorderableGroupsProps {
   groups: readonly Group[];
   /** Scrolls with the groups, above them. */
   header?: ReactNode;
+  ref?: Ref<GroupsHandle>;
 }
 
 const NO_GROUPS: readonly Group[] = [];
@@ -33,7 +50,7 @@ const NO_GROUPS: readonly Group[] = [];
 const HEIGHT_PER_GROUP = 280;
 
 /** A screen's scroller, its groups in the user's order, and the way to the Arrange view. */
-export function ReorderableGroups({ screen, groups, header }: ReorderableGroupsProps): ReactElement {
+export function ReorderableGroups({ screen, groups, header, ref }: ReorderableGroupsProps): ReactElement {
   const t = useT();
   const scroller = useAnimatedRef<ScrollView>();
   const order = useGroupOrder(
@@ -41,13 +58,24 @@ export function ReorderableGroups({ screen, groups, header }: ReorderableGroupsP
     groups.map(({ id }) => id),
   );
 
+  const views = useRef<Record<string, View | null>>({});
+  useImperativeHandle(ref, () => ({
+    scrollToTop: () => scroller.current?.scrollTo({ y: 0 }),
+    scrollTo: (id) =>
+      views.current[id]?.measureLayout(scroller.current?.getInnerViewNode(), (_, top) =>
+        scroller.current?.scrollTo({ y: top - CARD_GAP }),
+      ),
+  }));
+
   // Groups below the fold follow in a second pass, so that the top of the screen paints sooner.
   const inView = Math.floor(useWindowDimensions().height / HEIGHT_PER_GROUP);
   const lagging = useDeferredValue(groups, NO_GROUPS);
   const contents = new Map(
     order.map((id, index) => [
       id,
-      (index < inView ? groups : lagging).find((group) => group.id === id)?.content,
+      <View key={id} ref={(view) => void (views.current[id] = view)}>
+        {(index < inView ? groups : lagging).find((group) => group.id === id)?.content}
+      </View>,
     ]),
   );
 
