@@ -1,6 +1,22 @@
 import { create } from "zustand";
+import type { SlotMethodId } from "@/lib/core/methods/slotMethods";
+import type { Reading, TimeWindow } from "@/types/calendar";
+import type { PointCode } from "@/types/channel";
 
-interface SelectionState {
+export interface BookedPoint {
+  readonly method: SlotMethodId;
+  readonly code: PointCode;
+}
+
+/** How the user came to a moment. Any other selection forgets it. */
+export interface Arrival {
+  /** A window picked on another screen, with the points that it was picked for. */
+  readonly picked?: { readonly window: TimeWindow; readonly points: readonly BookedPoint[] };
+  /** The clock time asked for, if the clocks left it out. */
+  readonly skipped?: Reading | null;
+}
+
+interface SelectionState extends Arrival {
   /** Null follows the clock. Never stored: the app always opens on now. */
   readonly selectedMs: number | null;
 }
@@ -9,5 +25,5 @@ interface SelectionState {
 export const useSelection = create<SelectionState>(() => ({ selectedMs: null }));
 
 export function showNow(): void {
-  useSelection.setState({ selectedMs: null });
+  useSelection.setState({ selectedMs: null }, true);
 }

@@ -1,19 +1,27 @@
 import { momentAtWallClock } from "@/lib/core/calendar/moment";
+import { holds } from "@/lib/core/calendar/steps";
 import { MS_PER_DAY } from "@/lib/core/calendar/units";
 import { epochDayAt } from "@/lib/core/calendar/zones";
 import { dateWindow } from "@/lib/edition";
-import { useClock } from "./clock.store";
 import type { TimeBasis, TimeWindow } from "@/types/calendar";
+import { useClock } from "./clock.store";
+import type { BookedPoint } from "./selection.store";
 import { selectMoment } from "./selectMoment";
 
-/**
- * Shows a window on Daily, and tells whether it did: the present if the window holds it, otherwise
- * its first minute that the edition allows.
- */
-export function showWindow({ startMs, endMs }: TimeWindow, basis: TimeBasis): boolean {
+/** The present if the window holds it, otherwise its first minute that the edition allows. */
+export function entryInto(window: TimeWindow, basis: TimeBasis): number {
   const { nowMs } = useClock.getState();
-  if (nowMs >= startMs && nowMs < endMs) return selectMoment(nowMs);
+  if (holds(window, nowMs)) return nowMs;
   const { firstDay } = dateWindow(epochDayAt(basis.timeZone, nowMs));
   const earliestMs = momentAtWallClock(firstDay * MS_PER_DAY, basis).instantMs;
-  return selectMoment(earliestMs < endMs ? Math.max(startMs, earliestMs) : startMs);
+  return earliestMs < window.endMs ? Math.max(window.startMs, earliestMs) : window.startMs;
+}
+
+/** Selects a window, and tells whether it did. Daily then shows "Open now", with the booked points marked. */
+export function showWindow(
+  window: TimeWindow,
+  basis: TimeBasis,
+  booked: readonly BookedPoint[] = [],
+): boolean {
+  return selectMoment(entryInto(window, basis), basis.timeZone, { picked: { window, points: booked } });
 }

@@ -1,0 +1,18 @@
+import { SLOT_METHOD_IDS, type SlotMethodId } from "@/lib/core/methods/slotMethods";
+import { isMethodLocked } from "@/lib/edition";
+import { useHiddenGroups } from "@/lib/stores/groupOrder.store";
+
+/** The id under which a method's group on Daily is stored. */
+export type GroupOfMethod<Method> = Exclude<Method, "ebbFlow"> | "ziWuLiuZhu";
+
+export function groupOfMethod(method: SlotMethodId): GroupOfMethod<SlotMethodId> {
+  return method === "ebbFlow" ? "ziWuLiuZhu" : method;
+}
+
+/** The slot methods that are neither locked nor hidden on Daily, in their default order. */
+export function useShownMethods(): SlotMethodId[] {
+  const hidden = useHiddenGroups("daily");
+  return SLOT_METHOD_IDS.filter(
+    (method) => !isMethodLocked(method) && !hidden.includes(groupOfMethod(method)),
+  );
+}
