@@ -1,8 +1,8 @@
 /** BaZi's fixed vocabularies, each in its customary order. */
 
-export const POSITIONS = ["year", "month", "day", "hour"] as const;
+export const PILLAR_UNITS = ["year", "month", "day", "hour"] as const;
 
-export const SLOTS = ["A", "B"] as const;
+export const SIDES = ["A", "B"] as const;
 
 /** Two for each step of the generating order from the day master: the same polarity, then the opposite. */
 export const TEN_GODS = [

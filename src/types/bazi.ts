@@ -1,9 +1,9 @@
-import type { POSITIONS, SLOTS, TEN_GODS } from "../constants/bazi";
+import type { PILLAR_UNITS, SIDES, TEN_GODS } from "../constants/bazi";
 import type { BirthData } from "./birth";
 import type { Pillar } from "./calendar";
 
-export type Position = (typeof POSITIONS)[number];
-export type SlotId = (typeof SLOTS)[number];
+export type PillarUnit = (typeof PILLAR_UNITS)[number];
+export type SideId = (typeof SIDES)[number];
 export type TenGod = (typeof TEN_GODS)[number];
 
 export interface HiddenStem {
@@ -20,10 +20,10 @@ export interface ChartPillar extends Pillar {
 }
 
 /**
- * The pillars that each position may hold. That is one, unless the time is unknown: then the hour has
+ * The pillars that each unit may hold. That is one, unless the time is unknown: then the hour has
  * none, and on the day of a term the month (and at the start of spring the year) has two, the earlier first.
  */
-export interface Chart {
+export interface ChartPillars {
   readonly year: readonly ChartPillar[];
   readonly month: readonly ChartPillar[];
   readonly day: readonly [ChartPillar];
@@ -31,12 +31,12 @@ export interface Chart {
 }
 
 export interface PlacedPillar {
-  readonly slot: SlotId;
-  readonly position: Position;
+  readonly side: SideId;
+  readonly unit: PillarUnit;
   readonly pillar: ChartPillar;
 }
 
-export type SlotSource =
+export type SideSource =
   | { readonly kind: "record"; readonly id: string }
   | { readonly kind: "entered"; readonly birth: BirthData }
   | { readonly kind: "now" };

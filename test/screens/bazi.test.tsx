@@ -1,18 +1,18 @@
 import { act, fireEvent, screen } from "expo-router/testing-library";
-import { clearSlot, fillSlot } from "@/lib/stores/slots.store";
+import { clearSide, fillSide } from "@/lib/stores/chartSides.store";
 import { device } from "@test/stand-ins/device";
 import { renderApp } from "./renderApp";
 
 function enter(date: string, time: string | null, timeZone = "Europe/Berlin", secondOccurrence = false) {
-  fillSlot("A", { kind: "entered", birth: { date, time, timeZone, longitude: null, secondOccurrence } });
+  fillSide("A", { kind: "entered", birth: { date, time, timeZone, longitude: null, secondOccurrence } });
 }
 
 beforeEach(() => {
-  clearSlot("A");
-  clearSlot("B");
+  clearSide("A");
+  clearSide("B");
 });
 
-test("a slot on now follows the clock into the next double hour", async () => {
+test("a side on now follows the clock into the next double hour", async () => {
   await renderApp("/bazi", "2027-03-10T09:59:00Z");
   fireEvent.press(screen.getByTestId("fill-B-now"));
   expect(screen.getByLabelText(/^B: Hour\. Ding-Si.*In doubt/)).toBeTruthy();
@@ -20,7 +20,7 @@ test("a slot on now follows the clock into the next double hour", async () => {
   expect(screen.getByLabelText(/^B: Hour\. Wu-Wu/)).toBeTruthy();
 });
 
-test("a double tap in the slot's sheet stays on the charts", async () => {
+test("a double tap in the side's sheet stays on the charts", async () => {
   const app = await renderApp("/");
   fireEvent.press(screen.getByTestId("tab-bazi"));
   fireEvent.press(await screen.findByTestId("slot-A"));

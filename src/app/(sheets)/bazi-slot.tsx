@@ -1,11 +1,11 @@
 import { Redirect, useLocalSearchParams } from "expo-router";
 import type { ReactElement } from "react";
-import { SlotSheet } from "@/components/bazi/SlotSheet";
-import { SLOTS } from "@/constants/bazi";
+import { SideSheet } from "@/components/bazi/SideSheet";
+import { SIDES } from "@/constants/bazi";
 
-export default function SlotRoute(): ReactElement {
-  const { slot, view } = useLocalSearchParams();
-  const id = SLOTS.find((known) => known === slot);
+export default function SideRoute(): ReactElement {
+  const { slot: side, view } = useLocalSearchParams();
+  const id = SIDES.find((known) => known === side);
   if (!id) return <Redirect href="/bazi" />;
-  return <SlotSheet key={id} id={id} firstView={view === "record" ? "record" : "date"} />;
+  return <SideSheet key={id} id={id} firstView={view === "record" ? "record" : "date"} />;
 }

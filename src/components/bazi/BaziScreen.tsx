@@ -4,13 +4,13 @@ import { ScreenFrame } from "@/components/shell/ScreenFrame";
 import { Button } from "@/components/ui/Button";
 import { useLaggingWhileHidden } from "@/lib/hooks/useLaggingWhileHidden";
 import { useT } from "@/lib/hooks/useT";
-import { swapSlots } from "@/lib/stores/slots.store";
+import { swapSides } from "@/lib/stores/chartSides.store";
 import { ChartPair } from "./ChartPair";
 import { DaySchoolCard } from "./DaySchoolCard";
 import { Extras } from "./extras/Extras";
-import { useFilledSlot, type FilledSlot } from "./useFilledSlot";
+import { useFilledSide, type FilledSide } from "./useFilledSide";
 
-const Charts = memo(function Charts({ filled }: { filled: readonly FilledSlot[] }): ReactElement {
+const Charts = memo(function Charts({ filled }: { filled: readonly FilledSide[] }): ReactElement {
   const t = useT();
   return (
     <ScreenFrame
@@ -24,7 +24,7 @@ const Charts = memo(function Charts({ filled }: { filled: readonly FilledSlot[] 
           testID="swap"
           label={t("bazi.swap")}
           disabled={filled.length === 0}
-          onPress={swapSlots}
+          onPress={swapSides}
         />
       }
     >
@@ -36,7 +36,7 @@ const Charts = memo(function Charts({ filled }: { filled: readonly FilledSlot[] 
 });
 
 export function BaziScreen(): ReactElement {
-  const [a, b] = [useFilledSlot("A"), useFilledSlot("B")];
-  const filled = useMemo(() => [a, b].filter((slot) => slot !== null), [a, b]);
+  const [a, b] = [useFilledSide("A"), useFilledSide("B")];
+  const filled = useMemo(() => [a, b].filter((side) => side !== null), [a, b]);
   return <Charts filled={useLaggingWhileHidden(filled)} />;
 }

@@ -7,17 +7,17 @@ import { withSeconds } from "@/lib/core/calendar/solarSum";
 import { offsetName } from "@/lib/core/calendar/zones";
 import { useFormat } from "@/lib/hooks/useFormat";
 import { useT } from "@/lib/hooks/useT";
-import { setSlotMode } from "@/lib/stores/slots.store";
+import { setSideMode } from "@/lib/stores/chartSides.store";
 import type { Moment } from "@/types/calendar";
 import { SaveAsRecord } from "./SaveAsRecord";
-import type { FilledSlot } from "./useFilledSlot";
+import type { FilledSide } from "./useFilledSide";
 import { pillarName } from "./wording";
 
 /** What a chart was calculated from, under its Clock/Solar chip. */
-export const ChartBasis = memo(function ChartBasis({ slot }: { slot: FilledSlot }): ReactElement {
+export const ChartBasis = memo(function ChartBasis({ side }: { side: FilledSide }): ReactElement {
   const t = useT();
   const format = useFormat();
-  const { id, source, casting, mode, school } = slot;
+  const { id, source, chart, mode, school } = side;
 
   function timeUsed({ clock, effective, solar, basis }: Moment): string {
     if (solar === null || basis.longitude === null) {
@@ -31,28 +31,26 @@ export const ChartBasis = memo(function ChartBasis({ slot }: { slot: FilledSlot 
     });
   }
 
-  const moments = casting.timed ? [casting.moment] : [casting.first, casting.last];
+  const moments = chart.timed ? [chart.moment] : [chart.first, chart.last];
   // A set, because a whole day has two offsets only if the clocks changed on it.
   const lines = new Set([
-    casting.timed ? timeUsed(casting.moment) : t("bazi.basis.dateOnly"),
+    chart.timed ? timeUsed(chart.moment) : t("bazi.basis.dateOnly"),
     format.zone(moments[0].basis.timeZone),
     ...moments.map(({ summerTime, offsetMs }) =>
       t(summerTime ? "bazi.basis.summer" : "bazi.basis.standard", { offset: offsetName(offsetMs) }),
     ),
     t(`bazi.basis.${school}`),
-    ...(!casting.timed && casting.lateDay
-      ? [t("bazi.note.lateDay", { pillar: pillarName(casting.lateDay) })]
-      : []),
+    ...(!chart.timed && chart.lateDay ? [t("bazi.note.lateDay", { pillar: pillarName(chart.lateDay) })] : []),
   ]);
 
   return (
-    <View testID={`basis-${id}`} className={`items-start px-2 pb-2.5 ${casting.timed ? "" : "pt-2.5"}`}>
-      {casting.timed && (
+    <View testID={`basis-${id}`} className={`items-start px-2 pb-2.5 ${chart.timed ? "" : "pt-2.5"}`}>
+      {chart.timed && (
         <TimeModeChip
           mode={mode}
           owner={id}
           testID={`mode-${id}`}
-          onSwitch={(other) => setSlotMode(id, other)}
+          onSwitch={(other) => setSideMode(id, other)}
         />
       )}
       {[...lines].map((line, index) => (

@@ -4,17 +4,17 @@ import { useShallow } from "zustand/react/shallow";
 import { Card } from "@/components/ui/Card";
 import { Footnote } from "@/components/ui/Footnote";
 import { Spotlight } from "@/components/ui/Spotlight";
-import { SLOTS, TEN_GODS } from "@/constants/bazi";
+import { SIDES, TEN_GODS } from "@/constants/bazi";
 import { useT } from "@/lib/hooks/useT";
-import { useSlots } from "@/lib/stores/slots.store";
-import type { Position } from "@/types/bazi";
+import { useSides } from "@/lib/stores/chartSides.store";
+import type { PillarUnit } from "@/types/bazi";
 import { ChartBasis } from "./ChartBasis";
 import { ChartNotices } from "./ChartNotices";
-import { EmptySlot } from "./EmptySlot";
+import { EmptySide } from "./EmptySide";
 import { gridLayoutFor, rowHeight } from "./gridLayout";
 import { PillarColumn } from "./PillarColumn";
-import { SlotHeading } from "./SlotHeading";
-import type { FilledSlot } from "./useFilledSlot";
+import { SideHeading } from "./SideHeading";
+import type { FilledSide } from "./useFilledSide";
 
 /** The abbreviations of the ten gods, in the languages that need any. */
 function GodKey(): ReactElement | null {
@@ -27,46 +27,46 @@ function GodKey(): ReactElement | null {
 }
 
 /** Charts A and B in two columns, year against year, and what must be known to trust them. */
-export function ChartPair({ filled }: { filled: readonly FilledSlot[] }): ReactElement {
+export function ChartPair({ filled }: { filled: readonly FilledSide[] }): ReactElement {
   const t = useT();
   const { width, height } = useWindowDimensions();
   const layout = useMemo(() => gridLayoutFor(width, height), [width, height]);
-  const tallest = (position: Position): number =>
-    Math.max(...filled.map(({ casting }) => rowHeight(layout, casting.chart[position])));
+  const tallest = (unit: PillarUnit): number =>
+    Math.max(...filled.map(({ chart }) => rowHeight(layout, chart.pillars[unit])));
   const rowHeights = {
     year: tallest("year"),
     month: tallest("month"),
     day: tallest("day"),
     hour: tallest("hour"),
   };
-  const keys = useSlots(useShallow((slots) => SLOTS.map((id) => slots[id].key)));
-  const columns = SLOTS.map((id) => ({ id, slot: filled.find((slot) => slot.id === id) ?? null }));
+  const keys = useSides(useShallow((sides) => SIDES.map((id) => sides[id].key)));
+  const columns = SIDES.map((id) => ({ id, side: filled.find((side) => side.id === id) ?? null }));
 
   return (
     <>
       <Card flush testID="charts">
         <Spotlight flush className="flex-row">
           {columns.map((column) => (
-            <SlotHeading key={column.id} {...column} />
+            <SideHeading key={column.id} {...column} />
           ))}
         </Spotlight>
         <View className="flex-row gap-px bg-divider">
-          {columns.map(({ id, slot }, column) => (
+          {columns.map(({ id, side }, column) => (
             <View key={keys[column]} testID={`chart-${id}`} className="flex-1 bg-panel">
-              {slot ? (
+              {side ? (
                 <>
-                  <PillarColumn slot={slot} layout={layout} {...rowHeights} />
-                  <ChartBasis slot={slot} />
+                  <PillarColumn side={side} layout={layout} {...rowHeights} />
+                  <ChartBasis side={side} />
                 </>
               ) : (
-                <EmptySlot id={id} />
+                <EmptySide id={id} />
               )}
             </View>
           ))}
         </View>
       </Card>
-      {filled.map((slot) => (
-        <ChartNotices key={slot.id} slot={slot} />
+      {filled.map((side) => (
+        <ChartNotices key={side.id} side={side} />
       ))}
       {filled.length > 0 && (
         <View className="gap-1.5">

@@ -4,53 +4,53 @@ import { memo, type ReactElement } from "react";
 import { Pressable, View } from "react-native";
 import { Footnote } from "@/components/ui/Footnote";
 import { Glyph } from "@/components/ui/Glyph";
-import { POSITIONS } from "@/constants/bazi";
-import { isInDoubt } from "@/lib/core/bazi/casting";
+import { PILLAR_UNITS } from "@/constants/bazi";
+import { isInDoubt } from "@/lib/core/bazi/datedChart";
 import { useT } from "@/lib/hooks/useT";
-import type { Position } from "@/types/bazi";
+import type { PillarUnit } from "@/types/bazi";
 import type { GridLayout } from "./gridLayout";
 import { PillarFigure } from "./PillarFigure";
-import type { FilledSlot } from "./useFilledSlot";
+import type { FilledSide } from "./useFilledSide";
 import { spokenPillar } from "./wording";
 
-/** Each position takes the height of its row, which both charts share so that they line up. */
-interface PillarColumnProps extends Record<Position, number> {
-  slot: FilledSlot;
+/** Each unit takes the height of its row, which both charts share so that they line up. */
+interface PillarColumnProps extends Record<PillarUnit, number> {
+  side: FilledSide;
   layout: GridLayout;
 }
 
 /** One chart, from year to hour. */
 export const PillarColumn = memo(function PillarColumn({
-  slot: { id, casting },
+  side: { id, chart },
   layout,
   ...rowHeights
 }: PillarColumnProps): ReactElement {
   const t = useT();
   return (
-    <View role="group" aria-label={t("bazi.slot.title", { slot: id })}>
-      {POSITIONS.map((position) => {
-        const pillars = casting.chart[position];
-        const inDoubt = isInDoubt(casting, position);
-        const title = t(`terms.pillar.${position}`);
+    <View role="group" aria-label={t("bazi.side.title", { side: id })}>
+      {PILLAR_UNITS.map((unit) => {
+        const pillars = chart.pillars[unit];
+        const inDoubt = isInDoubt(chart, unit);
+        const title = t(`terms.pillar.${unit}`);
         return (
           <View
-            key={position}
-            testID={`pillar-${id}-${position}`}
+            key={unit}
+            testID={`pillar-${id}-${unit}`}
             className={`border-b border-divider ${inDoubt ? "bg-caution/5" : "bg-transparent"}`}
-            style={{ height: rowHeights[position] }}
+            style={{ height: rowHeights[unit] }}
           >
             {pillars.map((pillar, choice) => (
               <Pressable
                 key={choice}
                 role="button"
                 aria-label={[
-                  t("bazi.slot.named", { slot: id, text: title }),
+                  t("bazi.side.named", { side: id, text: title }),
                   spokenPillar(t, pillar),
                   ...(inDoubt ? [t("bazi.inDoubt")] : []),
                 ].join(". ")}
                 className="grow active:opacity-70"
                 onPress={() =>
-                  router.navigate({ pathname: "/bazi-pillar", params: { slot: id, position, choice } })
+                  router.navigate({ pathname: "/bazi-pillar", params: { slot: id, position: unit, choice } })
                 }
               >
                 <PillarFigure

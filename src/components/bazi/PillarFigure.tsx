@@ -15,7 +15,7 @@ interface PillarFigureProps {
   inDoubt: boolean;
 }
 
-/** Room for the longest name of a position, in font sizes. */
+/** Room for the longest name of a unit, in font sizes. */
 const TITLE_EMS = 4;
 /** Room for one hidden stem and its abbreviated god, when three share a line. */
 const SHARED_STEP = 36;

@@ -10,11 +10,11 @@ import { pillarPinyin } from "@/lib/core/calendar/sexagenary";
 import { channelOfBranch, channelOfStem } from "@/lib/core/channels/channels";
 import { useChannelLabel } from "@/lib/hooks/useChannelLabel";
 import { useT } from "@/lib/hooks/useT";
-import type { Position, SlotId } from "@/types/bazi";
+import type { PillarUnit, SideId } from "@/types/bazi";
 import type { ChannelId } from "@/types/channel";
 import { SignTile } from "./SignTile";
-import { useFilledSlot } from "./useFilledSlot";
-import { natureOf, signOf, slotName, type Sign } from "./wording";
+import { useFilledSide } from "./useFilledSide";
+import { natureOf, signOf, sideName, type Sign } from "./wording";
 
 const SECTIONS = ["stem", "branch", "hidden", "naYin", "stage", "void"] as const;
 
@@ -42,21 +42,21 @@ function PillarDetail({ hanzi, colour, title, lines }: Fact): ReactElement {
 }
 
 interface PillarSheetProps {
-  id: SlotId;
-  position: Position;
-  /** Which of an undecided position's two pillars. */
+  id: SideId;
+  unit: PillarUnit;
+  /** Which of an undecided unit's two pillars. */
   choice: number;
 }
 
 /** Everything that is read from one pillar, in full words. */
-export function PillarSheet({ id, position, choice }: PillarSheetProps): ReactElement {
+export function PillarSheet({ id, unit, choice }: PillarSheetProps): ReactElement {
   const t = useT();
   const channels = useChannelLabel();
-  const slot = useFilledSlot(id);
-  const pillar = slot?.casting.chart[position][choice];
-  if (!slot || !pillar) return <Redirect href="/bazi" />;
+  const side = useFilledSide(id);
+  const pillar = side?.chart.pillars[unit][choice];
+  if (!side || !pillar) return <Redirect href="/bazi" />;
 
-  const [day] = slot.casting.chart.day;
+  const [day] = side.chart.pillars.day;
   const naYin = naYinOf(pillar);
   const stage = lifeStageOf(day.stem, pillar.branch);
   const voids = voidBranchesOf(day);
@@ -105,8 +105,8 @@ export function PillarSheet({ id, position, choice }: PillarSheetProps): ReactEl
   };
 
   return (
-    <RouteSheet testID="pillar-sheet" title={`${t(`terms.pillar.${position}`)} · ${pillarPinyin(pillar)}`}>
-      <Label colour="inkSoft">{t("bazi.slot.named", { slot: id, text: slotName(t, slot) })}</Label>
+    <RouteSheet testID="pillar-sheet" title={`${t(`terms.pillar.${unit}`)} · ${pillarPinyin(pillar)}`}>
+      <Label colour="inkSoft">{t("bazi.side.named", { side: id, text: sideName(t, side) })}</Label>
       {SECTIONS.map((section) => (
         <View key={section} className="gap-2">
           <GroupHeading minor title={t(`bazi.pillar.${section}`)} />

@@ -7,14 +7,14 @@ import { epochDayAt } from "@/lib/core/calendar/zones";
 import { useT } from "@/lib/hooks/useT";
 import { useBirths } from "@/lib/stores/births.store";
 import { useClock } from "@/lib/moment/clock.store";
-import { fillSlot } from "@/lib/stores/slots.store";
-import type { SlotId } from "@/types/bazi";
+import { fillSide } from "@/lib/stores/chartSides.store";
+import type { SideId } from "@/types/bazi";
 import type { BirthData } from "@/types/birth";
 
 const FIELDS = ["date", "time", "longitude", "timeZone", "secondOccurrence"] as const;
 
-/** Opens a new record with an entered date, unless that lies ahead. Once it is saved, the slot follows it. */
-export function SaveAsRecord({ id, birth }: { id: SlotId; birth: BirthData }): ReactElement | null {
+/** Opens a new record with an entered date, unless that lies ahead. Once it is saved, the side follows it. */
+export function SaveAsRecord({ id, birth }: { id: SideId; birth: BirthData }): ReactElement | null {
   const t = useT();
   const isPast = useClock(({ nowMs }) => epochDayOf(birth.date) <= epochDayAt(birth.timeZone, nowMs));
 
@@ -23,7 +23,7 @@ export function SaveAsRecord({ id, birth }: { id: SlotId; birth: BirthData }): R
       useBirths.subscribe(({ value }, before) => {
         const added = before.loaded && value.length === before.value.length + 1 ? value.at(-1) : undefined;
         if (added && FIELDS.every((field) => added[field] === birth[field])) {
-          fillSlot(id, { kind: "record", id: added.id });
+          fillSide(id, { kind: "record", id: added.id });
         }
       }),
     [id, birth],
@@ -36,8 +36,8 @@ export function SaveAsRecord({ id, birth }: { id: SlotId; birth: BirthData }): R
       role="button"
       testID={`save-${id}`}
       icon={Plus}
-      label={t("bazi.slot.save")}
-      spoken={t("bazi.slot.named", { slot: id, text: t("bazi.slot.save") })}
+      label={t("bazi.side.save")}
+      spoken={t("bazi.side.named", { side: id, text: t("bazi.side.save") })}
       onPress={() => router.navigate({ pathname: "/records/new", params })}
     />
   );

@@ -40,7 +40,7 @@ const FULL: Design = {
   hiddenLine: 14,
 };
 
-/** In a lower window, four full pillars would not fit under the slots' names. */
+/** In a lower window, four full pillars would not fit under the sides' names. */
 const FULL_MIN_HEIGHT = 760;
 const MAX_ZOOM = 1.3;
 /** The card's two edges and the line between the charts. */
@@ -60,7 +60,7 @@ export function pillarHeight(
   return titleHeight + 2 * tile + TILE_GAP + hidden.length * hiddenLine + inset;
 }
 
-/** In points, with the rule under it. A position without a pillar is as high as a plain one. */
+/** In points, with the rule under it. A unit without a pillar is as high as a plain one. */
 export function rowHeight(layout: GridLayout, pillars: readonly ChartPillar[]): number {
   const units = pillars.reduce((sum, pillar) => sum + pillarHeight(layout, pillar), 0);
   return Math.ceil((units || pillarHeight(layout, { hidden: [] })) * layout.zoom) + 1;

@@ -1,4 +1,4 @@
-/** How stems, branches, pillars and slots are put into words. */
+/** How stems, branches, pillars and sides are put into words. */
 import type { TFunction } from "i18next";
 import { BRANCHES, STEMS } from "@/constants/tradition";
 import type { Layer } from "@/lib/core/bazi/relations";
@@ -9,10 +9,10 @@ import {
   polarityOf,
   stemElement,
 } from "@/lib/core/calendar/sexagenary";
-import type { ChartPillar, Position } from "@/types/bazi";
+import type { ChartPillar, PillarUnit } from "@/types/bazi";
 import type { Pillar } from "@/types/calendar";
 import type { Element, Polarity } from "@/types/channel";
-import type { FilledSlot } from "./useFilledSlot";
+import type { FilledSide } from "./useFilledSide";
 
 /** A stem or a branch. */
 export interface Sign {
@@ -43,8 +43,8 @@ export function pillarName(pillar: Pillar): string {
 }
 
 /** "Year 甲子 Jia-Zi". */
-export function placedName(t: TFunction, position: Position, pillar: Pillar): string {
-  return `${t(`terms.pillar.${position}`)} ${pillarName(pillar)}`;
+export function placedName(t: TFunction, unit: PillarUnit, pillar: Pillar): string {
+  return `${t(`terms.pillar.${unit}`)} ${pillarName(pillar)}`;
 }
 
 /** Everything that the drawing of a pillar shows, for screen readers. */
@@ -60,6 +60,6 @@ export function spokenPillar(t: TFunction, pillar: ChartPillar): string {
   ].join(". ");
 }
 
-export function slotName(t: TFunction, { label, source }: FilledSlot): string {
-  return label ?? t(source.kind === "now" ? "common.now" : "bazi.slot.entered");
+export function sideName(t: TFunction, { label, source }: FilledSide): string {
+  return label ?? t(source.kind === "now" ? "common.now" : "bazi.side.entered");
 }

@@ -7,21 +7,21 @@ import { elementBalance } from "@/lib/core/bazi/balance";
 import { settledPillars } from "@/lib/core/bazi/chart";
 import { useFormat } from "@/lib/hooks/useFormat";
 import { useT } from "@/lib/hooks/useT";
-import { LeftOutNote, PairRow, SlotNames, type ExtraProps } from "./parts";
+import { LeftOutNote, PairRow, SideNames, type ExtraProps } from "./parts";
 
 /** The five elements of A against B. Bars show shares, so that three pillars compare with four. */
 export function BalanceChart({ filled }: ExtraProps): ReactElement {
   const t = useT();
   const format = useFormat();
-  const sides = filled.map(({ id, casting }) => {
-    const pillars = settledPillars(id, casting.chart).map(({ pillar }) => pillar);
+  const sides = filled.map(({ id, chart }) => {
+    const pillars = settledPillars(id, chart.pillars).map(({ pillar }) => pillar);
     return { id, weights: elementBalance(pillars), total: 2 * pillars.length };
   });
   const longest = Math.max(...sides.map(({ weights, total }) => Math.max(...Object.values(weights)) / total));
 
   return (
     <>
-      <SlotNames filled={filled} />
+      <SideNames filled={filled} />
       {ELEMENTS.map((element) => (
         <PairRow key={element} sides={sides}>
           {({ id, weights, total }) => {
@@ -35,7 +35,7 @@ export function BalanceChart({ filled }: ExtraProps): ReactElement {
               <View
                 accessible
                 role="img"
-                aria-label={t("bazi.slot.named", { slot: id, text: `${name} ${figure}` })}
+                aria-label={t("bazi.side.named", { side: id, text: `${name} ${figure}` })}
                 className="grow justify-between gap-1"
               >
                 <View className="flex-row flex-wrap justify-between gap-x-1">

@@ -2,14 +2,14 @@ import { Fragment, type ReactElement } from "react";
 import { View } from "react-native";
 import { Footnote } from "@/components/ui/Footnote";
 import { Label } from "@/components/ui/Label";
-import { POSITIONS } from "@/constants/bazi";
+import { PILLAR_UNITS } from "@/constants/bazi";
 import { channelOfBranch, channelOfStem } from "@/lib/core/channels/channels";
 import { useChannelLabel } from "@/lib/hooks/useChannelLabel";
 import { useT } from "@/lib/hooks/useT";
 import type { ChannelId } from "@/types/channel";
 import { SignTile } from "../SignTile";
 import { signOf, type Sign } from "../wording";
-import { PairRow, SlotNames, type ExtraProps } from "./parts";
+import { PairRow, SideNames, type ExtraProps } from "./parts";
 
 /** The pillars as channels. */
 export function ChannelChart({ filled }: ExtraProps): ReactElement {
@@ -28,14 +28,14 @@ export function ChannelChart({ filled }: ExtraProps): ReactElement {
 
   return (
     <>
-      <SlotNames filled={filled} />
-      {POSITIONS.map((position) => (
-        <PairRow key={position} title={t(`terms.pillar.${position}`)} sides={filled}>
-          {({ casting: { chart } }) =>
-            chart[position].length === 0 ? (
+      <SideNames filled={filled} />
+      {PILLAR_UNITS.map((unit) => (
+        <PairRow key={unit} title={t(`terms.pillar.${unit}`)} sides={filled}>
+          {({ chart: { pillars } }) =>
+            pillars[unit].length === 0 ? (
               <Footnote>{t("bazi.noHour")}</Footnote>
             ) : (
-              chart[position].map(({ stem, branch }, choice) => (
+              pillars[unit].map(({ stem, branch }, choice) => (
                 <Fragment key={choice}>
                   {choice > 0 && (
                     <Label variant="captionStrong" colour="caution">

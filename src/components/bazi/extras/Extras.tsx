@@ -9,7 +9,7 @@ import { GroupHeading } from "@/components/ui/GroupHeading";
 import { Label } from "@/components/ui/Label";
 import { isLocked } from "@/lib/edition";
 import { useT } from "@/lib/hooks/useT";
-import type { FilledSlot } from "../useFilledSlot";
+import type { FilledSide } from "@/components/bazi/useFilledSide";
 import { BalanceChart } from "./BalanceChart";
 import { ChannelChart } from "./ChannelChart";
 import type { ExtraProps } from "./parts";
@@ -23,7 +23,7 @@ const EXTRAS = [
   { id: "qi", icon: CloudSun, Chart: SeasonalQiChart },
 ] as const;
 
-const NONE: readonly FilledSlot[] = [];
+const NONE: readonly FilledSide[] = [];
 
 const ExtraCards = memo(function ExtraCards({ filled }: ExtraProps): ReactElement[] {
   const t = useT();

@@ -7,20 +7,20 @@ import { Label } from "@/components/ui/Label";
 import { settledPillars } from "@/lib/core/bazi/chart";
 import { relationsBetween, relationsWithin, type Relation } from "@/lib/core/bazi/relations";
 import { useT } from "@/lib/hooks/useT";
-import type { SlotId } from "@/types/bazi";
+import type { SideId } from "@/types/bazi";
 import { signOf } from "../wording";
 import { LeftOutNote, type ExtraProps } from "./parts";
 import { RelationLinks, colourOf } from "./RelationLinks";
 
-type Scope = SlotId | "both";
+type Scope = SideId | "both";
 
 function RelationRow({ relation, number }: { relation: Relation; number: number }): ReactElement {
   const t = useT();
   const { kind, layer, element, members } = relation;
   const name = t(`bazi.relations.kind.${kind}`);
-  const parties = members.map(({ slot, position, pillar }) => {
+  const parties = members.map(({ side, unit, pillar }) => {
     const { hanzi, pinyin } = signOf(layer, pillar[layer]);
-    return [slot, t(`terms.pillar.${position}`), hanzi, pinyin].join("\u00a0");
+    return [side, t(`terms.pillar.${unit}`), hanzi, pinyin].join("\u00a0");
   });
   return (
     <View role="listitem" className="flex-row items-start gap-2">
@@ -43,7 +43,7 @@ export function RelationChart({ filled }: ExtraProps): ReactElement {
   const [wanted, setWanted] = useState<Scope>("both");
   const scope = filled.length === 1 ? filled[0].id : wanted;
   const shown = filled.filter(({ id }) => scope === "both" || id === scope);
-  const charts = shown.map(({ id, casting }) => settledPillars(id, casting.chart));
+  const charts = shown.map(({ id, chart }) => settledPillars(id, chart.pillars));
   const relations = scope === "both" ? relationsBetween(charts[0], charts[1]) : relationsWithin(charts[0]);
 
   return (
@@ -55,7 +55,7 @@ export function RelationChart({ filled }: ExtraProps): ReactElement {
               key={option}
               testID={`relations-${option}`}
               label={
-                option === "both" ? t("bazi.relations.between") : t("bazi.relations.within", { slot: option })
+                option === "both" ? t("bazi.relations.between") : t("bazi.relations.within", { side: option })
               }
               selected={option === scope}
               onPress={() => setWanted(option)}

@@ -34,7 +34,7 @@ export function RelationLinks({ pillars, relations }: RelationLinksProps): React
   const palette = usePalette();
   // Inside the page's gutters, and the card's padding and edges.
   const width = Math.min(useWindowDimensions().width - 4 * GUTTER - 2, MAX_WIDTH);
-  const isSecond = ({ slot }: PlacedPillar): boolean => slot !== pillars[0].slot;
+  const isSecond = ({ side }: PlacedPillar): boolean => side !== pillars[0].side;
   const step = (width - (pillars.some(isSecond) ? CHART_GAP : 0)) / pillars.length;
   const xOf = (placed: PlacedPillar): number =>
     (pillars.indexOf(placed) + 0.5) * step + (isSecond(placed) ? CHART_GAP : 0);
@@ -65,10 +65,10 @@ export function RelationLinks({ pillars, relations }: RelationLinksProps): React
         )),
       )}
       {pillars.map((placed) => {
-        const { slot, position, pillar } = placed;
+        const { side, unit, pillar } = placed;
         const x = xOf(placed) - TILE / 2;
         return (
-          <Fragment key={slot + position}>
+          <Fragment key={side + unit}>
             <Lettering
               x={xOf(placed)}
               y={captionY + CAPTION / 2}
@@ -76,14 +76,14 @@ export function RelationLinks({ pillars, relations }: RelationLinksProps): React
               colour="inkSoft"
               textAnchor="middle"
             >
-              {`${slot}·${t(`bazi.relations.initial.${position}`)}`}
+              {`${side}·${t(`bazi.relations.initial.${unit}`)}`}
             </Lettering>
             <DrawnSign
               sign={signOf("stem", pillar.stem)}
               x={x}
               y={stemY}
               size={TILE}
-              solid={position === "day"}
+              solid={unit === "day"}
             />
             <DrawnSign sign={signOf("branch", pillar.branch)} x={x} y={stemY + TILE + TILE_GAP} size={TILE} />
           </Fragment>

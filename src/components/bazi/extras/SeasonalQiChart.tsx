@@ -5,7 +5,7 @@ import { Footnote } from "@/components/ui/Footnote";
 import { Label } from "@/components/ui/Label";
 import { Notice } from "@/components/ui/Notice";
 import { Tag } from "@/components/ui/Tag";
-import type { Casting } from "@/lib/core/bazi/casting";
+import type { DatedChart } from "@/lib/core/bazi/datedChart";
 import { settledPillars } from "@/lib/core/bazi/chart";
 import { QI_ELEMENTS, seasonalQi, type SeasonalQi } from "@/lib/core/bazi/seasonalQi";
 import { clockTimeOf } from "@/lib/core/calendar/civil";
@@ -15,26 +15,26 @@ import type { PlacedPillar } from "@/types/bazi";
 import type { Division, Element } from "@/types/channel";
 import { SignTile } from "../SignTile";
 import { pillarName, placedName, signOf } from "../wording";
-import { LeftOutNote, PairRow, SlotNames, type ExtraProps } from "./parts";
+import { LeftOutNote, PairRow, SideNames, type ExtraProps } from "./parts";
 import { StepTable } from "./StepTable";
 
 /** A date without a time is read at its end, so a step that began during it has to be named. */
-function notesOn(t: TFunction, casting: Casting, { qi, movements, aheadOfBazi }: SeasonalQi): string[] {
+function notesOn(t: TFunction, chart: DatedChart, { qi, movements, aheadOfBazi }: SeasonalQi): string[] {
   const notes = aheadOfBazi ? [t("bazi.qi.ahead")] : [];
   const startMs = Math.max(qi.steps[qi.current].startMs, movements.steps[movements.current].startMs);
-  if (casting.timed || startMs <= casting.first.instantMs) return notes;
-  const time = clockTimeOf(momentAt(startMs, casting.first.basis).clock.msOfDay);
+  if (chart.timed || startMs <= chart.first.instantMs) return notes;
+  const time = clockTimeOf(momentAt(startMs, chart.first.basis).clock.msOfDay);
   return [t(qi.current === 0 ? "bazi.qi.yearDay" : "bazi.qi.stepDay", { time }), ...notes];
 }
 
 function PillarStrip({ pillars }: { pillars: readonly PlacedPillar[] }): ReactElement {
   const t = useT();
-  const spoken = pillars.map(({ position, pillar }) => placedName(t, position, pillar));
+  const spoken = pillars.map(({ unit, pillar }) => placedName(t, unit, pillar));
   return (
     <View accessible role="img" aria-label={spoken.join(", ")} className="flex-row flex-wrap gap-0.5">
-      {pillars.map(({ position, pillar }) => (
-        <View key={position} className="items-center gap-0.5">
-          <Footnote>{t(`bazi.relations.initial.${position}`)}</Footnote>
+      {pillars.map(({ unit, pillar }) => (
+        <View key={unit} className="items-center gap-0.5">
+          <Footnote>{t(`bazi.relations.initial.${unit}`)}</Footnote>
           {[signOf("stem", pillar.stem), signOf("branch", pillar.branch)].map(({ hanzi, element }) => (
             <SignTile key={hanzi} hanzi={hanzi} colour={element} />
           ))}
@@ -47,9 +47,9 @@ function PillarStrip({ pillars }: { pillars: readonly PlacedPillar[] }): ReactEl
 /** The four pillars with the five movements and six qi of each date's year. */
 export function SeasonalQiChart({ filled }: ExtraProps): ReactElement {
   const t = useT();
-  const sides = filled.map(({ id, casting }) => {
-    const { instantMs, basis } = casting.timed ? casting.moment : casting.last;
-    return { id, casting, timeZone: basis.timeZone, ...seasonalQi(instantMs) };
+  const sides = filled.map(({ id, chart }) => {
+    const { instantMs, basis } = chart.timed ? chart.moment : chart.last;
+    return { id, chart, timeZone: basis.timeZone, ...seasonalQi(instantMs) };
   });
 
   const describeQi = (qi: Division): ReactElement => (
@@ -68,9 +68,9 @@ export function SeasonalQiChart({ filled }: ExtraProps): ReactElement {
 
   return (
     <>
-      <SlotNames filled={filled} />
+      <SideNames filled={filled} />
       <PairRow title={t("bazi.qi.pillars")} sides={sides}>
-        {({ id, casting }) => <PillarStrip pillars={settledPillars(id, casting.chart)} />}
+        {({ id, chart }) => <PillarStrip pillars={settledPillars(id, chart.pillars)} />}
       </PairRow>
       <LeftOutNote filled={filled} />
       <PairRow title={t("bazi.qi.year")} sides={sides}>
@@ -82,8 +82,8 @@ export function SeasonalQiChart({ filled }: ExtraProps): ReactElement {
         )}
       </PairRow>
       {sides.map((side) =>
-        notesOn(t, side.casting, side).map((text) => (
-          <Notice key={side.id + text} text={t("bazi.slot.named", { slot: side.id, text })} />
+        notesOn(t, side.chart, side).map((text) => (
+          <Notice key={side.id + text} text={t("bazi.side.named", { side: side.id, text })} />
         )),
       )}
       <PairRow title={t("bazi.qi.movement")} sides={sides}>

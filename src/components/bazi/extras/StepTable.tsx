@@ -7,11 +7,11 @@ import type { Steps } from "@/lib/core/bazi/seasonalQi";
 import { epochDayAt } from "@/lib/core/calendar/zones";
 import { useFormat } from "@/lib/hooks/useFormat";
 import { useT } from "@/lib/hooks/useT";
-import type { SlotId } from "@/types/bazi";
+import type { SideId } from "@/types/bazi";
 
 interface StepTableProps<Force> {
   title: string;
-  sides: readonly (Steps<Force> & { readonly id: SlotId; readonly timeZone: string })[];
+  sides: readonly (Steps<Force> & { readonly id: SideId; readonly timeZone: string })[];
   describe: (force: Force) => ReactElement;
 }
 
@@ -19,7 +19,7 @@ interface StepTableProps<Force> {
 export function StepTable<Force>({ title, sides, describe }: StepTableProps<Force>): ReactElement {
   const t = useT();
   const format = useFormat();
-  const headings = [t("bazi.qi.host"), ...sides.map(({ id }) => t("bazi.qi.guest", { slot: id }))];
+  const headings = [t("bazi.qi.host"), ...sides.map(({ id }) => t("bazi.qi.guest", { side: id }))];
   return (
     <View className="gap-1">
       <GroupHeading minor title={title} />

@@ -5,19 +5,17 @@ import { Footnote } from "@/components/ui/Footnote";
 import { GroupHeading } from "@/components/ui/GroupHeading";
 import { Label } from "@/components/ui/Label";
 import { useT } from "@/lib/hooks/useT";
-import type { FilledSlot } from "../useFilledSlot";
-import { slotName } from "../wording";
+import type { FilledSide } from "@/components/bazi/useFilledSide";
+import { sideName } from "../wording";
 
 export interface ExtraProps {
   /** A before B. */
-  filled: readonly FilledSlot[];
+  filled: readonly FilledSide[];
 }
 
 export function LeftOutNote({ filled }: ExtraProps): ReactElement | null {
   const t = useT();
-  return filled.every(({ casting }) => casting.timed) ? null : (
-    <Footnote>{t("bazi.extras.leftOut")}</Footnote>
-  );
+  return filled.every(({ chart }) => chart.timed) ? null : <Footnote>{t("bazi.extras.leftOut")}</Footnote>;
 }
 
 interface PairRowProps<Side> {
@@ -26,7 +24,7 @@ interface PairRowProps<Side> {
   children: (side: Side) => ReactNode;
 }
 
-/** One cell for each filled slot, under a shared heading. */
+/** One cell for each filled side, under a shared heading. */
 export function PairRow<Side>({ title, sides, children }: PairRowProps<Side>): ReactElement {
   return (
     <View className="gap-1">
@@ -43,13 +41,13 @@ export function PairRow<Side>({ title, sides, children }: PairRowProps<Side>): R
 }
 
 /** Heads the columns with whose they are. */
-export function SlotNames({ filled }: ExtraProps): ReactElement {
+export function SideNames({ filled }: ExtraProps): ReactElement {
   const t = useT();
   return (
     <PairRow sides={filled}>
-      {(slot) => (
+      {(side) => (
         <Label variant="strong" colour="brand" numberOfLines={1}>
-          {t("bazi.slot.named", { slot: slot.id, text: slotName(t, slot) })}
+          {t("bazi.side.named", { side: side.id, text: sideName(t, side) })}
         </Label>
       )}
     </PairRow>

@@ -1,6 +1,6 @@
 /** The four pillars with their hidden stems and ten gods. */
-import { POSITIONS } from "../../../constants/bazi";
-import type { Chart, ChartPillar, PlacedPillar, SlotId } from "../../../types/bazi";
+import { PILLAR_UNITS } from "../../../constants/bazi";
+import type { ChartPillars, ChartPillar, PlacedPillar, SideId } from "../../../types/bazi";
 import type { DaySchool, Moment, Pillar } from "../../../types/calendar";
 import { range } from "../arithmetic";
 import { fourPillars, pillarAt } from "../calendar/sexagenary";
@@ -22,7 +22,7 @@ export const DAY_PILLARS: readonly ChartPillar[] = range(60)
   .map(pillarAt)
   .map((pillar) => ({ ...readPillar(pillar.stem, pillar), god: "dayMaster" }));
 
-export function baziChart(moment: Moment, school: DaySchool = "ziHour"): Chart {
+export function baziChart(moment: Moment, school: DaySchool = "ziHour"): ChartPillars {
   const { year, month, day, hour } = fourPillars(moment, school);
   const cycle = cycleSeenBy(day.stem);
   return {
@@ -34,10 +34,10 @@ export function baziChart(moment: Moment, school: DaySchool = "ziHour"): Chart {
 }
 
 /** The pillars that are certain. Nothing is concluded from an unknown hour or an undecided month. */
-export function settledPillars(slot: SlotId, chart: Chart): PlacedPillar[] {
-  return POSITIONS.filter((position) => chart[position].length === 1).map((position) => ({
-    slot,
-    position,
-    pillar: chart[position][0],
+export function settledPillars(side: SideId, chart: ChartPillars): PlacedPillar[] {
+  return PILLAR_UNITS.filter((unit) => chart[unit].length === 1).map((unit) => ({
+    side,
+    unit,
+    pillar: chart[unit][0],
   }));
 }

@@ -115,6 +115,6 @@ export function relationsWithin(pillars: readonly PlacedPillar[]): Relation[] {
 /** Those that need pillars of both charts. */
 export function relationsBetween(a: readonly PlacedPillar[], b: readonly PlacedPillar[]): Relation[] {
   return relationsWithin([...a, ...b]).filter(({ members }) =>
-    members.some(({ slot }) => slot !== members[0].slot),
+    members.some(({ side }) => side !== members[0].side),
   );
 }

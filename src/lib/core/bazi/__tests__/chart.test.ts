@@ -1,6 +1,6 @@
 import * as fc from "fast-check";
 import { HeavenStem, SixtyCycle, SolarTerm, SolarTime } from "tyme4ts";
-import { LIFE_STAGES, POSITIONS } from "@/constants/bazi";
+import { LIFE_STAGES, PILLAR_UNITS } from "@/constants/bazi";
 import { BRANCHES, STEMS } from "@/constants/tradition";
 import { range } from "../../arithmetic";
 import { momentAt } from "../../calendar/moment";
@@ -31,7 +31,7 @@ const chartAt = (wallMs: number) =>
 
 function ours(wallMs: number) {
   const chart = chartAt(wallMs);
-  return POSITIONS.flatMap((position) => chart[position]).map((pillar) => [
+  return PILLAR_UNITS.flatMap((unit) => chart[unit]).map((pillar) => [
     pillarHanzi(pillar) + GODS[pillar.god],
     ...pillar.hidden.map(({ stem, god }) => STEMS[stem].hanzi + GODS[god]),
   ]);

@@ -1,21 +1,21 @@
 import * as fc from "fast-check";
 import { EarthBranch, HeavenStem, SixtyCycle } from "tyme4ts";
-import { POSITIONS } from "@/constants/bazi";
+import { PILLAR_UNITS } from "@/constants/bazi";
 import { BRANCHES, STEMS } from "@/constants/tradition";
-import type { SlotId } from "@/types/bazi";
+import type { SideId } from "@/types/bazi";
 import { range } from "../../arithmetic";
 import { cycleSeenBy } from "../chart";
 import { relationsBetween, relationsWithin, type Relation } from "../relations";
 
 const ELEMENTS = { wood: "木", fire: "火", earth: "土", metal: "金", water: "水" };
 
-const placed = (indexes: number[], slot: SlotId = "A") =>
-  indexes.map((index, at) => ({ slot, position: POSITIONS[at], pillar: cycleSeenBy(0)[index] }));
+const placed = (indexes: number[], side: SideId = "A") =>
+  indexes.map((index, at) => ({ side, unit: PILLAR_UNITS[at], pillar: cycleSeenBy(0)[index] }));
 
-const chart = (names: string, slot?: SlotId) =>
+const chart = (names: string, side?: SideId) =>
   placed(
     names.split(" ").map((name) => SixtyCycle.fromName(name).getIndex()),
-    slot,
+    side,
   );
 
 const signsOf = ({ layer, members }: Relation) =>
@@ -101,7 +101,7 @@ test("relationships between charts use both, and survive a swap", () => {
   fc.assert(
     fc.property(indexes, indexes, (a, b) => {
       const found = relationsBetween(placed(a), placed(b, "B"));
-      expect(found.filter(({ members }) => new Set(members.map(({ slot }) => slot)).size !== 2)).toEqual([]);
+      expect(found.filter(({ members }) => new Set(members.map(({ side }) => side)).size !== 2)).toEqual([]);
       expect(words(relationsBetween(placed(b), placed(a, "B")))).toEqual(words(found));
     }),
   );

@@ -1,6 +1,6 @@
 /** A chart together with what it was calculated from and what is in doubt about it. */
-import { POSITIONS } from "../../../constants/bazi";
-import type { Chart, Position } from "../../../types/bazi";
+import { PILLAR_UNITS } from "../../../constants/bazi";
+import type { ChartPillars, PillarUnit } from "../../../types/bazi";
 import type { BirthData } from "../../../types/birth";
 import type { Ambiguity, DaySchool, Moment, Pillar, TimeBasis, TimeMode } from "../../../types/calendar";
 import { epochDayOf } from "../calendar/civil";
@@ -24,20 +24,20 @@ export interface NearBoundary {
   /** Null for a double hour or midnight. */
   readonly monthTerm: MonthTerm | null;
   readonly side: "earlier" | "later";
-  readonly beyond: readonly { readonly position: Position; readonly pillar: Pillar }[];
+  readonly beyond: readonly { readonly unit: PillarUnit; readonly pillar: Pillar }[];
 }
 
-export interface TimedCasting {
+export interface TimedChart {
   readonly timed: true;
-  readonly chart: Chart;
+  readonly pillars: ChartPillars;
   readonly moment: Moment;
   readonly ambiguity: Ambiguity | null;
   readonly boundaries: readonly NearBoundary[];
 }
 
-export interface UntimedCasting {
+export interface UntimedChart {
   readonly timed: false;
-  readonly chart: Chart;
+  readonly pillars: ChartPillars;
   readonly epochDay: number;
   /** The first and the last moment of the civil day. */
   readonly first: Moment;
@@ -48,7 +48,7 @@ export interface UntimedCasting {
   readonly lateDay: Pillar | null;
 }
 
-export type Casting = TimedCasting | UntimedCasting;
+export type DatedChart = TimedChart | UntimedChart;
 
 function monthTermBefore(instantMs: number, basis: TimeBasis): MonthTerm {
   const term = 2 * Math.floor(termAt(instantMs) / 2);
@@ -65,11 +65,11 @@ function nearBoundaries(moment: Moment, school: DaySchool): NearBoundary[] {
   ] as const;
   return probes.flatMap(({ side, probeMs }) => {
     const there = fourPillars(momentAt(probeMs, basis), school);
-    const changed = (positions: readonly Position[]): NearBoundary["beyond"] =>
-      positions
-        .filter((position) => there[position].index !== here[position].index)
-        .map((position) => ({ position, pillar: there[position] }));
-    const [bySun, byDial] = [changed(POSITIONS.slice(0, 2)), changed(POSITIONS.slice(2))];
+    const changed = (units: readonly PillarUnit[]): NearBoundary["beyond"] =>
+      units
+        .filter((unit) => there[unit].index !== here[unit].index)
+        .map((unit) => ({ unit, pillar: there[unit] }));
+    const [bySun, byDial] = [changed(PILLAR_UNITS.slice(0, 2)), changed(PILLAR_UNITS.slice(2))];
     const monthTerm = bySun.length > 0 ? monthTermBefore(instantMs + NEAR_MS, basis) : null;
     return [
       { monthTerm, side, beyond: bySun },
@@ -78,47 +78,47 @@ function nearBoundaries(moment: Moment, school: DaySchool): NearBoundary[] {
   });
 }
 
-export function castMoment(
+export function chartOfMoment(
   moment: Moment,
   school: DaySchool,
   ambiguity: Ambiguity | null = null,
-): TimedCasting {
+): TimedChart {
   const boundaries = nearBoundaries(moment, school);
-  return { timed: true, chart: baziChart(moment, school), moment, ambiguity, boundaries };
+  return { timed: true, pillars: baziChart(moment, school), moment, ambiguity, boundaries };
 }
 
 /** No hour is assumed: the year and month are those that any moment of the civil day can have. */
-function castDay({ date, timeZone }: BirthData, school: DaySchool): UntimedCasting {
+function chartOfDay({ date, timeZone }: BirthData, school: DaySchool): UntimedChart {
   const basis: TimeBasis = { timeZone, mode: "clock", longitude: null };
   const epochDay = epochDayOf(date);
   const first = momentAtWallClock(epochDay * MS_PER_DAY, basis);
   const last = momentAt(momentAtWallClock((epochDay + 1) * MS_PER_DAY, basis).instantMs - 1, basis);
   const day = DAY_PILLARS[dayPillar(epochDay).index];
   const ends = [fourPillars(first), fourPillars(last)];
-  const possible = (position: Position): Chart["year"] =>
-    [...new Set(ends.map((end) => end[position].index))].map((index) => cycleSeenBy(day.stem)[index]);
-  const chart: Chart = { year: possible("year"), month: possible("month"), day: [day], hour: [] };
+  const possible = (unit: PillarUnit): ChartPillars["year"] =>
+    [...new Set(ends.map((end) => end[unit].index))].map((index) => cycleSeenBy(day.stem)[index]);
+  const pillars: ChartPillars = { year: possible("year"), month: possible("month"), day: [day], hour: [] };
   return {
     timed: false,
-    chart,
+    pillars,
     epochDay,
     first,
     last,
-    monthTerm: chart.month.length > 1 ? monthTermBefore(last.instantMs, basis) : null,
+    monthTerm: pillars.month.length > 1 ? monthTermBefore(last.instantMs, basis) : null,
     lateDay: school === "ziHour" ? dayPillar(epochDay + 1) : null,
   };
 }
 
 /** Depends on nothing but its arguments: a birth has its own zone and longitude. */
-export function castBirth(birth: BirthData, mode: TimeMode, school: DaySchool): Casting {
-  if (birth.time === null) return castDay(birth, school);
+export function chartOfBirth(birth: BirthData, mode: TimeMode, school: DaySchool): DatedChart {
+  if (birth.time === null) return chartOfDay(birth, school);
   const moment = resolveMoment({ ...birth, time: birth.time, mode });
-  return castMoment(moment, school, moment.ambiguity);
+  return chartOfMoment(moment, school, moment.ambiguity);
 }
 
-/** Whether a small error in the time, or the lack of one, could change the pillar at a position. */
-export function isInDoubt(casting: Casting, position: Position): boolean {
-  return casting.timed
-    ? casting.boundaries.some(({ beyond }) => beyond.some((other) => other.position === position))
-    : casting.chart[position].length > 1;
+/** Whether a small error in the time, or the lack of one, could change the pillar at a unit. */
+export function isInDoubt(chart: DatedChart, unit: PillarUnit): boolean {
+  return chart.timed
+    ? chart.boundaries.some(({ beyond }) => beyond.some((other) => other.unit === unit))
+    : chart.pillars[unit].length > 1;
 }

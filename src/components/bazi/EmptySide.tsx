@@ -6,33 +6,33 @@ import { View } from "react-native";
 import { Button } from "@/components/ui/Button";
 import { Label } from "@/components/ui/Label";
 import { useT } from "@/lib/hooks/useT";
-import { fillSlot } from "@/lib/stores/slots.store";
-import type { SlotId } from "@/types/bazi";
-import { openSlotSheet } from "./slotActions";
+import { fillSide } from "@/lib/stores/chartSides.store";
+import type { SideId } from "@/types/bazi";
+import { openSideSheet } from "./sideActions";
 
-export function EmptySlot({ id }: { id: SlotId }): ReactElement {
+export function EmptySide({ id }: { id: SideId }): ReactElement {
   const t = useT();
   const ways = [
     {
       way: "record",
-      label: t("bazi.slot.record"),
+      label: t("bazi.side.record"),
       icon: UserRound,
-      onPress: () => openSlotSheet(id, "record"),
+      onPress: () => openSideSheet(id, "record"),
     },
-    { way: "date", label: t("bazi.slot.date"), icon: CalendarDays, onPress: () => openSlotSheet(id, "date") },
-    { way: "now", label: t("common.now"), icon: Clock, onPress: () => fillSlot(id, { kind: "now" }) },
+    { way: "date", label: t("bazi.side.date"), icon: CalendarDays, onPress: () => openSideSheet(id, "date") },
+    { way: "now", label: t("common.now"), icon: Clock, onPress: () => fillSide(id, { kind: "now" }) },
   ];
   return (
     <View className="gap-2 px-2 py-4">
       <Label colour="inkSoft" className="pb-1 text-center">
-        {t("bazi.slot.empty")}
+        {t("bazi.side.empty")}
       </Label>
       {ways.map(({ way, ...button }) => (
         <Button
           key={way}
           variant="outline"
           testID={`fill-${id}-${way}`}
-          spoken={t("bazi.slot.named", { slot: id, text: button.label })}
+          spoken={t("bazi.side.named", { side: id, text: button.label })}
           {...button}
         />
       ))}

@@ -6,27 +6,27 @@ import { Label } from "@/components/ui/Label";
 import { clockTimeOf } from "@/lib/core/calendar/civil";
 import { useFormat } from "@/lib/hooks/useFormat";
 import { useT } from "@/lib/hooks/useT";
-import type { SlotId } from "@/types/bazi";
-import { openSlotSheet } from "./slotActions";
-import type { FilledSlot } from "./useFilledSlot";
-import { slotName } from "./wording";
+import type { SideId } from "@/types/bazi";
+import { openSideSheet } from "./sideActions";
+import type { FilledSide } from "./useFilledSide";
+import { sideName } from "./wording";
 
-/** Whose chart stands below, on the hero's ground. Opens the sheet that fills the slot. */
-export const SlotHeading = memo(function SlotHeading({
+/** Whose chart stands below, on the hero's ground. Opens the sheet that fills the side. */
+export const SideHeading = memo(function SideHeading({
   id,
-  slot,
+  side,
 }: {
-  id: SlotId;
-  slot: FilledSlot | null;
+  id: SideId;
+  side: FilledSide | null;
 }): ReactElement {
   const t = useT();
   const format = useFormat();
-  const chart = t("bazi.slot.title", { slot: id });
-  const name = slot ? slotName(t, slot) : chart;
+  const chart = t("bazi.side.title", { side: id });
+  const name = side ? sideName(t, side) : chart;
 
-  function when({ casting }: FilledSlot): string[] {
-    if (!casting.timed) return [format.date(casting.epochDay, "long")];
-    const { epochDay, msOfDay } = casting.moment.clock;
+  function when({ chart }: FilledSide): string[] {
+    if (!chart.timed) return [format.date(chart.epochDay, "long")];
+    const { epochDay, msOfDay } = chart.moment.clock;
     return [format.date(epochDay, "long"), clockTimeOf(msOfDay)];
   }
 
@@ -34,9 +34,9 @@ export const SlotHeading = memo(function SlotHeading({
     <Pressable
       role="button"
       testID={`slot-${id}`}
-      aria-label={[chart, ...(slot ? [name, ...when(slot)] : []), t("bazi.slot.change")].join(". ")}
+      aria-label={[chart, ...(side ? [name, ...when(side)] : []), t("bazi.side.change")].join(". ")}
       className="min-h-11 flex-1 gap-0.5 px-2 py-2 active:opacity-70"
-      onPress={() => openSlotSheet(id, slot?.source.kind === "record" ? "record" : "date")}
+      onPress={() => openSideSheet(id, side?.source.kind === "record" ? "record" : "date")}
     >
       <View className="flex-row items-center gap-1.5">
         <View className="min-w-5 items-center rounded-tag bg-onHero/20 px-1">
@@ -49,9 +49,9 @@ export const SlotHeading = memo(function SlotHeading({
         </Label>
         <Glyph icon={ChevronDown} colour="onHero" size="small" />
       </View>
-      {slot && (
+      {side && (
         <View className="flex-row flex-wrap gap-x-1.5">
-          {when(slot).map((part, index) => (
+          {when(side).map((part, index) => (
             <Label
               key={index}
               variant={index === 0 ? "caption" : "captionStrong"}

@@ -1,9 +1,9 @@
-import { POSITIONS } from "@/constants/bazi";
-import type { BirthData } from "@/types/birth";
-import type { DaySchool, TimeMode } from "@/types/calendar";
+import { PILLAR_UNITS } from "../../../../constants/bazi";
+import type { BirthData } from "../../../../types/birth";
+import type { DaySchool, TimeMode } from "../../../../types/calendar";
 import { clockTimeOf } from "../../calendar/civil";
 import { pillarPinyin } from "../../calendar/sexagenary";
-import { castBirth, type Casting } from "../casting";
+import { chartOfBirth, type DatedChart } from "../datedChart";
 import { settledPillars } from "../chart";
 
 type Options = Partial<BirthData> & { mode?: TimeMode; school?: DaySchool };
@@ -11,18 +11,18 @@ type Options = Partial<BirthData> & { mode?: TimeMode; school?: DaySchool };
 function cast(when: string, { mode = "clock", school = "ziHour", ...birth }: Options = {}) {
   const [date, time = null] = when.split(" ");
   const place = { timeZone: "Asia/Shanghai", longitude: null, secondOccurrence: false };
-  return castBirth({ date, time, ...place, ...birth }, mode, school);
+  return chartOfBirth({ date, time, ...place, ...birth }, mode, school);
 }
 
-const names = ({ chart }: Casting) =>
-  POSITIONS.map((position) => chart[position].map(pillarPinyin).join("/") || "?").join(" ");
+const names = ({ pillars }: DatedChart) =>
+  PILLAR_UNITS.map((unit) => pillars[unit].map(pillarPinyin).join("/") || "?").join(" ");
 
-const warnings = (casting: Casting) =>
-  (casting.timed ? casting.boundaries : []).map(({ side, monthTerm, beyond }) =>
+const warnings = (chart: DatedChart) =>
+  (chart.timed ? chart.boundaries : []).map(({ side, monthTerm, beyond }) =>
     [
       side,
       ...(monthTerm ? [clockTimeOf(monthTerm.start.clock.msOfDay)] : []),
-      ...beyond.map(({ position, pillar }) => `${position} ${pillarPinyin(pillar)}`),
+      ...beyond.map(({ unit, pillar }) => `${unit} ${pillarPinyin(pillar)}`),
     ].join(", "),
   );
 
@@ -40,8 +40,8 @@ test.each<[string, Options, string]>([
 });
 
 test("the ten gods follow the day master of the chosen school", () => {
-  expect(cast("2024-05-20 23:20").chart.year[0].god).toBe("robWealth");
-  expect(cast("2024-05-20 23:20", { school: "midnight" }).chart.year[0].god).toBe("friend");
+  expect(cast("2024-05-20 23:20").pillars.year[0].god).toBe("robWealth");
+  expect(cast("2024-05-20 23:20", { school: "midnight" }).pillars.year[0].god).toBe("friend");
 });
 
 describe("a boundary within ten minutes", () => {
@@ -93,7 +93,7 @@ describe("an unknown time", () => {
   });
 
   test("keeps undecided pillars out of the other charts", () => {
-    const positions = settledPillars("A", cast("2010-07-07").chart).map(({ position }) => position);
-    expect(positions).toEqual(["year", "day"]);
+    const units = settledPillars("A", cast("2010-07-07").pillars).map(({ unit }) => unit);
+    expect(units).toEqual(["year", "day"]);
   });
 });

@@ -13,17 +13,17 @@ import { Label } from "@/components/ui/Label";
 import { FIRST_CHART_DATE, LAST_CHART_DATE } from "@/constants/limits";
 import { useT } from "@/lib/hooks/useT";
 import { goBack } from "@/lib/navigation/goBack";
-import { clearSlot, fillSlot, keepTyped, useSlots } from "@/lib/stores/slots.store";
-import type { SlotId, SlotSource } from "@/types/bazi";
-import type { SlotView } from "./slotActions";
-import { useFilledSlot } from "./useFilledSlot";
+import { clearSide, fillSide, keepTyped, useSides } from "@/lib/stores/chartSides.store";
+import type { SideId, SideSource } from "@/types/bazi";
+import type { SideView } from "./sideActions";
+import { useFilledSide } from "./useFilledSide";
 
 const CHART_DATES = { first: FIRST_CHART_DATE, last: LAST_CHART_DATE };
 const VIEWS = ["record", "date"] as const;
 
-/** The form's draft, which starts from the slot's entered date and outlasts the sheet. */
-function useSlotDraft(id: SlotId): BirthDraft {
-  const [{ source, typed }] = useState(() => useSlots.getState()[id]);
+/** The form's draft, which starts from the side's entered date and outlasts the sheet. */
+function useSideDraft(id: SideId): BirthDraft {
+  const [{ source, typed }] = useState(() => useSides.getState()[id]);
   const draft = useBirthDraft(source?.kind === "entered" ? source.birth : {}, CHART_DATES, typed);
   return {
     ...draft,
@@ -34,21 +34,21 @@ function useSlotDraft(id: SlotId): BirthDraft {
   };
 }
 
-/** Fills a slot from a record, an entered date or the present, or clears it. */
-export function SlotSheet({ id, firstView }: { id: SlotId; firstView: SlotView }): ReactElement {
+/** Fills a side from a record, an entered date or the present, or clears it. */
+export function SideSheet({ id, firstView }: { id: SideId; firstView: SideView }): ReactElement {
   const t = useT();
   const [view, setView] = useState(firstView);
-  const isFilled = useFilledSlot(id) !== null;
-  const draft = useSlotDraft(id);
+  const isFilled = useFilledSide(id) !== null;
+  const draft = useSideDraft(id);
   const finished = useRef(false);
-  const title = t("bazi.slot.title", { slot: id });
+  const title = t("bazi.side.title", { side: id });
 
-  function finish(source: SlotSource | null): void {
+  function finish(source: SideSource | null): void {
     // A second tap would go back once more, off the charts.
     if (finished.current) return;
     finished.current = true;
-    if (source) fillSlot(id, source);
-    else clearSlot(id);
+    if (source) fillSide(id, source);
+    else clearSide(id);
     goBack();
   }
 
@@ -65,7 +65,7 @@ export function SlotSheet({ id, firstView }: { id: SlotId; firstView: SlotView }
           <Chip
             key={option}
             testID={`slot-view-${option}`}
-            label={t(`bazi.slot.${option}`)}
+            label={t(`bazi.side.${option}`)}
             selected={option === view}
             onPress={() => setView(option)}
           />
@@ -83,7 +83,7 @@ export function SlotSheet({ id, firstView }: { id: SlotId; firstView: SlotView }
           role="button"
           testID="slot-clear"
           icon={Eraser}
-          label={t("bazi.slot.clear")}
+          label={t("bazi.side.clear")}
           onPress={() => finish(null)}
         />
       )}
@@ -94,10 +94,10 @@ export function SlotSheet({ id, firstView }: { id: SlotId; firstView: SlotView }
     <>
       {draft.submitted && draft.birth === null && (
         <Label variant="captionStrong" colour="alarm" role="alert">
-          {t("bazi.slot.invalid")}
+          {t("bazi.side.invalid")}
         </Label>
       )}
-      <Button testID="show-chart" label={t("bazi.slot.show")} onPress={showChart} />
+      <Button testID="show-chart" label={t("bazi.side.show")} onPress={showChart} />
     </>
   );
 
