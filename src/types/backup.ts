@@ -11,6 +11,9 @@ export interface UserData {
   readonly metronome: MetronomePrefs;
 }
 
+/** A record type, which is also its storage key and its field in a backup. */
+export type DataKind = keyof UserData;
+
 export interface Backup {
   readonly exportedAt: string;
   readonly data: UserData;

@@ -41,9 +41,9 @@ export interface Confluence {
   readonly partner: PointCode;
 }
 
-/** The user's own wording for a channel. Channels without one follow the language. */
+/** The user's own wording for a channel. Whatever is absent follows the language. */
 export interface ChannelName {
   readonly channelId: ChannelId;
-  readonly name: string;
-  readonly abbr: string;
+  readonly name?: string;
+  readonly abbr?: string;
 }

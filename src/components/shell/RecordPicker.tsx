@@ -17,6 +17,8 @@ import { COLUMN } from "./ScreenFrame";
 import { SearchList } from "./SearchList";
 
 interface RecordPickerProps {
+  /** The record in use, which is marked. */
+  currentId?: string;
   onPick: (record: BirthRecord) => void;
 }
 

@@ -1,7 +1,9 @@
 import { MAX_LABEL_LENGTH } from "@/constants/limits";
 import { epochDayOf } from "@/lib/core/calendar/civil";
 import { MS_PER_DAY } from "@/lib/core/calendar/units";
-import { BIRTH_CHECKS, BIRTH_FIELDS, isName } from "@/lib/persistence/schemas";
+import { isName } from "@/lib/core/input/label";
+import { visibleLabel } from "@/lib/persistence/invisibleNames";
+import { BIRTH_CHECKS, BIRTH_FIELDS } from "@/lib/persistence/schemas";
 import type { BackupRefusal } from "@/types/backup";
 import type { BirthRecord } from "@/types/birth";
 import { toTimestamp } from "./timestamp";
@@ -29,7 +31,7 @@ export function readBirths(
     const given = (entry ?? {}) as Partial<BirthRecord>;
     const record = {
       id: given.id,
-      label: given.label,
+      label: visibleLabel(given.label),
       date: given.date,
       time: given.time,
       longitude: given.longitude,
@@ -37,6 +39,7 @@ export function readBirths(
       secondOccurrence: given.secondOccurrence ?? false,
       createdAt: toTimestamp(given.createdAt),
       updatedAt: toTimestamp(given.updatedAt),
+      sex: given.sex ?? undefined,
     } as BirthRecord;
     const position = records.length + 1;
     const field =

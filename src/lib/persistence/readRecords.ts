@@ -27,7 +27,7 @@ export async function readRecords<Value>(type: RecordType<Value>): Promise<ReadR
     const text = await readText(type.key);
     if (text !== null) {
       const { entries, state } = unwrap(text);
-      sound = entries.filter(type.isEntry);
+      sound = (type.mend ? entries.map(type.mend) : entries).filter(type.isEntry);
       if (state === "newer") trouble = "newer";
       else if (state === "damaged" || sound.length < entries.length) {
         await keepAside(type.key, text);

@@ -17,11 +17,11 @@ export type SaveResult =
  * saves once however often it is tapped. Rejects a birth that storage could not read back.
  */
 export async function saveBirth(
-  { label, date, time, longitude, timeZone, secondOccurrence }: BirthData & { readonly label: string },
+  { label, date, time, longitude, timeZone, secondOccurrence, sex }: BirthData & { readonly label: string },
   id: string = randomUUID(),
 ): Promise<SaveResult> {
   const now = new Date().toISOString();
-  const fields = { id, label, date, time, longitude, timeZone, secondOccurrence };
+  const fields = { id, label, date, time, longitude, timeZone, secondOccurrence, ...(sex && { sex }) };
   const fresh = { ...fields, createdAt: now, updatedAt: now };
   if (!isBirthRecord(fresh)) throw new RangeError("Not a valid birth record");
 

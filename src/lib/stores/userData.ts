@@ -1,17 +1,29 @@
 /** The five stored record types as one whole, for backups. */
-import { isWritable, replaceTogether } from "@/lib/persistence/createPersistentStore";
+import { isWritable, replaceTogether, type PersistentStore } from "@/lib/persistence/createPersistentStore";
+import { DATA_KINDS } from "@/lib/persistence/recordTypes";
 import { useBirths } from "./births.store";
 import { useChannelNames } from "./channelNames.store";
 import { useGroupOrders } from "./groupOrder.store";
 import { useSettings } from "./settings.store";
 import { useTempo } from "./tempo.store";
-import type { UserData } from "@/types/backup";
+import type { DataKind, UserData } from "@/types/backup";
 
-const STORED_STORES = [useSettings, useChannelNames, useBirths, useGroupOrders, useTempo] as const;
+export const STORED_STORES: { readonly [Kind in DataKind]: PersistentStore<UserData[Kind]> } = {
+  settings: useSettings,
+  channelNames: useChannelNames,
+  birthRecords: useBirths,
+  groupOrders: useGroupOrders,
+  metronome: useTempo,
+};
+
+/** Reads what the first paint depends on, and never rejects. Birth records may be many, and load after it. */
+export async function loadPreferences(): Promise<void> {
+  await Promise.all(DATA_KINDS.map((kind) => kind !== "birthRecords" && STORED_STORES[kind].load()));
+}
 
 /** False while some data is unread: an export would then lack it, and an import would destroy it. */
 export function isAllDataRead(): boolean {
-  return STORED_STORES.every((store) => isWritable(store.getState()));
+  return DATA_KINDS.every((kind) => isWritable(STORED_STORES[kind].getState()));
 }
 
 export function currentUserData(): UserData {

@@ -1,7 +1,7 @@
 import * as fc from "fast-check";
 import { LANGUAGES } from "@/constants/choices";
 import { i18n, switchLanguage } from "@/lib/i18n";
-import { channelNameSchema } from "@/lib/persistence/schemas";
+import { CHANNEL_NAMES } from "@/lib/persistence/recordTypes";
 import type { ChannelId } from "@/types/channel";
 import type { Language } from "@/types/settings";
 import { clashingChannels, parseWording, channelSharingAbbr } from "../channelWording";
@@ -35,7 +35,7 @@ test("whatever the form accepts, storage accepts", () => {
     fc.property(fc.string({ unit: "binary", maxLength: 8 }), (typed) => {
       const [name, abbr] = [parseWording("name", typed).value, parseWording("abbr", typed).value];
       fc.pre(name !== undefined && abbr !== undefined);
-      expect(channelNameSchema.isValidSync({ channelId: "LU", name, abbr }, { strict: true })).toBe(true);
+      expect(CHANNEL_NAMES.isEntry({ channelId: "LU", name, abbr })).toBe(true);
     }),
   );
 });

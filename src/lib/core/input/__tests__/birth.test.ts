@@ -1,9 +1,8 @@
 import * as fc from "fast-check";
-import { isName } from "@/lib/persistence/schemas";
 import type { BirthRecord } from "@/types/birth";
 import { isTimeZone } from "../../calendar/zones";
 import { birthDateRange, birthFromParams, birthText, parseBirth } from "../birth";
-import { parseLabel } from "../label";
+import { isName, parseLabel } from "../label";
 import { parseOffset } from "../offset";
 import { searchBirths } from "../searchBirths";
 
