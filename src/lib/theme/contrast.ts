@@ -8,7 +8,7 @@ function hexOf(channels: readonly number[]): string {
   return `#${channels.map((value) => Math.round(value).toString(16).padStart(2, "0")).join("")}`;
 }
 
-/** The same colour and saturation, with its strongest channel at `peak`. Black stays black. */
+/** The same hue and saturation, with its strongest channel at `peak`. Black stays black. */
 export function brighten(hex: string, peak: number): string {
   const channels = channelsOf(hex);
   return hexOf(channels.map((value) => (value * peak) / Math.max(...channels, 1)));
@@ -31,4 +31,10 @@ function luminance(hex: string): number {
 export function contrastRatio(first: string, second: string): number {
   const [a, b] = [luminance(first) + 0.05, luminance(second) + 0.05];
   return Math.max(a / b, b / a);
+}
+
+/** The straight line between two colours, in channel steps. */
+export function distance(first: string, second: string): number {
+  const other = channelsOf(second);
+  return Math.hypot(...channelsOf(first).map((value, index) => value - other[index]));
 }

@@ -42,6 +42,20 @@ test("a blend lays its share of one colour over another", () => {
   expect(blend("#ff0000", "#0000ff", 0.2)).toBe("#3300cc");
 });
 
+/** CIE 1976's colour difference, for sRGB under D65. About 2 can just be seen. */
+function deltaE(...colors) {
+  const [one, other] = colors.map((hex) => {
+    const rgb = hex.match(/\w\w/g).map((pair) => ((parseInt(pair, 16) / 255 + 0.055) / 1.055) ** 2.4);
+    const [x, y, z] = [
+      [0.434, 0.3762, 0.1898],
+      [0.2126, 0.7152, 0.0722],
+      [0.0178, 0.1095, 0.8727],
+    ].map((row) => Math.cbrt(row.reduce((sum, weight, index) => sum + weight * rgb[index], 0)));
+    return [116 * y, 500 * (x - y), 200 * (y - z)];
+  });
+  return Math.hypot(...one.map((value, index) => value - other[index]));
+}
+
 describe.each(SCHEMES)("the %s scheme", (scheme) => {
   test.each(Object.entries(THEME_COLORS))("keeps all text at 4.5:1 in %s", (_name, color) => {
     expect(unreadable(resolvePalette(scheme, color))).toEqual([]);
@@ -63,6 +77,21 @@ describe.each(SCHEMES)("the %s scheme", (scheme) => {
     expect(new Set(palettes.map(({ brand }) => brand)).size).toBe(palettes.length);
     expect(new Set(palettes.map(({ heroTo }) => heroTo)).size).toBe(palettes.length);
   });
+
+  test.each(Object.entries(THEME_COLORS))(
+    "tells buttons, errors, Reduce and Tonify apart in %s",
+    (_name, color) => {
+      const palette = resolvePalette(scheme, color);
+      const names = ["brand", "alarm", "reduce", "good"];
+      const alike = names.flatMap((one, index) =>
+        names
+          .slice(index + 1)
+          .filter((other) => deltaE(palette[one], palette[other]) < 20)
+          .map((other) => [one, other]),
+      );
+      expect(alike).toEqual([]);
+    },
+  );
 
   test("keeps a field's edge at 3:1", () => {
     const { fieldEdge, canvas, panel, wash } = PALETTES[scheme];
