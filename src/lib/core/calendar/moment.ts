@@ -1,7 +1,7 @@
 /** Turns an instant, or a wall-clock time in a zone, into the moment that every method receives. */
 import type { Moment, MomentInput, ResolvedMoment, TimeBasis } from "../../../types/calendar";
-import { dialMs, epochDayOf, msOfDayOf, readingOf } from "./civil";
-import { equationOfTimeMs } from "./sun";
+import { epochDayOf, msOfDayOf, readingOf } from "./civil";
+import { equationOfTimeMs, signedAngleDeg } from "./sun";
 import { MS_PER_DAY, MS_PER_DEGREE, MS_PER_HOUR } from "./units";
 import { instantOfWallClock, zonePeriodAt, type ZonePeriod } from "./zones";
 
@@ -47,7 +47,12 @@ export function resolveMoment(input: MomentInput): ResolvedMoment {
   return momentAtWallClock(wallMs, basis, input.secondOccurrence);
 }
 
-/** No place keeps its clocks over four hours from the sun, so east and west were probably swapped. */
-export function isLongitudeSuspect({ clock, effective }: Moment): boolean {
-  return Math.abs(dialMs(effective) - dialMs(clock)) > 4 * MS_PER_HOUR;
+/** Hardly a place keeps its clocks over four hours from the sun. Kashgar did, and a swap would not help it. */
+export function isLongitudeSuspect({ solar, offsetMs }: Moment): boolean {
+  if (!solar) return false;
+  const isFar = (longitudeMs: number): boolean =>
+    Math.abs(signedAngleDeg((longitudeMs + solar.equationOfTimeMs - offsetMs) / MS_PER_DEGREE)) *
+      MS_PER_DEGREE >
+    4 * MS_PER_HOUR;
+  return isFar(solar.longitudeMs) && !isFar(-solar.longitudeMs);
 }

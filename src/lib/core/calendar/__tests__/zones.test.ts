@@ -36,7 +36,7 @@ test.each([
   ["Australia/Sydney", "2026-01-15", true],
   ["Europe/Berlin", "5000-07-15", true],
 ])("%s on %s: summer time is %s", (zone, date, summerTime) => {
-  expect(zonePeriodAt(zone, Date.parse(date)).summerTime).toBe(summerTime);
+  expect(zonePeriodAt(zone, Date.parse(date)).savingMs).toBe(summerTime ? 3_600_000 : 0);
 });
 
 test("a zone is an IANA name, old or new, or a fixed offset", () => {
