@@ -28,6 +28,7 @@ export const FONTS = {
   "inter-bold": "Inter-Bold",
   "inter-heavy": "Inter-ExtraBold",
   hanzi: "NotoSerifSC-Bold",
+  kanji: "NotoSerifJP-Bold",
 } as const;
 
 export const ICON_SIZES = { small: 14, medium: 18, large: 22 } as const;

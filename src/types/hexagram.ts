@@ -7,6 +7,8 @@ export interface Hexagram {
   readonly lines: readonly boolean[];
   readonly hanzi: string;
   readonly pinyin: string;
+  /** In Japanese forms. */
+  readonly kanji: string;
 }
 
 /** A line on which a channel's hexagram and a target differ. */

@@ -1,5 +1,6 @@
 import { router } from "expo-router";
 import Archive from "lucide-react-native/icons/archive";
+import GraduationCap from "lucide-react-native/icons/graduation-cap";
 import Info from "lucide-react-native/icons/info";
 import Languages from "lucide-react-native/icons/languages";
 import Metronome from "lucide-react-native/icons/metronome";
@@ -25,6 +26,7 @@ const SECTIONS = [
   {
     id: "settings",
     entries: [
+      { id: "school", icon: GraduationCap, href: "/settings/school" },
       { id: "language", icon: Languages, href: "/settings/language" },
       { id: "names", icon: Tag, href: "/settings/channel-names" },
       { id: "theme", icon: Palette, href: "/settings/appearance", paid: "theme" },

@@ -2,16 +2,29 @@
 import { HAN_LANGUAGES } from "@/constants/choices";
 import { BRANCHES, STEMS, TRIGRAMS } from "@/constants/tradition";
 import { cyclic } from "@/lib/core/arithmetic";
+import { cached } from "@/lib/core/cached";
 import { datePartsOf, weekdayOf } from "@/lib/core/calendar/civil";
-import { pillarHanzi, pillarPinyin } from "@/lib/core/calendar/sexagenary";
-import type { Pillar } from "@/types/calendar";
+import { pillarHanzi } from "@/lib/core/calendar/sexagenary";
+import type { LunarDate, Pillar } from "@/types/calendar";
 import type { TrigramId } from "@/types/channel";
+import type { Hexagram } from "@/types/hexagram";
 import type { Language } from "@/types/settings";
 import { textsIn } from ".";
 
 export type DateStyle = "full" | "long" | "short" | "dayMonth" | "monthYear" | "weekday";
 
-type NameList = "months" | "monthsInDate" | "shortMonths" | "weekdays" | "shortWeekdays" | "solarTerms";
+type NameList =
+  | "months"
+  | "monthsInDate"
+  | "shortMonths"
+  | "weekdays"
+  | "shortWeekdays"
+  | "solarTerms"
+  | "shortMonthsInDate"
+  | "stems"
+  | "branches"
+  | "lunarMonths"
+  | "lunarDays";
 
 export interface Format {
   /** January first. */
@@ -36,29 +49,46 @@ export interface Format {
   readonly trigram: (trigram: TrigramId) => string;
   /** For running text: "Wu-Zi", or "戊子". */
   readonly pillar: (pillar: Pillar) => string;
+  /** How the characters are said, in the reader's alphabet. Empty for those who read the characters. */
+  readonly stemSound: (stem: number) => string;
+  readonly branchSound: (branch: number) => string;
+  readonly pillarSound: (pillar: Pillar) => string;
+  /** A hexagram's characters in the reader's forms, and their sound. */
+  readonly hexagram: (hexagram: Hexagram) => { readonly characters: string; readonly sound: string };
+  /** "2020, leap month 4, day 1", or "2020年闰四月初一". It does not say that it is lunar. */
+  readonly lunarDate: (lunar: LunarDate) => string;
+  /** "leap month 4", or "闰四月". */
+  readonly lunarMonth: (lunar: Pick<LunarDate, "month" | "leap">) => string;
+  /** For a calendar's cell: "廿三", or on the first day the month. */
+  readonly lunarDay: (lunar: LunarDate) => string;
 }
 
 function createFormat(language: Language): Format {
   const t = textsIn(language);
   const readsHan = HAN_LANGUAGES.includes(language);
-  const sign = ({ hanzi, pinyin }: { hanzi: string; pinyin: string }): string =>
-    readsHan ? hanzi : `${hanzi}\u00a0${pinyin}`;
-  const names = (list: NameList): string[] => t(`calendar.${list}`).split("|");
-  const [months, monthsInDate, shortMonths] = [names("months"), names("monthsInDate"), names("shortMonths")];
+  const sign = (hanzi: string, name: string): string => (readsHan ? name : `${hanzi}\u00a0${name}`);
+  const sound = (name: string): string => (readsHan ? "" : name);
+  const names = cached((list: NameList) => t(`calendar.${list}`).split("|"));
+  const pillarSound: Format["pillarSound"] = ({ stem, branch }) =>
+    sound(`${names("stems")[stem]}-${names("branches")[branch]}`);
+  const lunarMonth: Format["lunarMonth"] = ({ month, leap }) =>
+    t(leap ? "calendar.lunar.leapMonth" : "calendar.lunar.month", { month: names("lunarMonths")[month - 1] });
   const shortWeekdays = names("shortWeekdays");
   const decimal: Format["decimal"] = (value, digits) =>
     String(Number(value.toFixed(digits)))
       .replace(".", t("calendar.decimalMark"))
       .replace("-", "−");
   return {
-    months,
-    shortMonths,
+    months: names("months"),
+    shortMonths: names("shortMonths"),
     weekdays: names("weekdays"),
     shortWeekdays,
     decimal,
     date(epochDay, style) {
       const { year, month, day } = datePartsOf(epochDay);
-      const monthNames = style === "long" ? monthsInDate : style === "monthYear" ? months : shortMonths;
+      const monthNames = names(
+        style === "long" ? "monthsInDate" : style === "monthYear" ? "months" : "shortMonthsInDate",
+      );
       const weekday = shortWeekdays[weekdayOf(epochDay)];
       return t(`calendar.date.${style}`, { year, day, month: monthNames[month - 1], weekday });
     },
@@ -68,15 +98,26 @@ function createFormat(language: Language): Format {
       }),
     solarTerm: (term) => cyclic(names("solarTerms"), term),
     zone: (timeZone) => timeZone.replaceAll("_", " "),
-    stem: (stem) => sign(STEMS[stem]),
-    branch: (branch) => sign(BRANCHES[branch]),
-    trigram: (trigram) => sign(TRIGRAMS[trigram]),
-    pillar: readsHan ? pillarHanzi : pillarPinyin,
+    stem: (stem) => sign(STEMS[stem].hanzi, names("stems")[stem]),
+    branch: (branch) => sign(BRANCHES[branch].hanzi, names("branches")[branch]),
+    trigram: (trigram) => sign(TRIGRAMS[trigram].hanzi, t(`terms.trigram.${trigram}`)),
+    pillar: readsHan ? pillarHanzi : pillarSound,
+    stemSound: (stem) => sound(names("stems")[stem]),
+    branchSound: (branch) => sound(names("branches")[branch]),
+    pillarSound,
+    hexagram: ({ hanzi, kanji, pinyin }) => ({
+      characters: language === "ja" ? kanji : hanzi,
+      sound: sound(pinyin),
+    }),
+    lunarMonth,
+    lunarDate: (lunar) =>
+      t("calendar.lunar.date", {
+        year: lunar.year,
+        month: lunarMonth(lunar),
+        day: names("lunarDays")[lunar.day - 1],
+      }),
+    lunarDay: (lunar) => (lunar.day === 1 ? lunarMonth(lunar) : names("lunarDays")[lunar.day - 1]),
   };
 }
 
-const formats: Partial<Record<Language, Format>> = {};
-
-export function formatIn(language: Language): Format {
-  return (formats[language] ??= createFormat(language));
-}
+export const formatIn: (language: Language) => Format = cached(createFormat);
