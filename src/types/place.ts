@@ -25,3 +25,10 @@ export interface ZoneMatch {
   /** Where `name` lies, unless it is a country. */
   readonly country?: string;
 }
+
+/** What a form keeps of a chosen town or a position fix. A fix far from any town has no name. */
+export interface Town extends Pick<PlaceResult, "lng" | "timezone"> {
+  readonly name: string | null;
+  /** Null for a town that was stored without it. */
+  readonly lat: number | null;
+}

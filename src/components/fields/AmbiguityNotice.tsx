@@ -2,12 +2,12 @@ import type { ReactElement } from "react";
 import { Chip } from "@/components/ui/Chip";
 import { ChipGroup } from "@/components/ui/ChipGroup";
 import { Notice } from "@/components/ui/Notice";
-import { clockTimeOf, epochDayOf } from "@/lib/core/calendar/civil";
 import { resolveMoment } from "@/lib/core/calendar/moment";
 import { offsetName } from "@/lib/core/calendar/zones";
 import { useFormat } from "@/lib/hooks/useFormat";
 import { useT } from "@/lib/hooks/useT";
 import type { CivilDate, ClockTime, ResolvedMoment } from "@/types/calendar";
+import { skippedWording } from "./skippedWording";
 
 interface AmbiguityNoticeProps {
   date: CivilDate;
@@ -28,15 +28,11 @@ export function AmbiguityNotice({
   const occurrence = (second: boolean): ResolvedMoment =>
     resolveMoment({ ...wallClock, mode: "clock", longitude: null, secondOccurrence: second });
   const { ambiguity, clock } = occurrence(false);
-  const { date, time } = wallClock;
+  const { time } = wallClock;
   if (ambiguity === null) return null;
 
   if (ambiguity === "skipped") {
-    const otherDay = clock.epochDay === epochDayOf(date) ? "" : `${format.date(clock.epochDay, "dayMonth")} `;
-    const used = otherDay + clockTimeOf(clock.msOfDay);
-    return (
-      <Notice testID="ambiguity" colour="caution" text={t("fields.ambiguity.skipped", { time, used })} />
-    );
+    return <Notice testID="ambiguity" colour="caution" text={skippedWording(t, format, wallClock, clock)} />;
   }
 
   return (

@@ -1,18 +1,24 @@
-import { memo, type ReactElement } from "react";
+import type { ReactElement } from "react";
 import { View } from "react-native";
+import { Chip } from "@/components/ui/Chip";
+import { ChipGroup } from "@/components/ui/ChipGroup";
 import { Label } from "@/components/ui/Label";
 import { LabelledInput } from "@/components/ui/LabelledInput";
-import { daysInMonth, epochDayOf, joinDate } from "@/lib/core/calendar/civil";
+import { HAN_LANGUAGES } from "@/constants/choices";
+import { epochDayOf } from "@/lib/core/calendar/civil";
+import { leapMonthOf } from "@/lib/core/calendar/lunar";
 import {
+  inCalendar,
   parseDate,
-  readDatePart,
-  type DateCause,
+  readDateParts,
   type DatePart,
   type DateRange,
   type DateText,
 } from "@/lib/core/input/date";
 import { useFormat } from "@/lib/hooks/useFormat";
 import { useT } from "@/lib/hooks/useT";
+import { useSetting } from "@/lib/stores/settings.store";
+import { explainFault, isBlamed } from "./dateFaults";
 import { useShownCause } from "./useShownCause";
 
 interface DateFieldsProps {
@@ -25,38 +31,30 @@ interface DateFieldsProps {
   onFocus?: () => void;
 }
 
-function isBlamed(part: DatePart, cause: DateCause | undefined, text: DateText): boolean {
-  if (cause === "empty") return Number.isNaN(readDatePart(text, part));
-  if (cause === "noSuchDay") return part === "day";
-  return cause === part || cause === "tooEarly" || cause === "tooLate";
-}
-
-/** Day, month and year in the language's order. The form reads them with `parseDate`. */
-export const DateFields = memo(function DateFields({
-  text,
-  onChange,
-  range,
-  submitted,
-  onFocus,
-}: DateFieldsProps): ReactElement {
+/** A civil or Chinese lunar date, in the language's order. `parseDate` gives the form the civil date. */
+export function DateFields({ text, onChange, range, submitted, onFocus }: DateFieldsProps): ReactElement {
   const t = useT();
   const format = useFormat();
-  const cause = useShownCause(parseDate(text, range).cause, text, submitted);
-
-  function explain(fault: DateCause): string {
-    if (fault === "noSuchDay") {
-      const [year, month] = [readDatePart(text, "year"), readDatePart(text, "month")];
-      return t("fields.date.error.noSuchDay", {
-        month: format.date(epochDayOf(joinDate({ year, month, day: 1 })), "monthYear"),
-        days: daysInMonth(year, month),
-      });
-    }
-    const limit = fault === "tooEarly" ? range.first : range.last;
-    return t(`fields.date.error.${fault}`, { date: format.date(epochDayOf(limit), "long") });
-  }
+  const readsHan = HAN_LANGUAGES.includes(useSetting("language"));
+  const parsed = parseDate(text, range);
+  const cause = useShownCause(parsed.cause, text, submitted);
+  const isLunar = text.lunar === true;
+  const { year, month, leap } = readDateParts(text);
+  const offersLeap = leapMonthOf(year) === month;
 
   return (
     <View className="gap-1">
+      <ChipGroup label={t("fields.date.calendar")}>
+        {(["civil", "lunar"] as const).map((calendar) => (
+          <Chip
+            key={calendar}
+            testID={`date-${calendar}`}
+            label={t(`fields.date.${calendar}`)}
+            selected={isLunar === (calendar === "lunar")}
+            onPress={() => onChange(inCalendar(text, calendar === "lunar"))}
+          />
+        ))}
+      </ChipGroup>
       <View className="flex-row gap-2">
         {(t("fields.date.order").split("|") as DatePart[]).map((part) => (
           <LabelledInput
@@ -65,8 +63,9 @@ export const DateFields = memo(function DateFields({
             className={part === "year" ? "flex-[4]" : "flex-[3]"}
             label={t(`fields.date.${part}`)}
             value={text[part]}
-            invalid={isBlamed(part, cause, text)}
-            inputMode="numeric"
+            invalid={cause !== undefined && isBlamed(part, cause, text)}
+            // A number pad has no 正月 or 初一.
+            inputMode={isLunar && readsHan && part !== "year" ? "text" : "numeric"}
             selectTextOnFocus
             onFocus={onFocus}
             onChangeText={(typed) => onChange({ ...text, [part]: typed })}
@@ -75,9 +74,27 @@ export const DateFields = memo(function DateFields({
       </View>
       {cause && (
         <Label variant="caption" colour="alarm" role="alert">
-          {explain(cause)}
+          {explainFault(t, format, cause, text, range)}
         </Label>
+      )}
+      {isLunar && (
+        <View className="min-h-11 flex-row flex-wrap items-center justify-between gap-x-2">
+          <Label testID="date-as-civil" variant="strong" colour="brand" aria-live="polite" className="shrink">
+            {t("fields.date.asCivil", {
+              date: parsed.value ? format.date(epochDayOf(parsed.value), "full") : "–",
+            })}
+          </Label>
+          {offersLeap && (
+            <Chip
+              testID="date-leap"
+              role="checkbox"
+              label={t("fields.date.leap")}
+              selected={leap}
+              onPress={() => onChange({ ...text, month: String(month), leap: !leap })}
+            />
+          )}
+        </View>
       )}
     </View>
   );
-});
+}

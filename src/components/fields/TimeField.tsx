@@ -1,12 +1,17 @@
-import type { ReactElement, ReactNode } from "react";
+import { useState, type ReactElement, type ReactNode } from "react";
 import { LabelledInput } from "@/components/ui/LabelledInput";
-import { parseOptionalTime, parseTime } from "@/lib/core/input/time";
+import { parseClosingTime, parseOptionalTime, parseTime } from "@/lib/core/input/time";
 import { useT } from "@/lib/hooks/useT";
+import type { ClockTime } from "@/types/calendar";
 import { useShownCause } from "./useShownCause";
 
 interface TimeFieldProps {
   text: string;
   onChange: (text: string) => void;
+  /** The user left the field, or pressed Enter, with a readable time in it. For a field without a Save button. */
+  onDone?: (time: ClockTime) => void;
+  /** The end of a range, which may be 24:00 (`parseClosingTime`). */
+  closing?: boolean;
   /** Empty text is allowed; the form then reads it with `parseOptionalTime`. */
   optional?: boolean;
   /** The form was sent: show any fault at once, an empty field included. */
@@ -24,6 +29,8 @@ interface TimeFieldProps {
 export function TimeField({
   text,
   onChange,
+  onDone,
+  closing,
   optional,
   submitted,
   label,
@@ -32,9 +39,18 @@ export function TimeField({
   ...props
 }: TimeFieldProps): ReactElement {
   const t = useT();
-  const { value, cause } = (optional ? parseOptionalTime : parseTime)(text);
-  const shown = useShownCause(cause, text, submitted);
-  const reading = value && value !== text ? t("fields.readAs", { value }) : undefined;
+  const [finishedText, setFinishedText] = useState<string>();
+  const { value, cause } = (closing ? parseClosingTime : optional ? parseOptionalTime : parseTime)(text);
+  const shown = useShownCause(cause, text, submitted || text === finishedText);
+  const written = closing && value === "00:00" ? "24:00" : value;
+  const reading = written && written !== text ? t("fields.readAs", { value: written }) : undefined;
+
+  function finish(): void {
+    if (!onDone) return;
+    setFinishedText(text);
+    if (value) onDone(value);
+  }
+
   return (
     <LabelledInput
       {...props}
@@ -47,6 +63,8 @@ export function TimeField({
       autoCapitalize="none"
       selectTextOnFocus
       onChangeText={onChange}
+      onBlur={finish}
+      onSubmitEditing={finish}
     />
   );
 }

@@ -1,4 +1,4 @@
-import { tidy, type Parsed } from "./typed";
+import { MAX_TYPED_LENGTH, tidy, type Parsed } from "./typed";
 
 export type LongitudeCause = "unreadable" | "range" | "minutes" | "conflict" | "bareO" | "latitude";
 
@@ -52,6 +52,7 @@ function readSide(sign: string | undefined, word: string): Parsed<1 | -1, Longit
 export function parseLongitude(typed: string): Parsed<number | null, LongitudeCause> {
   const text = withPlainMarks(tidy(typed)).replace(LETTER_BETWEEN, "$1 $3 $2");
   if (text === "") return { value: null };
+  if (text.length > MAX_TYPED_LENGTH) return { cause: "unreadable" };
   if (BARE_O.test(text)) return { cause: "bareO" };
   if (PAIR.test(text)) return { cause: "latitude" };
   const [, before, sign, figures, after] = PARTS.exec(text) ?? [];

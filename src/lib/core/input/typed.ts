@@ -5,6 +5,9 @@ export type Parsed<Value, Cause extends string> =
   | { readonly value: Value; readonly cause?: undefined }
   | { readonly value?: undefined; readonly cause: Cause };
 
+/** No date part, time or longitude is longer, and longer text is refused unread. */
+export const MAX_TYPED_LENGTH = 60;
+
 const FULL_WIDTH = /[\uff01-\uff5e]/g;
 const FULL_WIDTH_SHIFT = 0xfee0;
 const INVISIBLE = /[\u200b-\u200f\u202a-\u202e\u2066-\u2069]/g;

@@ -1,5 +1,5 @@
 import * as fc from "fast-check";
-import { parseOptionalTime, parseTime } from "../time";
+import { parseClosingTime, parseOptionalTime, parseTime } from "../time";
 
 test.each([
   ["9:30", "09:30"],
@@ -25,6 +25,22 @@ test.each([
   ["午後0時半", "12:30"],
   ["下午3点半", "15:30"],
   ["9 ч 30 мин", "09:30"],
+  ["晚上11点半", "23:30"],
+  ["凌晨3点", "03:00"],
+  ["早上6点", "06:00"],
+  ["中午12点", "12:00"],
+  ["中午1点一刻", "13:15"],
+  ["凌晨12点半", "00:30"],
+  ["晚上十一點零五分", "23:05"],
+  ["下午两点钟", "14:00"],
+  ["半夜2点", "02:00"],
+  ["傍晚6点整", "18:00"],
+  ["朝の7時", "07:00"],
+  ["夕方5時半", "17:30"],
+  ["夜11時", "23:00"],
+  ["深夜0時", "00:00"],
+  ["正午", "12:00"],
+  ["9 вечера", "21:00"],
 ])("%j is %s", (text, value) => {
   expect(parseTime(text)).toEqual({ value });
 });
@@ -45,6 +61,11 @@ test.each([
   ["-9:30", "unreadable"],
   ["9:3o", "unreadable"],
   ["pm", "unreadable"],
+  ["晚上12点", "midnight"],
+  ["早上15点", "halfOfDay"],
+  ["中午7点", "halfOfDay"],
+  ["昨天3点", "unreadable"],
+  ["3点差5分", "unreadable"],
 ])("%j is refused: %s", (text, cause) => {
   expect(parseTime(text)).toEqual({ cause });
 });
@@ -53,6 +74,29 @@ test("an unknown time is null, and a wrong one is still refused", () => {
   expect(parseOptionalTime(" ")).toEqual({ value: null });
   expect(parseOptionalTime("25:00")).toEqual({ cause: "hour" });
 });
+
+test("a closing time may be 24:00, and no later", () => {
+  expect(["24:00", "24", "2400", "24時"].map(parseClosingTime)).toEqual(Array(4).fill({ value: "00:00" }));
+  expect(["24:01", "27:15"].map(parseClosingTime)).toEqual(Array(2).fill({ cause: "hour" }));
+});
+
+test.each(["zh-Hans", "zh-Hant", "ja", "ru"])(
+  "%s parts of the day are read back as Intl words them",
+  (locale) => {
+    const options = {
+      hour: "numeric",
+      minute: "2-digit",
+      dayPeriod: "long",
+      hour12: true,
+      timeZone: "UTC",
+    } as const;
+    const clock = new Intl.DateTimeFormat(locale, options);
+    const instants = Array.from({ length: 23 }, (_, hour) => new Date(Date.UTC(2027, 0, 1, hour + 1, 30)));
+    expect(instants.map((instant) => parseTime(clock.format(instant)).value)).toEqual(
+      instants.map((instant) => instant.toISOString().slice(11, 16)),
+    );
+  },
+);
 
 test("every minute of the day is read back as Intl writes it", () => {
   for (const locale of ["en-US", "en-GB", "de", "es-MX", "fr-CA", "fi", "ja", "ru", "zh-Hans"]) {
