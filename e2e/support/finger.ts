@@ -12,6 +12,11 @@ export async function boxOf(target: Locator) {
   return (await target.boundingBox())!;
 }
 
+/** For touches by position. A locator's own tap waits for the double-tap guard and a sliding sheet by itself. */
+export function untilAtRest(page: Page): Promise<void> {
+  return expect(page.getByTestId(/^(tap-guard|sheet-sliding)$/)).toHaveCount(0);
+}
+
 /** A tap on a sheet that is still sliding can land beside its target. */
 export function untilSlidIn(sheet: Locator): Promise<void> {
   return expect(sheet).toBeInViewport({ ratio: 0.999 });
@@ -30,7 +35,7 @@ export const shown = (page: Page, testId: string): Locator =>
   page.getByTestId(testId).filter({ visible: true }).first();
 
 export async function tapInTurn(page: Page, ...testIds: string[]): Promise<void> {
-  for (const testId of testIds) await tapAtRest(shown(page, testId));
+  for (const testId of testIds) await shown(page, testId).tap();
 }
 
 /** The ids of the visible elements whose test id starts with `prefix`, from top to bottom. */
@@ -75,6 +80,7 @@ export class Finger {
   ) {}
 
   static async touch(page: Page, target: Locator): Promise<Finger> {
+    await untilAtRest(page);
     const { x, y, width, height } = await boxOf(target);
     const session = await page.context().newCDPSession(page);
     const finger = new Finger(page, session, x + Math.min(width / 2, 60), y + Math.min(height / 2, 16));

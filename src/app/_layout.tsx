@@ -2,11 +2,12 @@ import "@/global.css";
 import { Stack } from "expo-router";
 import { hide, preventAutoHideAsync } from "expo-splash-screen";
 import { useEffect, type ReactElement } from "react";
-import { GestureHandlerRootView } from "react-native-gesture-handler";
+import { TapGuard } from "@/components/shell/TapGuard";
 import { ThemeRoot } from "@/components/shell/ThemeRoot";
 import { FlashMessage } from "@/components/ui/FlashMessage";
 import { useRunningClock } from "@/lib/moment/useRunningClock";
 import { useStartUp } from "@/lib/hooks/useStartUp";
+import { screenOptions } from "@/lib/navigation/screenOptions";
 import { stopMetronome } from "@/lib/stores/tempo.store";
 
 export { CrashScreen as ErrorBoundary } from "@/components/shell/CrashScreen";
@@ -15,16 +16,6 @@ export { CrashScreen as ErrorBoundary } from "@/components/shell/CrashScreen";
 export const unstable_settings = { anchor: "(tabs)" };
 
 void preventAutoHideAsync();
-
-const SCREEN = { headerShown: false } as const;
-
-/** A sheet slides in by itself, over the screen that opened it. */
-const SHEET = {
-  ...SCREEN,
-  presentation: "transparentModal",
-  animation: "none",
-  contentStyle: { backgroundColor: "transparent" },
-} as const;
 
 export default function RootLayout(): ReactElement | null {
   const ready = useStartUp();
@@ -36,11 +27,13 @@ export default function RootLayout(): ReactElement | null {
   }, [ready]);
   if (!ready) return null;
   return (
-    <GestureHandlerRootView>
+    <TapGuard>
       <ThemeRoot>
-        <Stack screenOptions={({ route }) => (route.name.startsWith("(sheets)/") ? SHEET : SCREEN)} />
+        <Stack
+          screenOptions={({ route, navigation }) => screenOptions(route, navigation.getState().routes)}
+        />
         <FlashMessage />
       </ThemeRoot>
-    </GestureHandlerRootView>
+    </TapGuard>
   );
 }

@@ -1,18 +1,19 @@
 import { router } from "expo-router";
 import Metronome from "lucide-react-native/icons/metronome";
 import Square from "lucide-react-native/icons/square";
-import { memo, type ReactElement } from "react";
+import type { ReactElement } from "react";
 import { Pressable, View } from "react-native";
 import { Button } from "@/components/ui/Button";
 import { Footnote } from "@/components/ui/Footnote";
 import { Glyph } from "@/components/ui/Glyph";
 import { Label } from "@/components/ui/Label";
-import { useLaggingWhileHidden } from "@/lib/hooks/useLaggingWhileHidden";
 import { useT } from "@/lib/hooks/useT";
 import { useTempoName } from "@/lib/hooks/useTempoName";
-import { stopMetronome, useChosenTempo, useMetronome } from "@/lib/stores/tempo.store";
+import { guardSecondTap } from "@/lib/navigation/tapGuard";
+import { stopMetronome, useChosenTempo } from "@/lib/stores/tempo.store";
 
-function RunningBar(): ReactElement {
+/** Shown while the metronome runs: its tempo, the way back to it, and Stop. */
+export function MetronomeBar(): ReactElement {
   const t = useT();
   const tempo = useChosenTempo();
   const nameOf = useTempoName();
@@ -26,11 +27,9 @@ function RunningBar(): ReactElement {
         >
           <Glyph icon={Metronome} size="large" />
           <View className="flex-1">
-            <Label variant="strong" numberOfLines={1}>
-              {t("metronome.title")}
-            </Label>
-            <Footnote numberOfLines={1}>
-              {t("metronome.bpm", { bpm: tempo.bpm })} · {nameOf(tempo)}
+            <Label variant="strong">{nameOf(tempo)}</Label>
+            <Footnote>
+              {t("metronome.title")} · {t("metronome.bpm", { bpm: tempo.bpm })}
             </Footnote>
           </View>
         </Pressable>
@@ -39,15 +38,12 @@ function RunningBar(): ReactElement {
           icon={Square}
           label={t("metronome.stop")}
           spoken={t("metronome.stopSpoken")}
-          onPress={stopMetronome}
+          onPress={() => {
+            guardSecondTap();
+            stopMetronome();
+          }}
         />
       </View>
     </View>
   );
 }
-
-/** While the metronome runs: its tempo, the way back to it, and Stop. */
-export const MetronomeBar = memo(function MetronomeBar(): ReactElement | null {
-  const isRunning = useMetronome(({ run }) => run !== null);
-  return useLaggingWhileHidden(isRunning) ? <RunningBar /> : null;
-});

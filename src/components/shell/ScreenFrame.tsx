@@ -1,7 +1,8 @@
-import { useMemo, type ReactElement, type ReactNode } from "react";
+import type { ReactElement, ReactNode } from "react";
 import { KeyboardAvoidingView, ScrollView, View, type ViewStyle } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { CARD_GAP, CONTENT_MAX_WIDTH, GUTTER } from "@/constants/scales";
+import { useMetronome } from "@/lib/stores/tempo.store";
 import { Masthead, type MastheadProps } from "./Masthead";
 import { MetronomeBar } from "./MetronomeBar";
 import { StorageNotices } from "./StorageNotices";
@@ -35,14 +36,10 @@ export function ScreenFrame({
   ...masthead
 }: ScreenFrameProps): ReactElement {
   const { left, right, bottom } = useSafeAreaInsets();
-  // Under a tab, the tab bar keeps clear of the home bar.
-  const paddingBottom = masthead.stacked ? bottom : 0;
-  const insets = useMemo(
-    () => ({ paddingLeft: left, paddingRight: right, paddingBottom }),
-    [left, right, paddingBottom],
-  );
+  const hasBar = useMetronome(({ run }) => metronomeBar && run !== null);
+  const lowestGround = footer ? "bg-panel" : hasBar ? "bg-wash" : "bg-canvas";
   return (
-    <View className="flex-1 bg-canvas" style={insets}>
+    <View className="flex-1 bg-canvas" style={{ paddingLeft: left, paddingRight: right }}>
       <KeyboardAvoidingView behavior="padding" className="flex-1">
         <Masthead {...masthead} />
         <View role="main" className="flex-1">
@@ -58,7 +55,7 @@ export function ScreenFrame({
           ) : (
             children
           )}
-          {metronomeBar && <MetronomeBar />}
+          {hasBar && <MetronomeBar />}
           {footer && (
             <View className="border-t border-divider bg-panel">
               <View style={SPACED_COLUMN}>{footer}</View>
@@ -66,6 +63,10 @@ export function ScreenFrame({
           )}
         </View>
       </KeyboardAvoidingView>
+      {/* Under a tab, the tab bar keeps clear of the home bar. */}
+      {masthead.stacked && (
+        <View testID="home-bar-ground" className={lowestGround} style={{ height: bottom }} />
+      )}
     </View>
   );
 }

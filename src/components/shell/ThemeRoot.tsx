@@ -1,13 +1,13 @@
 import { DarkTheme, DefaultTheme, ThemeProvider } from "expo-router";
 import { StatusBar } from "expo-status-bar";
 import { setBackgroundColorAsync } from "expo-system-ui";
-import { useEffect, useMemo, type ReactElement, type ReactNode } from "react";
+import { useEffect, type ReactElement, type ReactNode } from "react";
 import { Appearance, Platform, useColorScheme } from "react-native";
 import { ThemeScope } from "@/components/ui/ThemeScope";
 import { HAN_LANGUAGES } from "@/constants/choices";
 import { THEME_COLORS } from "@/constants/palette";
 import { isLocked } from "@/lib/edition";
-import { LookContext } from "@/lib/hooks/usePalette";
+import { LookContext, type Look } from "@/lib/hooks/usePalette";
 import { useSetting } from "@/lib/stores/settings.store";
 import { resolvePalette } from "@/lib/theme/resolvePalette";
 
@@ -22,13 +22,10 @@ export function ThemeRoot({ children }: { children: ReactNode }): ReactElement {
   const systemScheme = useColorScheme() === "dark" ? "dark" : "light";
   const scheme = appearance === "system" ? systemScheme : appearance;
 
-  const palette = useMemo(() => resolvePalette(scheme, themeColor), [scheme, themeColor]);
-  const systemFont = HAN_LANGUAGES.includes(language);
-  const look = useMemo(() => ({ palette, systemFont }), [palette, systemFont]);
-  const navigationTheme = useMemo(() => {
-    const base = scheme === "dark" ? DarkTheme : DefaultTheme;
-    return { ...base, colors: { ...base.colors, background: palette.canvas } };
-  }, [scheme, palette]);
+  const palette = resolvePalette(scheme, themeColor);
+  const look: Look = { palette, systemFont: HAN_LANGUAGES.includes(language), hanziFont: "hanzi" };
+  const base = scheme === "dark" ? DarkTheme : DefaultTheme;
+  const navigationTheme = { ...base, colors: { ...base.colors, background: palette.canvas } };
 
   useEffect(() => {
     void setBackgroundColorAsync(palette.canvas);

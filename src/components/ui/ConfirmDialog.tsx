@@ -1,41 +1,45 @@
-import type { ReactElement } from "react";
-import { ScrollView, View } from "react-native";
-import { Button } from "./Button";
-import { Label } from "./Label";
-import { Overlay } from "./Overlay";
+import { useEffect, useEffectEvent } from "react";
+import { Alert } from "react-native";
+import { guardSecondTap } from "@/lib/navigation/tapGuard";
 
-interface ConfirmDialogProps {
+export interface ConfirmDialogProps {
   title: string;
   text: string;
   confirmLabel: string;
   cancelLabel: string;
   onConfirm: () => void;
   onCancel: () => void;
+  /** Confirming loses nothing, and so is not drawn as a danger. */
+  harmless?: boolean;
+  /** A third answer, which loses nothing. */
+  alternative?: { label: string; onPress: () => void; testID?: string };
 }
 
-/** Asks before something is lost. Render it while the question stands. */
-export function ConfirmDialog({
-  title,
-  text,
-  confirmLabel,
-  cancelLabel,
-  onConfirm,
-  onCancel,
-}: ConfirmDialogProps): ReactElement {
-  return (
-    <Overlay title={title} onClose={onCancel}>
-      <View className="flex-1 items-center justify-center bg-scrim/45 px-5 py-14">
-        <View className="max-h-full w-full max-w-[420px] gap-3 rounded-sheet bg-panel p-5">
-          <Label variant="heading" level={2}>
-            {title}
-          </Label>
-          <ScrollView tabIndex={0} className="grow-0">
-            <Label>{text}</Label>
-          </ScrollView>
-          <Button variant="danger" testID="confirm" label={confirmLabel} onPress={onConfirm} />
-          <Button variant="outline" label={cancelLabel} onPress={onCancel} />
-        </View>
-      </View>
-    </Overlay>
+/**
+ * Asks before something is lost. Render it while the question stands.
+ * Phones show the system's alert: a `Modal` that closes as its screen is left can freeze iOS.
+ */
+export function ConfirmDialog(props: ConfirmDialogProps): null {
+  const { title, text, confirmLabel, cancelLabel, onConfirm, onCancel, harmless, alternative } = props;
+  const answer = useEffectEvent((choice: "confirm" | "cancel" | "alternative") => {
+    guardSecondTap("anywhere");
+    const actions = { confirm: onConfirm, cancel: onCancel, alternative: alternative?.onPress };
+    actions[choice]?.();
+  });
+  const ask = useEffectEvent(() =>
+    Alert.alert(
+      title,
+      text,
+      [
+        { text: cancelLabel, style: "cancel", onPress: () => answer("cancel") },
+        { text: confirmLabel, style: harmless ? "default" : "destructive", onPress: () => answer("confirm") },
+        ...(alternative ? [{ text: alternative.label, onPress: () => answer("alternative") }] : []),
+      ],
+      { cancelable: true, onDismiss: () => answer("cancel") },
+    ),
   );
+  useEffect(() => {
+    ask();
+  }, []);
+  return null;
 }

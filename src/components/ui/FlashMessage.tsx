@@ -1,51 +1,20 @@
-import CircleCheck from "lucide-react-native/icons/circle-check";
-import TriangleAlert from "lucide-react-native/icons/triangle-alert";
 import type { ReactElement } from "react";
-import { AccessibilityInfo, View } from "react-native";
-import { useSafeAreaInsets } from "react-native-safe-area-context";
-import Toast, { type ToastConfig } from "react-native-toast-message";
-import { Glyph } from "./Glyph";
-import { Label } from "./Label";
+import { AccessibilityInfo } from "react-native";
+import { createStore, useStore } from "zustand";
+import { FlashToast, type Flash } from "./FlashToast";
 
-type FlashColour = "good" | "alarm";
+const flashes = createStore<{ shown: Flash | null; count: number }>(() => ({ shown: null, count: 0 }));
 
-function FlashCard({ colour, text }: { colour: FlashColour; text?: string }): ReactElement {
-  return (
-    <View
-      role="alert"
-      pointerEvents="none"
-      className={`w-[92%] max-w-[480px] flex-row items-center gap-2.5 rounded-card p-3.5 bg-${colour}`}
-    >
-      <Glyph icon={colour === "good" ? CircleCheck : TriangleAlert} colour="onBrand" />
-      <Label variant="strong" colour="onBrand" className="flex-1">
-        {text}
-      </Label>
-    </View>
-  );
+const clear = (): void => flashes.setState({ shown: null });
+
+/** Mounted once, above everything. It draws and loads nothing until there is a message. */
+export function FlashMessage(): ReactElement | null {
+  const { shown, count } = useStore(flashes);
+  return shown && <FlashToast key={count} {...shown} onHide={clear} />;
 }
 
-const CARDS: ToastConfig = {
-  good: ({ text1, isVisible }) => isVisible && <FlashCard colour="good" text={text1} />,
-  alarm: ({ text1, isVisible }) => isVisible && <FlashCard colour="alarm" text={text1} />,
-};
-
-/** Clears the top bar, and its back button. */
-const TOP_OFFSET = 64;
-
-/** Mounted once, above everything. */
-export function FlashMessage(): ReactElement {
-  return (
-    <Toast
-      type="good"
-      config={CARDS}
-      topOffset={useSafeAreaInsets().top + TOP_OFFSET}
-      visibilityTime={3000}
-    />
-  );
-}
-
-/** A toast for three seconds. What the user must act on belongs in a `Notice`. */
-export function flash(text: string, colour: FlashColour = "good"): void {
-  Toast.show({ type: colour, text1: text });
+/** A toast for a few seconds. What the user must act on belongs in a `Notice`. */
+export function flash(text: string, colour: Flash["colour"] = "good", action?: Flash["action"]): void {
+  flashes.setState(({ count }) => ({ shown: { text, colour, action }, count: count + 1 }));
   AccessibilityInfo.announceForAccessibility(text);
 }

@@ -1,7 +1,8 @@
-import { memo, useContext, type ReactElement } from "react";
+import { Children, memo, useContext, type ReactElement } from "react";
 import { Text, type TextProps } from "react-native";
 import type { ColourName } from "@/constants/palette";
 import { LookContext } from "@/lib/hooks/usePalette";
+import { Announcement } from "./Announcement";
 
 const VARIANTS = {
   tab: ["text-tab", "bold"],
@@ -31,7 +32,7 @@ export interface LabelProps extends TextProps {
   level?: 1 | 2 | 3;
 }
 
-/** All text in the app. `className` is for layout only. */
+/** All text in the app. `className` is for layout only. With the alert role, screen readers speak it at once. */
 export const Label = memo(function Label({
   variant = "body",
   colour = "ink",
@@ -42,14 +43,23 @@ export const Label = memo(function Label({
 }: LabelProps): ReactElement {
   const { systemFont } = useContext(LookContext);
   const [size, weight] = VARIANTS[variant];
-  const font = hanzi ? "font-hanzi" : (systemFont ? SYSTEM : INTER)[weight];
+  // The serif is bold already. Asked for a bold of it, by a label around this one, Android drops it.
+  const font = hanzi ? "font-hanzi font-normal" : (systemFont ? SYSTEM : INTER)[weight];
   const heading = level && { role: "heading" as const, "aria-level": level };
-  return (
+  const text = (
     <Text
       maxFontSizeMultiplier={1.6}
       {...heading}
       className={`${size} ${font} text-${colour} ${className}`}
       {...props}
     />
+  );
+  if (props.role !== "alert") return text;
+  const words = Children.toArray(props.children).filter((child) => typeof child !== "object");
+  return (
+    <>
+      {text}
+      <Announcement text={words.join("")} />
+    </>
   );
 });

@@ -2,6 +2,7 @@ import Info from "lucide-react-native/icons/info";
 import TriangleAlert from "lucide-react-native/icons/triangle-alert";
 import type { ReactElement, ReactNode } from "react";
 import { View } from "react-native";
+import { Announcement } from "./Announcement";
 import { Glyph } from "./Glyph";
 import { Label } from "./Label";
 
@@ -27,6 +28,7 @@ export function Notice({ colour = "note", title, text, children, testID }: Notic
         <Label>{text}</Label>
         {children}
       </View>
+      {colour !== "note" && <Announcement text={title === undefined ? text : `${title}\n${text}`} />}
     </View>
   );
 }

@@ -1,5 +1,6 @@
-import type { ReactElement, ReactNode } from "react";
+import { useLayoutEffect, type ReactElement, type ReactNode } from "react";
 import { Modal } from "react-native";
+import { guardSecondTap } from "@/lib/navigation/tapGuard";
 import { ThemeScope } from "./ThemeScope";
 
 interface OverlayProps {
@@ -12,6 +13,10 @@ interface OverlayProps {
 
 /** Covers the whole window, sheets and system bars included. Render it while it is wanted. */
 export function Overlay({ title, onClose, children }: OverlayProps): ReactElement {
+  useLayoutEffect(() => {
+    guardSecondTap();
+    return guardSecondTap;
+  }, []);
   return (
     <Modal
       transparent

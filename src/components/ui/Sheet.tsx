@@ -1,9 +1,4 @@
-import BottomSheet, {
-  BottomSheetBackdrop,
-  BottomSheetScrollView,
-  type BottomSheetBackdropProps,
-  type BottomSheetScrollViewMethods,
-} from "@gorhom/bottom-sheet";
+import { BottomSheetScrollView, type BottomSheetScrollViewMethods } from "@gorhom/bottom-sheet";
 import X from "lucide-react-native/icons/x";
 import { createContext, type ReactElement, type ReactNode, type Ref } from "react";
 import { StyleSheet, useWindowDimensions, View, type ViewProps } from "react-native";
@@ -11,6 +6,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { CARD_GAP, CONTENT_MAX_WIDTH, GUTTER } from "@/constants/scales";
 import { Button } from "./Button";
 import { Label } from "./Label";
+import { SheetPanel } from "./SheetPanel";
 
 /** True inside a sheet, where text fields must tell it about the keyboard. */
 export const InSheetContext = createContext(false);
@@ -31,9 +27,6 @@ export interface SheetProps {
   testID?: string;
 }
 
-const SNAP_POINTS = ["92%"];
-const SLIDE = { duration: 220 };
-
 const styles = StyleSheet.create({
   content: {
     padding: GUTTER,
@@ -43,33 +36,6 @@ const styles = StyleSheet.create({
     alignSelf: "center",
   },
 });
-
-function Scrim(props: BottomSheetBackdropProps): ReactElement {
-  // The close button does the same for screen readers, in their language.
-  return (
-    <View aria-hidden pointerEvents="box-none" style={StyleSheet.absoluteFill}>
-      <BottomSheetBackdrop
-        {...props}
-        appearsOnIndex={0}
-        disappearsOnIndex={-1}
-        opacity={0.45}
-        accessible={false}
-      />
-    </View>
-  );
-}
-
-function Ground(): ReactElement {
-  return <View className="absolute bottom-0 left-0 right-0 top-0 rounded-t-sheet bg-panel" />;
-}
-
-function Handle(): ReactElement {
-  return (
-    <View className="items-center pt-2.5">
-      <View className="h-1 w-9 rounded-full bg-divider" />
-    </View>
-  );
-}
 
 /** A bottom sheet that fills its route. */
 export function Sheet({
@@ -87,28 +53,8 @@ export function Sheet({
   // Until the sheet has measured itself it has no height, and a list in it would draw every row.
   const { height: maxHeight } = useWindowDimensions();
   return (
-    <BottomSheet
-      snapPoints={SNAP_POINTS}
-      enableDynamicSizing={false}
-      enablePanDownToClose
-      // Dragging the content would lock its scroll position during the slide, and could discard a form.
-      enableContentPanningGesture={scroller === undefined}
-      // Otherwise the sheet has a margin below the screen, into which a browser scrolls on focus.
-      overDragResistanceFactor={0}
-      animationConfigs={SLIDE}
-      topInset={insets.top}
-      keyboardBehavior="fillParent"
-      keyboardBlurBehavior="restore"
-      backdropComponent={Scrim}
-      backgroundComponent={Ground}
-      handleComponent={Handle}
-      // As one accessible element, the sheet would hide its content from VoiceOver.
-      accessible={false}
-      accessibilityRole={null}
-      accessibilityLabel={null}
-      onChange={(index) => index === 0 && onOpened?.()}
-      onClose={onClose}
-    >
+    // Dragging the content would lock its scroll position during the slide, and could discard a form.
+    <SheetPanel dragsByContent={scroller === undefined} onOpened={onOpened} onClose={onClose}>
       <View
         role="dialog"
         aria-modal
@@ -143,6 +89,6 @@ export function Sheet({
           )}
         </InSheetContext>
       </View>
-    </BottomSheet>
+    </SheetPanel>
   );
 }
