@@ -23,7 +23,11 @@ export function ThemeRoot({ children }: { children: ReactNode }): ReactElement {
   const scheme = appearance === "system" ? systemScheme : appearance;
 
   const palette = resolvePalette(scheme, themeColor);
-  const look: Look = { palette, systemFont: HAN_LANGUAGES.includes(language), hanziFont: "hanzi" };
+  const look: Look = {
+    palette,
+    systemFont: HAN_LANGUAGES.includes(language),
+    hanziFont: language === "ja" ? "kanji" : "hanzi",
+  };
   const base = scheme === "dark" ? DarkTheme : DefaultTheme;
   const navigationTheme = { ...base, colors: { ...base.colors, background: palette.canvas } };
 

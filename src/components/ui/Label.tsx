@@ -20,6 +20,8 @@ const VARIANTS = {
 
 const INTER = { regular: "font-inter", bold: "font-inter-bold", heavy: "font-inter-heavy" };
 const SYSTEM = { regular: "font-normal", bold: "font-bold", heavy: "font-extrabold" };
+/** The serif is bold already. Asked for a bold of it, by a label around this one, Android drops it. */
+const SERIF = { hanzi: "font-hanzi font-normal", kanji: "font-kanji font-normal" };
 
 export type LabelVariant = keyof typeof VARIANTS;
 
@@ -41,10 +43,9 @@ export const Label = memo(function Label({
   className = "",
   ...props
 }: LabelProps): ReactElement {
-  const { systemFont } = useContext(LookContext);
+  const { systemFont, hanziFont } = useContext(LookContext);
   const [size, weight] = VARIANTS[variant];
-  // The serif is bold already. Asked for a bold of it, by a label around this one, Android drops it.
-  const font = hanzi ? "font-hanzi font-normal" : (systemFont ? SYSTEM : INTER)[weight];
+  const font = hanzi ? SERIF[hanziFont] : (systemFont ? SYSTEM : INTER)[weight];
   const heading = level && { role: "heading" as const, "aria-level": level };
   const text = (
     <Text

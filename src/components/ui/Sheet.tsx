@@ -54,7 +54,7 @@ export function Sheet({
   const { height: maxHeight } = useWindowDimensions();
   return (
     // Dragging the content would lock its scroll position during the slide, and could discard a form.
-    <SheetPanel dragsByContent={scroller === undefined} onOpened={onOpened} onClose={onClose}>
+    <SheetPanel dragsByContent={scroll && scroller === undefined} onOpened={onOpened} onClose={onClose}>
       <View
         role="dialog"
         aria-modal

@@ -1,13 +1,12 @@
 import { createContext, useContext } from "react";
 import { PALETTES, type Palette } from "@/constants/palette";
-import type { FONTS } from "@/constants/scales";
 
 export interface Look {
   readonly palette: Palette;
   /** Japanese and Chinese are set in the system font, which has their glyphs in every weight. */
   readonly systemFont: boolean;
-  /** The serif for stems, branches and point names. Japanese has its own shapes. */
-  readonly hanziFont: keyof typeof FONTS;
+  /** The key in `FONTS` of the serif for stems, branches and point names. Japanese has its own shapes. */
+  readonly hanziFont: "hanzi" | "kanji";
 }
 
 export const LookContext = createContext<Look>({

@@ -1,4 +1,5 @@
 import hanzi from "@assets/fonts/NotoSerifSC-Bold.ttf";
+import kanji from "@assets/fonts/NotoSerifJP-Bold.ttf";
 import interBold from "@assets/fonts/Inter-Bold.ttf";
 import interHeavy from "@assets/fonts/Inter-ExtraBold.ttf";
 import inter from "@assets/fonts/Inter-Regular.ttf";
@@ -23,6 +24,7 @@ const FONT_FILES = {
   [FONTS["inter-bold"]]: interBold,
   [FONTS["inter-heavy"]]: interHeavy,
   [FONTS.hanzi]: hanzi,
+  [FONTS.kanji]: kanji,
 };
 
 /** Loads fonts and preferences, and is true once the first screen can be painted as the user left it. */
