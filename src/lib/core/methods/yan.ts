@@ -32,7 +32,9 @@ export function guiGap(doubleHour: number): Verdict<GuiGapRule> | null {
   if (doubleHour >= chainAt(doubleHour).firstHour) return null;
   const { stem, branch } = hourPillar(doubleHour);
   const [channel, step] = [collectingChannel(stem), branch >> 1];
-  const rank = SHU_RANKS[step];
+  const rank = SHU_RANKS.at(step);
+  // The ranks are used up before the Xu hour, which stays closed.
+  if (!rank) return null;
   return {
     points: [{ code: findPoint(channel, rank), use: "open" }, ...sourceAt(stem, step, channel)],
     rule: { id: "guiGap", channel, rank },

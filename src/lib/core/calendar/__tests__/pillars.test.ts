@@ -111,3 +111,19 @@ test.each([
     }),
   ).toThrow(RangeError);
 });
+
+test.each([
+  ["Etc/UTC", 179],
+  ["Etc/UTC", -179],
+  ["Europe/London", -172],
+])("in %s at %d°, noon's day pillar moves on by one every day of the year", (zone, longitude) => {
+  const indices = Array.from({ length: 365 }, (_, day) => {
+    const date = new Date(Date.UTC(2027, 0, 1 + day)).toISOString().slice(0, 10);
+    return fourPillars(solar(date, "12:00", zone, longitude)).day.index;
+  });
+  expect(indices).toEqual(indices.map((_, day) => (indices[0] + day) % 60));
+});
+
+test("Kashgar on Shanghai's summer time is over four hours out, but a swap would not help", () => {
+  expect(isLongitudeSuspect(solar("1988-07-15", "12:00", "Asia/Shanghai", 75.99))).toBe(false);
+});

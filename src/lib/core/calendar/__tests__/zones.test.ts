@@ -46,3 +46,11 @@ test("a zone is an IANA name, old or new, or a fixed offset", () => {
   expect(["GMT+1", "UTC+15:00", "", "__proto__", null].filter(isTimeZone)).toEqual([]);
   expect(zonePeriodAt("UTC-03:30", 0).offsetMs).toBe(-3.5 * 3_600_000);
 });
+
+test.each([
+  ["1947-03-15", 7],
+  ["1950-06-15", 8],
+  ["1954-11-15", 7],
+])("Hanoi on %s was %i hours ahead", (date, hours) => {
+  expect(zonePeriodAt("Asia/Hanoi", Date.parse(date)).offsetMs).toBe(hours * 3_600_000);
+});
