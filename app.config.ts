@@ -2,6 +2,7 @@ import "tsx/cjs";
 import type { ConfigContext, ExpoConfig } from "expo/config";
 import { LANGUAGES } from "./src/constants/choices";
 import { HERO, PALETTES } from "./src/constants/palette";
+import { FONTS } from "./src/constants/scales";
 import { CATALOGUES } from "./src/lib/i18n/catalogues";
 import type { Language } from "./src/types/settings";
 
@@ -10,7 +11,13 @@ const IDENTITIES = {
   paid: { name: "Acu Points Pro", id: "org.acupuncturepointcalculator.pro", scheme: "acupoints-pro" },
 };
 
-const NEVER_NEEDED = ["READ_EXTERNAL_STORAGE", "WRITE_EXTERNAL_STORAGE", "SYSTEM_ALERT_WINDOW"];
+const NEVER_NEEDED = [
+  "READ_EXTERNAL_STORAGE",
+  "WRITE_EXTERNAL_STORAGE",
+  "SYSTEM_ALERT_WINDOW",
+  "READ_CALENDAR",
+  "WRITE_CALENDAR",
+];
 const LOCATION = ["ACCESS_COARSE_LOCATION", "ACCESS_FINE_LOCATION"];
 
 interface PermissionTexts {
@@ -53,7 +60,11 @@ export default function configure({ config }: ConfigContext): Partial<ExpoConfig
     },
     plugins: [
       "expo-router",
-      "expo-font",
+      ["expo-font", { fonts: Object.values(FONTS).map((family) => `./assets/fonts/${family}.ttf`) }],
+      // Without a scene manifest, a build made with Xcode 27 stops at launch.
+      ["expo-build-properties", { ios: { enableSceneSupport: true } }],
+      // The system's own event form needs no right to the calendar.
+      ["expo-calendar", { calendarPermission: false, remindersPermission: false }],
       ["expo-localization", { supportedLocales: LANGUAGES }],
       [
         "expo-audio",

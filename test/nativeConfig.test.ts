@@ -1,5 +1,6 @@
 /** What each edition's Info.plist and AndroidManifest will hold, as Expo's own introspection gives it. */
 import { spawnSync } from "node:child_process";
+import { readdirSync } from "node:fs";
 import { join } from "node:path";
 
 const ROOT = join(__dirname, "..");
@@ -93,6 +94,25 @@ describe.each(EDITIONS)("the %s edition", (edition) => {
     expect(built[edition].removed).toEqual(
       expect.arrayContaining(["READ_EXTERNAL_STORAGE", "WRITE_EXTERNAL_STORAGE"]),
     );
+  });
+
+  test("declares the scene that iOS 27 demands at launch", () => {
+    const scenes = built[edition].plist.UIApplicationSceneManifest?.UISceneConfigurations;
+    expect(scenes?.UIWindowSceneSessionRoleApplication).toEqual([
+      expect.objectContaining({ UISceneDelegateClassName: expect.stringMatching(/SceneDelegate$/) }),
+    ]);
+  });
+
+  test("asks for no right to the calendar", () => {
+    const { plist, asked, removed } = built[edition];
+    expect([...Object.keys(plist), ...asked].filter((name) => /calendar|reminder/i.test(name))).toEqual([]);
+    expect(removed).toEqual(expect.arrayContaining(["READ_CALENDAR", "WRITE_CALENDAR"]));
+  });
+
+  test("embeds every bundled font", () => {
+    const [, { fonts }] = built[edition].config.plugins.find(([name]) => name === "expo-font");
+    const files = readdirSync(join(ROOT, "assets/fonts")).filter((file) => file.endsWith(".ttf"));
+    expect(fonts.sort()).toEqual(files.map((file) => `./assets/fonts/${file}`).sort());
   });
 
   test("keeps patients' data out of Android's cloud backup", () => {
