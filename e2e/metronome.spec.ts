@@ -70,6 +70,25 @@ test("the slider reaches 30 and 240, and the buttons step by one", async ({ page
   await expect(slider).toHaveAttribute("aria-valuetext", "31 BPM");
 });
 
+test("after a drag that the system cancels, the tempo shown is the one in force", async ({ page }) => {
+  await openMetronome(page);
+  const slider = page.getByRole("slider", { name: "Tempo" });
+  const { x, y, width, height } = (await slider.boundingBox())!;
+  await expect(slider.locator("[role=slider]")).toHaveCSS("width", `${width}px`);
+  const screen = await page.context().newCDPSession(page);
+  for (const [type, ...shares] of [
+    ["touchStart", 0.15],
+    ["touchMove", 0.5],
+    ["touchMove", 0.8],
+    ["touchCancel"],
+  ] as const) {
+    const touchPoints = shares.map((share) => ({ x: x + share * width, y: y + height / 2 }));
+    await screen.send("Input.dispatchTouchEvent", { type, touchPoints });
+  }
+  await expect(page.getByTestId("tempo")).toHaveText(/^(19|20)\d$/);
+  await expect(slider).toHaveAttribute("aria-valuenow", await page.getByTestId("tempo").innerText());
+});
+
 test("the free edition locks the other presets and forgets its tempo", async ({ page }) => {
   await openMetronome(page);
   await page.getByTestId("preset-LU").tap();

@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from "react";
+import type { ReactElement } from "react";
 import { View } from "react-native";
 import { Card } from "@/components/ui/Card";
 import { Label } from "@/components/ui/Label";
@@ -11,22 +11,20 @@ import { useTempoName } from "@/lib/hooks/useTempoName";
 import { chooseTempo, useChosenTempo } from "@/lib/stores/tempo.store";
 import { BeatPulse } from "./BeatPulse";
 
-/** The tempo and its slider. The figure follows a drag; the sound changes when the finger lifts. */
+/** The tempo and its slider. The sound follows as soon as the finger rests. */
 export function TempoControls(): ReactElement {
   const t = useT();
   const nameOf = useTempoName();
   const chosen = useChosenTempo();
-  const [dragged, setDragged] = useState<{ bpm: number; from: typeof chosen } | null>(null);
-  const shown = dragged?.from === chosen ? { ...chosen, bpm: dragged.bpm } : chosen;
   return (
     <>
       <Spotlight className="flex-row items-center">
         <View className="flex-1">
           <Label variant="title" colour="onHero" level={2}>
-            {nameOf(shown)}
+            {nameOf(chosen)}
           </Label>
           <Label variant="hero" colour="onHero" testID="tempo">
-            {shown.bpm}
+            {chosen.bpm}
           </Label>
           <Label variant="caption" colour="onHero">
             {t("metronome.unit")}
@@ -44,7 +42,6 @@ export function TempoControls(): ReactElement {
           value={chosen.bpm}
           min={MIN_BPM}
           max={MAX_BPM}
-          onDrag={(bpm) => setDragged(bpm === null ? null : { bpm, from: chosen })}
           onChange={(bpm) => bpm !== chosen.bpm && chooseTempo({ presetId: CUSTOM_TEMPO, bpm })}
         />
       </Card>

@@ -15,8 +15,7 @@ interface SliderProps {
   value: number;
   min: number;
   max: number;
-  /** The value under a finger that has not yet lifted; null once it has. */
-  onDrag: (value: number | null) => void;
+  /** Called all through a drag, since one that the system cancels has no end. */
   onChange: (value: number) => void;
   testID?: string;
 }
@@ -26,7 +25,7 @@ const ACTIONS = [{ name: "increment" }, { name: "decrement" }];
 const styles = StyleSheet.create({ track: { height: 44 } });
 
 /** A slider of whole numbers, between buttons that step it by one. */
-export function Slider({ value, min, max, onDrag, onChange, ...texts }: SliderProps): ReactElement {
+export function Slider({ value, min, max, onChange, ...texts }: SliderProps): ReactElement {
   const { brand, fieldEdge } = usePalette();
   const step = (by: number): void => onChange(Math.min(max, Math.max(min, value + by)));
   return (
@@ -64,11 +63,8 @@ export function Slider({ value, min, max, onDrag, onChange, ...texts }: SliderPr
             maximumTrackTintColor={fieldEdge}
             thumbTintColor={brand}
             style={styles.track}
-            onValueChange={(dragged) => onDrag(Math.round(dragged))}
-            onSlidingComplete={(released) => {
-              onChange(Math.round(released));
-              onDrag(null);
-            }}
+            onValueChange={(dragged) => onChange(Math.round(dragged))}
+            onSlidingComplete={(released) => onChange(Math.round(released))}
           />
         </View>
       </View>
