@@ -29,12 +29,41 @@ test("both hexagrams can be chosen, are kept, and can be reset", async ({ page }
   await expect(page.getByTestId("yijing-favourable")).toContainText("no line gives a point");
 
   await page.reload();
-  await expect(page.getByTestId("yijing-own")).toContainText("58 Duì");
-  await page.getByRole("radio", { name: "Stomach" }).tap();
+  await expect(page.getByRole("radio", { name: "Stomach" })).toBeChecked();
   await expect(page.getByTestId("yijing-favourable")).toContainText("no line gives a point");
   await page.getByTestId("yijing-own").tap();
   await page.getByRole("button", { name: "Reset to 52 Gèn" }).tap();
   await expect(page.getByTestId("favourable-additional")).toHaveText(["SP3", "SP4", "SP5"]);
+  await page.getByRole("radio", { name: "Lung" }).tap();
+  await expect(page.getByTestId("yijing-own")).toContainText("58 Duì");
+});
+
+test("the points are on the first screen, the chips stand still, and the picker opens at the choice", async ({
+  page,
+}) => {
+  await openApp(page, { edition: "paid", path: "/yi-jing" });
+  await expect(page.getByTestId("seasonal-main").last()).toBeInViewport({ ratio: 1 });
+  const chips = () =>
+    page.getByRole("radio").evaluateAll((all) => all.map((chip) => chip.getBoundingClientRect().toJSON()));
+  const before = await chips();
+  await page.getByTestId("yijing-channel-LI").tap();
+  await expect(page.getByTestId("yijing-channel-LI")).toBeChecked();
+  expect(await chips()).toEqual(before);
+  await page.getByTestId("yijing-own").tap();
+  await expect(page.getByRole("button", { name: "Reset to 58 Duì" })).toBeInViewport({ ratio: 1 });
+  await expect(page.getByRole("radio", { name: "58 Duì" })).toBeInViewport({ ratio: 0.9 });
+});
+
+test("Sydney's January has the hexagram of late summer", async ({ page }) => {
+  // The Chou month's is 19 Lin. Opposite stands the Wei month's, 33 Dun.
+  await openApp(page, {
+    path: "/yi-jing",
+    now: "2027-01-25T01:00:00Z",
+    settings: { timeZone: "Australia/Sydney" },
+  });
+  await expect(page.getByTestId("yijing-seasonal")).toContainText(
+    "33 Dùn 遁 · Late summer, southern hemisphere",
+  );
 });
 
 test("the seasonal hexagram turns at the solar term, not at midnight", async ({ page }) => {

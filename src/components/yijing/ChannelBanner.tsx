@@ -26,25 +26,20 @@ export function ChannelBanner({
   const date = `${format.date(epochDay, "full")} · ${isNow ? t("common.now") : clockTimeOf(msOfDay)}`;
   return (
     <Spotlight>
-      <View>
-        <Label variant="captionStrong" colour="onHero">
-          {t("yijing.chosenChannel")}
-        </Label>
-        <Label variant="figure" colour="onHero" level={2}>
+      <View className="flex-row flex-wrap items-center gap-2">
+        <Label variant="figure" colour="onHero" level={2} className="max-w-full grow">
           {labels.name(channel)}
         </Label>
-      </View>
-      <View className="flex-row flex-wrap gap-2">
         <Button
           variant="onHero"
           icon={CalendarDays}
           label={date}
           spoken={t("yijing.changeDate", { date })}
-          className="shrink grow"
+          className="shrink"
           testID="yijing-date"
           onPress={() => router.navigate("/date-place")}
         />
-        {!isNow && <Button variant="onHero" label={t("common.now")} className="grow" onPress={showNow} />}
+        {!isNow && <Button variant="onHero" label={t("common.now")} onPress={showNow} />}
       </View>
     </Spotlight>
   );

@@ -1,7 +1,8 @@
 import Lock from "lucide-react-native/icons/lock";
-import { memo, type ReactElement } from "react";
-import { Chip } from "@/components/ui/Chip";
-import { ChipGroup } from "@/components/ui/ChipGroup";
+import type { ReactElement } from "react";
+import { Pressable, View } from "react-native";
+import { Glyph } from "@/components/ui/Glyph";
+import { Label } from "@/components/ui/Label";
 import { CHANNELS } from "@/constants/tradition";
 import { isChannelLocked } from "@/lib/edition";
 import { useT } from "@/lib/hooks/useT";
@@ -14,29 +15,45 @@ interface ChannelPickerProps {
   onSelect: (channel: ChannelId) => void;
 }
 
-export const ChannelPicker = memo(function ChannelPicker({
-  selected,
-  onSelect,
-}: ChannelPickerProps): ReactElement {
+interface ChannelKeyProps extends Pick<ChannelPickerProps, "onSelect"> {
+  channel: ChannelId;
+  isSelected: boolean;
+}
+
+function ChannelKey({ channel, isSelected, onSelect }: ChannelKeyProps): ReactElement {
   const t = useT();
   const labels = useChannelLabel();
+  const locked = isChannelLocked("yiJing", channel);
+  const name = labels.name(channel);
   return (
-    <ChipGroup label={t("common.tabs.channels")}>
-      {CHANNELS.map((channel) => {
-        const locked = isChannelLocked("yiJing", channel);
-        const name = labels.name(channel);
-        return (
-          <Chip
-            key={channel}
-            testID={`yijing-channel-${channel}`}
-            label={labels.abbr(channel)}
-            spoken={locked ? t("common.lockedItem", { name }) : name}
-            icon={locked ? Lock : undefined}
-            selected={channel === selected}
-            onPress={() => (locked ? openUpgrade("yiJing") : onSelect(channel))}
-          />
-        );
-      })}
-    </ChipGroup>
+    <Pressable
+      role="radio"
+      aria-checked={isSelected}
+      aria-label={locked ? t("common.lockedItem", { name }) : name}
+      testID={`yijing-channel-${channel}`}
+      className="min-h-11 min-w-[16%] grow px-0.5 py-1 active:opacity-70"
+      onPress={() => (locked ? openUpgrade("yiJing") : onSelect(channel))}
+    >
+      <View
+        className={`grow flex-row items-center justify-center gap-0.5 rounded-full border ${isSelected ? "border-brand bg-brand" : "border-divider bg-panel"}`}
+      >
+        {locked && <Glyph icon={Lock} colour="inkSoft" size="small" />}
+        <Label variant="captionStrong" colour={isSelected ? "onBrand" : "ink"}>
+          {labels.abbr(channel)}
+        </Label>
+      </View>
+    </Pressable>
   );
-});
+}
+
+/** Twelve pills whose size and place do not depend on which is chosen. */
+export function ChannelPicker({ selected, onSelect }: ChannelPickerProps): ReactElement {
+  const t = useT();
+  return (
+    <View role="radiogroup" aria-label={t("common.tabs.channels")} className="-my-1.5 flex-row flex-wrap">
+      {CHANNELS.map((channel) => (
+        <ChannelKey key={channel} channel={channel} isSelected={channel === selected} onSelect={onSelect} />
+      ))}
+    </View>
+  );
+}

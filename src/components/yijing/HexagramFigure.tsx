@@ -1,4 +1,4 @@
-import { memo, type ReactElement } from "react";
+import type { ReactElement } from "react";
 import { View } from "react-native";
 import Svg, { Path } from "react-native-svg";
 import type { ColourName } from "@/constants/palette";
@@ -16,7 +16,7 @@ interface HexagramFigureProps {
 }
 
 /** Draws yang lines whole and yin lines broken. Decorative: its name always stands beside it. */
-export const HexagramFigure = memo(function HexagramFigure({
+export function HexagramFigure({
   lines,
   width,
   lineHeight = width / LINE_COUNT,
@@ -36,4 +36,4 @@ export const HexagramFigure = memo(function HexagramFigure({
       </Svg>
     </View>
   );
-});
+}

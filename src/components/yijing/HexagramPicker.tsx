@@ -7,13 +7,15 @@ import { COLUMN } from "@/components/shell/ScreenFrame";
 import { Button } from "@/components/ui/Button";
 import { GroupHeading } from "@/components/ui/GroupHeading";
 import { Label } from "@/components/ui/Label";
+import { GUTTER } from "@/constants/scales";
 import { range } from "@/lib/core/arithmetic";
 import { HEXAGRAMS, isBalanced } from "@/lib/core/yijing/hexagrams";
+import { useFormat } from "@/lib/hooks/useFormat";
 import { useT } from "@/lib/hooks/useT";
 import { goBack } from "@/lib/navigation/goBack";
 import type { Hexagram } from "@/types/hexagram";
 import { HexagramFigure } from "./HexagramFigure";
-import { nameOf } from "./HexagramName";
+import { useHexagramName } from "./useHexagramName";
 
 interface HexagramPickerProps {
   title: string;
@@ -32,6 +34,10 @@ interface Row {
 }
 
 const COLUMNS = 4;
+/** Fixed, with room for large text, so that the list can open at any row without drawing those above. */
+const HEIGHTS = { tiles: 120, heading: 52 };
+
+const heightOf = ({ heading }: Row): number => HEIGHTS.tiles + (heading ? HEIGHTS.heading : 0);
 
 function rowsOf(heading: Row["heading"], hexagrams: readonly Hexagram[]): Row[] {
   return range(hexagrams.length / COLUMNS).map((row) => ({
@@ -51,24 +57,26 @@ const BALANCED_FIRST = [
 
 function Tile(props: { hexagram: Hexagram; selected: boolean; onPress: () => void }): ReactElement {
   const { hexagram, selected, onPress } = props;
+  const nameOf = useHexagramName();
+  const { characters, sound } = useFormat().hexagram(hexagram);
   const colour = selected ? "onBrand" : "ink";
   return (
     <Pressable
       role="radio"
       aria-checked={selected}
       aria-label={nameOf(hexagram)}
-      className={`flex-1 items-center rounded-card border pb-1.5 pt-2.5 active:opacity-70 ${selected ? "border-brand bg-brand" : "border-divider bg-panel"}`}
+      className={`flex-1 items-center justify-center rounded-card border active:opacity-70 ${selected ? "border-brand bg-brand" : "border-divider bg-panel"}`}
       onPress={onPress}
     >
       <HexagramFigure lines={hexagram.lines} width={36} colour={colour} />
       <Label variant="strong" colour={colour} maxFontSizeMultiplier={1.2} className="pt-1 text-center">
         {hexagram.number}{" "}
         <Label hanzi colour={colour} maxFontSizeMultiplier={1.2}>
-          {hexagram.hanzi}
+          {characters}
         </Label>
       </Label>
       <Label variant="caption" colour={colour} maxFontSizeMultiplier={1.2} className="max-w-full text-center">
-        {hexagram.pinyin}
+        {sound}
       </Label>
     </Pressable>
   );
@@ -83,15 +91,18 @@ export function HexagramPicker({
   onPick,
 }: HexagramPickerProps): ReactElement {
   const t = useT();
+  const nameOf = useHexagramName();
+  const rows = balancedFirst ? BALANCED_FIRST : IN_ORDER;
+  const selectedRow = rows.findIndex(({ hexagrams }) => hexagrams.includes(selected));
   function pick(hexagram: Hexagram | null): void {
     onPick(hexagram);
     goBack();
   }
-  const renderRow = ({ item: { heading, hexagrams } }: { item: Row }): ReactElement => (
-    <View className="gap-2 pb-2">
-      {heading && <GroupHeading minor title={t(`yijing.picker.${heading}`)} />}
-      <View className="flex-row gap-2">
-        {hexagrams.map((hexagram) => (
+  const renderRow = ({ item: row }: { item: Row }): ReactElement => (
+    <View className="justify-end" style={{ height: heightOf(row) }}>
+      {row.heading && <GroupHeading minor title={t(`yijing.picker.${row.heading}`)} />}
+      <View className="flex-row gap-2 pt-2" style={{ height: HEIGHTS.tiles }}>
+        {row.hexagrams.map((hexagram) => (
           <Tile
             key={hexagram.number}
             hexagram={hexagram}
@@ -120,6 +131,12 @@ export function HexagramPicker({
         <BottomSheetFlatList
           data={balancedFirst ? BALANCED_FIRST : IN_ORDER}
           renderItem={renderRow}
+          initialScrollIndex={Math.max(0, selectedRow - 1)}
+          getItemLayout={(_: unknown, index: number) => ({
+            index,
+            length: heightOf(rows[index]),
+            offset: rows.slice(0, index).reduce((sum, row) => sum + heightOf(row), GUTTER),
+          })}
           initialNumToRender={3}
           maxToRenderPerBatch={2}
           contentContainerStyle={COLUMN}

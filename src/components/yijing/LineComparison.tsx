@@ -3,19 +3,20 @@ import { View } from "react-native";
 import { Footnote } from "@/components/ui/Footnote";
 import { Label } from "@/components/ui/Label";
 import { range } from "@/lib/core/arithmetic";
+import { changingLines } from "@/lib/core/yijing/changingLines";
 import { LINE_COUNT } from "@/lib/core/yijing/hexagrams";
 import { useChannelLabel } from "@/lib/hooks/useChannelLabel";
 import { useT } from "@/lib/hooks/useT";
 import type { ChannelId } from "@/types/channel";
-import type { ChangingLine, Hexagram } from "@/types/hexagram";
+import type { Hexagram } from "@/types/hexagram";
 import { HexagramFigure } from "./HexagramFigure";
-import { HexagramName, nameOf } from "./HexagramName";
+import { useHexagramName } from "./useHexagramName";
 
-interface LineComparisonProps {
+export interface Comparison {
+  kind: "favourable" | "seasonal";
   channel: ChannelId;
   own: Hexagram;
   target: Hexagram;
-  changes: readonly ChangingLine[];
 }
 
 const FIGURE_WIDTH = 72;
@@ -23,9 +24,11 @@ const LINE_HEIGHT = 20;
 const FROM_THE_TOP = range(LINE_COUNT).map((index) => LINE_COUNT - index);
 
 /** The channel's hexagram beside a target. A band with its point joins each pair of lines that differ. */
-export function LineComparison({ channel, own, target, changes }: LineComparisonProps): ReactElement {
+export function LineComparison({ kind, channel, own, target }: Comparison): ReactElement {
   const t = useT();
   const labels = useChannelLabel();
+  const nameOf = useHexagramName();
+  const changes = changingLines(channel, own, target);
   const spoken = t("yijing.comparison", {
     own: nameOf(own),
     target: nameOf(target),
@@ -33,14 +36,16 @@ export function LineComparison({ channel, own, target, changes }: LineComparison
   });
   return (
     <View accessible role="img" aria-label={spoken} className="w-full max-w-[340px] gap-1.5 self-center">
-      <View className="flex-row justify-between gap-3 pl-7 pr-2">
+      <View className="flex-row items-end justify-between gap-3 pl-7 pr-2">
         <View className="flex-1">
-          <Footnote numberOfLines={1}>{labels.name(channel)}</Footnote>
-          <HexagramName hexagram={own} />
+          <Footnote>{labels.name(channel)}</Footnote>
+          <Label variant="strong">{nameOf(own)}</Label>
         </View>
         <View className="max-w-[55%]">
-          <Footnote className="text-right">{t("yijing.target")}</Footnote>
-          <HexagramName hexagram={target} className="text-right" />
+          <Footnote className="text-right">{t(`yijing.${kind}`)}</Footnote>
+          <Label variant="strong" className="text-right">
+            {nameOf(target)}
+          </Label>
         </View>
       </View>
       <View>

@@ -1,44 +1,45 @@
 import { router } from "expo-router";
 import Pencil from "lucide-react-native/icons/pencil";
-import { memo, type ReactElement } from "react";
+import type { ReactElement } from "react";
 import { View } from "react-native";
-import { PointRow } from "@/components/points/PointRow";
+import { PointCell } from "@/components/points/PointCell";
 import { Button } from "@/components/ui/Button";
 import { Card } from "@/components/ui/Card";
 import { Footnote } from "@/components/ui/Footnote";
-import { GroupHeading } from "@/components/ui/GroupHeading";
 import { Label } from "@/components/ui/Label";
 import { channelOf } from "@/lib/core/channels/channels";
+import { pointOf } from "@/lib/core/channels/points";
 import { changingLines } from "@/lib/core/yijing/changingLines";
 import { useT } from "@/lib/hooks/useT";
-import type { ChannelId } from "@/types/channel";
-import type { Hexagram } from "@/types/hexagram";
-import { LineComparison } from "./LineComparison";
+import { HexagramFigure } from "./HexagramFigure";
+import type { Comparison } from "./LineComparison";
+import { useHexagramName } from "./useHexagramName";
 
-interface TargetCardProps {
-  kind: "favourable" | "seasonal";
-  /** Says where the target comes from. */
-  origin: string;
-  channel: ChannelId;
-  own: Hexagram;
-  target: Hexagram;
-}
-
-const POINT_LISTS = [
+const COLUMNS = [
   { name: "main", field: "point" },
   { name: "additional", field: "partnerPoint" },
 ] as const;
 
-/** A target hexagram, and the points that lead to it from the channel's own. */
-export const TargetCard = memo(function TargetCard({ kind, origin, ...pair }: TargetCardProps): ReactElement {
+/** A target hexagram, where it comes from, and the points that lead to it from the channel's own. */
+export function TargetCard({
+  kind,
+  origin,
+  channel,
+  own,
+  target,
+}: Comparison & { origin: string }): ReactElement {
   const t = useT();
-  const changes = changingLines(pair.channel, pair.own, pair.target);
+  const nameOf = useHexagramName();
+  const changes = changingLines(channel, own, target);
   return (
-    <Card rail={channelOf(pair.channel).element} testID={`yijing-${kind}`}>
-      <View className="flex-row items-center gap-2">
+    <Card flush rail={channelOf(channel).element} className="gap-1.5 px-3.5 py-2.5" testID={`yijing-${kind}`}>
+      <View className="flex-row items-center gap-2.5">
+        <HexagramFigure lines={target.lines} width={40} colour="brand" />
         <View className="flex-1">
-          <GroupHeading title={t(`yijing.${kind}`)} />
-          <Footnote>{origin}</Footnote>
+          <Label variant="title" level={2}>
+            {t(`yijing.${kind}`)}
+          </Label>
+          <Footnote>{`${nameOf(target)} · ${origin}`}</Footnote>
         </View>
         {kind === "favourable" && (
           <Button
@@ -50,25 +51,31 @@ export const TargetCard = memo(function TargetCard({ kind, origin, ...pair }: Ta
           />
         )}
       </View>
-      <LineComparison {...pair} changes={changes} />
       {changes.length === 0 ? (
         <Label colour="inkSoft">{t("yijing.noPoints")}</Label>
       ) : (
-        POINT_LISTS.map(({ name, field }) => (
-          <View key={name} className="gap-1.5">
-            <GroupHeading minor title={t(`yijing.points.${name}`)} />
-            {changes.map((change, index) => (
-              <PointRow
-                key={index}
-                code={change[field]}
-                tag={t("yijing.line", { line: change.line })}
-                tagColour={name === "main" ? "brand" : "inkSoft"}
-                codeTestID={`${kind}-${name}`}
-              />
+        <View className="border-t border-divider pt-1.5">
+          <View className="flex-row">
+            {COLUMNS.map(({ name }) => (
+              <Label key={name} variant="captionStrong" colour="brand" className="w-1/2 pr-1.5">
+                {t(`yijing.points.${name}`)}
+              </Label>
             ))}
           </View>
-        ))
+          {changes.map((change, row) => (
+            <View key={row} className="flex-row">
+              {COLUMNS.map(({ name, field }) => (
+                <PointCell
+                  key={name}
+                  code={change[field]}
+                  caption={`${t("yijing.line", { line: change.line })} · ${t(`terms.role.${pointOf(change[field]).roles[0]}`)}`}
+                  codeTestID={`${kind}-${name}`}
+                />
+              ))}
+            </View>
+          ))}
+        </View>
       )}
     </Card>
   );
-});
+}
