@@ -11,7 +11,7 @@ import { goBack } from "@/lib/navigation/goBack";
 import { useChannelLabel } from "@/lib/hooks/useChannelLabel";
 import { saveChannelName } from "@/lib/stores/channelNames.store";
 import type { ChannelId } from "@/types/channel";
-import { MAX_LENGTHS, parseWording, channelSharingAbbr, type WordingField } from "./channelWording";
+import { MAX_LENGTHS, parseWording, channelReadingAlike, type WordingField } from "./channelWording";
 
 type Wording = Readonly<Record<WordingField, string>>;
 
@@ -38,14 +38,19 @@ export function ChannelNameForm({ channel }: { channel: ChannelId }): ReactEleme
   function errorOf(field: WordingField, text: string): string | undefined {
     const { cause } = parseWording(field, text);
     if (cause) return t(`more.names.fault.${cause}`, { max: MAX_LENGTHS[field] });
-    const rival = field === "abbr" ? channelSharingAbbr(channel, text, labels.abbr) : undefined;
-    return rival && t("more.names.taken", { name: labels.name(rival), abbr: labels.abbr(rival) });
+    const other = channelReadingAlike(channel, text, labels[field]);
+    return other && t(`more.names.taken.${field}`, { name: labels.name(other), abbr: labels.abbr(other) });
   }
 
   async function save(wording: Wording): Promise<void> {
     setTyped(wording);
     if (FIELDS.some((field) => errorOf(field, wording[field]))) return setStatus("refused");
-    const saved = await saveChannelName(channel, isSame(wording, standard) ? null : wording);
+    // A field left as the language has it goes on following the language.
+    const own = FIELDS.filter((field) => wording[field] !== standard[field]).map((field) => [
+      field,
+      wording[field],
+    ]);
+    const saved = await saveChannelName(channel, own.length > 0 ? Object.fromEntries(own) : null);
     setStatus(saved ? "saved" : "unsaved");
   }
 

@@ -4,7 +4,7 @@ import { i18n, switchLanguage } from "@/lib/i18n";
 import { CHANNEL_NAMES } from "@/lib/persistence/recordTypes";
 import type { ChannelId } from "@/types/channel";
 import type { Language } from "@/types/settings";
-import { clashingChannels, parseWording, channelSharingAbbr } from "../channelWording";
+import { clashingChannels, parseWording, channelReadingAlike } from "../channelWording";
 
 function abbreviationsIn(language: Language) {
   switchLanguage(language);
@@ -51,7 +51,7 @@ test.each<[Language, string, ChannelId | undefined]>([
   ["en", "LU", undefined],
   ["en", "LIV", undefined],
 ])("in %s, the Lung as %s would read like %s", (language, abbr, rival) => {
-  expect(channelSharingAbbr("LU", abbr, abbreviationsIn(language))).toBe(rival);
+  expect(channelReadingAlike("LU", abbr, abbreviationsIn(language))).toBe(rival);
 });
 
 test.each(LANGUAGES)("no two of the abbreviations of %s read alike", (language) => {
