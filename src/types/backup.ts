@@ -14,9 +14,14 @@ export interface UserData {
 /** A record type, which is also its storage key and its field in a backup. */
 export type DataKind = keyof UserData;
 
+/** A handover holds what the free edition passes on to the paid one, and is only ever added. */
+export type FileKind = "backup" | "handover";
+
 export interface Backup {
+  readonly kind: FileKind;
   readonly exportedAt: string;
-  readonly data: UserData;
+  /** Lacks what could not be read when the file was written. */
+  readonly data: Partial<UserData>;
   /** How many births the file gave no zone, and the zone that they got. */
   readonly assumedZone: { readonly timeZone: string; readonly count: number };
 }

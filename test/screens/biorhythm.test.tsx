@@ -53,6 +53,30 @@ test("it shows the newest record, then the chosen one, and survives its deletion
   expect(screen.getByText("Days since birth: 7")).toBeTruthy();
 });
 
+test("the chosen record is marked in the picker, and outlasts a restart", async () => {
+  await openWith({ Ada: "1999-10-23", Ben: "2027-03-03" });
+  fireEvent.press(screen.getByLabelText("Choose a record"));
+  expect(screen.getAllByTestId("record-row")[0]).toHaveTextContent(/^Ben.*Selected$/);
+  await act(() => jest.advanceTimersByTimeAsync(1000));
+  fireEvent.press(screen.getByText("Ada"));
+  await act(() => jest.advanceTimersByTimeAsync(1000));
+  expect(await AsyncStorage.getItem("settings")).toContain('["biorhythmRecordId","Ada"]');
+  screen.unmount();
+  await openWith({ Ada: "1999-10-23", Ben: "2027-03-03" });
+  expect(screen.getByText("Days since birth: 10000")).toBeTruthy();
+});
+
+test("a critical day above zero says when the curve crosses", async () => {
+  await openWith({ Ada: "2027-02-27" });
+  expect(values()[0]).toBe("+14%");
+  expect(screen.getByText("Crosses zero before tomorrow")).toBeTruthy();
+});
+
+test("a birth today in Tokyo, where Berlin's tomorrow has begun, is on day 0", async () => {
+  await openWith({ Ada: "2027-03-11" }, "2027-03-10T20:00:00Z");
+  expect(screen.getByText("Days since birth: 0")).toBeTruthy();
+});
+
 test("the count turns at local midnight, also after the clocks go forward", async () => {
   // Berlin moves to summer time on 28 March 2027.
   await openWith({ Ada: "2027-03-15" });

@@ -1,43 +1,47 @@
-import Share from "lucide-react-native/icons/share";
 import type { ReactElement } from "react";
-import { Button } from "@/components/ui/Button";
 import { Card } from "@/components/ui/Card";
 import { Footnote } from "@/components/ui/Footnote";
 import { GroupHeading } from "@/components/ui/GroupHeading";
 import { Label } from "@/components/ui/Label";
 import { Notice } from "@/components/ui/Notice";
-import { offerFile } from "@/lib/device/files";
-import { BACKUP_MIME_TYPE, backupText } from "@/lib/backup/format";
+import { BACKUP_MIME_TYPE, backupText, PARTS_OF } from "@/lib/backup/format";
 import { civilDateOf } from "@/lib/core/calendar/civil";
+import { useKindNames } from "@/lib/hooks/useKindNames";
 import { useT } from "@/lib/hooks/useT";
 import { useToday } from "@/lib/moment/useMoment";
-import { currentUserData } from "@/lib/stores/userData";
-import { useBackupTask } from "./useBackupTask";
+import { readableUserData } from "@/lib/stores/userData";
+import type { FileKind } from "@/types/backup";
+import { SaveFile } from "./SaveFile";
 
-export function ExportCard(): ReactElement {
+/** Writes what can be read into a file, and names what cannot. Mount it inside `OnceLoaded`. */
+export function ExportCard({ kind }: { kind: FileKind }): ReactElement {
   const t = useT();
+  const namesOf = useKindNames();
   const today = useToday();
-  const { disabled, problem, run } = useBackupTask();
-
-  async function exportAll(): Promise<null> {
-    const name = `acupuncture-backup-${civilDateOf(today)}.json`;
-    await offerFile(name, BACKUP_MIME_TYPE, backupText(currentUserData(), new Date()));
-    return null;
-  }
-
+  const readable = readableUserData();
+  const leftOut = PARTS_OF[kind].filter((part) => !readable[part]);
   return (
     <Card>
-      <GroupHeading title={t("backup.export.title")} />
-      <Label>{t("backup.export.text")}</Label>
+      <GroupHeading title={t(`backup.export.${kind}.title`)} />
+      <Label>{t(`backup.export.${kind}.text`)}</Label>
       <Footnote>{t("backup.export.privacy")}</Footnote>
-      {problem && <Notice colour="alarm" testID="export-problem" text={problem} />}
-      <Button
-        testID="export-backup"
-        icon={Share}
-        label={t("backup.export.action")}
-        disabled={disabled}
-        onPress={() => void run(exportAll, t("backup.export.failed"))}
-      />
+      {leftOut.length > 0 && (
+        <Notice
+          colour="caution"
+          testID="export-left-out"
+          title={namesOf(leftOut)}
+          text={t("backup.export.leftOut")}
+        />
+      )}
+      {leftOut.length < PARTS_OF[kind].length && (
+        <SaveFile
+          testID={`export-${kind}`}
+          label={t(`backup.export.${kind}.action`)}
+          name={`acupuncture-${kind}-${civilDateOf(today)}.json`}
+          mimeType={BACKUP_MIME_TYPE}
+          text={() => backupText(readableUserData(), new Date(), kind)}
+        />
+      )}
     </Card>
   );
 }

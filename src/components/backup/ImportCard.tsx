@@ -1,30 +1,32 @@
 import FolderOpen from "lucide-react-native/icons/folder-open";
-import { useState, type ReactElement } from "react";
+import type { ReactElement } from "react";
 import { Button } from "@/components/ui/Button";
 import { Card } from "@/components/ui/Card";
-import { flash } from "@/components/ui/FlashMessage";
 import { GroupHeading } from "@/components/ui/GroupHeading";
 import { Label } from "@/components/ui/Label";
 import { Notice } from "@/components/ui/Notice";
 import { MAX_BACKUP_MEGABYTES } from "@/constants/limits";
-import { pickFile } from "@/lib/device/files";
 import { MAX_BACKUP_BYTES } from "@/lib/backup/format";
 import { readBackup } from "@/lib/backup/readBackup";
+import { pickFile } from "@/lib/device/files";
 import { useT } from "@/lib/hooks/useT";
-import { replaceUserData } from "@/lib/stores/userData";
-import { i18n } from "@/lib/i18n";
 import { useClock } from "@/lib/moment/clock.store";
 import type { Backup, BackupRefusal } from "@/types/backup";
-import { ConfirmImport } from "./ConfirmImport";
-import { useBackupTask } from "./useBackupTask";
+import { useFileTask } from "./useFileTask";
 
 /** The fields that people edit by hand, for which a refusal also gives the right form. */
-const EDITED_FIELDS = ["label", "date", "time", "longitude", "timeZone"] as const;
+const EDITED_FIELDS = ["label", "date", "time", "longitude", "timeZone", "sex"] as const;
 
-export function ImportCard(): ReactElement {
+/** Null if the user cancels. */
+async function pickBackup(): Promise<Backup | BackupRefusal | null> {
+  const picked = await pickFile(MAX_BACKUP_BYTES);
+  if (picked === "tooLarge") return { reason: picked };
+  return picked && readBackup(picked, useClock.getState().deviceZone, Date.now());
+}
+
+export function ImportCard({ onRead }: { onRead: (backup: Backup) => void }): ReactElement {
   const t = useT();
-  const { disabled, problem, run } = useBackupTask();
-  const [offered, setOffered] = useState<Backup | null>(null);
+  const { busy, problem, run } = useFileTask();
 
   function explain(refusal: BackupRefusal): string {
     const unnamed = refusal.reason === "badRecord" && refusal.label === null;
@@ -35,19 +37,10 @@ export function ImportCard(): ReactElement {
   }
 
   async function choose(): Promise<string | null> {
-    const picked = await pickFile(MAX_BACKUP_BYTES);
-    if (picked === null) return null;
-    if (picked === "tooLarge") return explain({ reason: picked });
-    const read = readBackup(picked, useClock.getState().deviceZone, Date.now());
+    const read = await pickBackup();
+    if (read === null) return null;
     if ("reason" in read) return explain(read);
-    setOffered(read);
-    return null;
-  }
-
-  async function restore({ data }: Backup): Promise<string | null> {
-    if (!(await replaceUserData(data))) return t("backup.import.failed");
-    // Not `t`, which still speaks the language that the backup has just replaced.
-    flash(i18n.t("backup.import.done"));
+    onRead(read);
     return null;
   }
 
@@ -63,19 +56,9 @@ export function ImportCard(): ReactElement {
         variant="outline"
         icon={FolderOpen}
         label={t("backup.import.action")}
-        disabled={disabled}
-        onPress={() => void run(choose, t("backup.import.unreadable"))}
+        disabled={busy}
+        onPress={() => run(choose, t("backup.import.unreadable"))}
       />
-      {offered && (
-        <ConfirmImport
-          backup={offered}
-          onConfirm={() => {
-            setOffered(null);
-            void run(() => restore(offered), t("backup.import.failed"));
-          }}
-          onCancel={() => setOffered(null)}
-        />
-      )}
     </Card>
   );
 }

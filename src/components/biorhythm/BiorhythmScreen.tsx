@@ -1,6 +1,6 @@
 import { router } from "expo-router";
 import UsersRound from "lucide-react-native/icons/users-round";
-import { useMemo, type ReactElement } from "react";
+import type { ReactElement } from "react";
 import { View } from "react-native";
 import { RecordPicker } from "@/components/shell/RecordPicker";
 import { ReorderableGroups } from "@/components/reorder/ReorderableGroups";
@@ -23,18 +23,15 @@ function RecordRhythms({ record, today }: { record: BirthRecord; today: number }
   const format = useFormat();
   const birthDay = epochDayOf(record.date);
   const daysLived = today - birthDay;
-  const groups = useMemo(
-    () => [
-      titledGroup("chart", t("biorhythm.group.chart"), <CyclePlot daysLived={daysLived} today={today} />),
-      titledGroup("today", t("biorhythm.group.today"), <TodayCard daysLived={daysLived} />),
-      titledGroup(
-        "critical",
-        t("biorhythm.group.critical"),
-        <CriticalDaysCard daysLived={daysLived} today={today} />,
-      ),
-    ],
-    [daysLived, today, t],
-  );
+  const groups = [
+    titledGroup("chart", t("biorhythm.group.chart"), <CyclePlot daysLived={daysLived} today={today} />),
+    titledGroup("today", t("biorhythm.group.today"), <TodayCard daysLived={daysLived} />),
+    titledGroup(
+      "critical",
+      t("biorhythm.group.critical"),
+      <CriticalDaysCard daysLived={daysLived} today={today} />,
+    ),
+  ];
   const header = (
     <Spotlight className="flex-row items-center">
       <View className="flex-1">
@@ -65,7 +62,8 @@ function RecordRhythms({ record, today }: { record: BirthRecord; today: number }
 export function BiorhythmScreen(): ReactElement {
   const t = useT();
   const record = useChosenRecord();
-  const today = useToday();
+  // Where a child was born today, the date may be ahead of this device's.
+  const today = Math.max(useToday(), record ? epochDayOf(record.date) : -Infinity);
   return (
     <ScreenFrame scroll={false} title={t("biorhythm.title")} subtitle={useFormat().date(today, "full")}>
       {record ? <RecordRhythms record={record} today={today} /> : <RecordPicker onPick={chooseRecord} />}

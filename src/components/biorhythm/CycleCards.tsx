@@ -4,7 +4,14 @@ import { Card } from "@/components/ui/Card";
 import { Footnote } from "@/components/ui/Footnote";
 import { Label } from "@/components/ui/Label";
 import { Tag } from "@/components/ui/Tag";
-import { crossingsOn, CYCLES, cycleTrend, cycleValue, nextCriticalDays } from "@/lib/core/biorhythm/cycles";
+import {
+  crossesBeforeNextDay,
+  crossingsOn,
+  CYCLES,
+  cycleTrend,
+  cycleValue,
+  nextCriticalDays,
+} from "@/lib/core/biorhythm/cycles";
 import { useFormat } from "@/lib/hooks/useFormat";
 import { useT } from "@/lib/hooks/useT";
 import { CycleKey } from "./CycleLine";
@@ -31,6 +38,7 @@ export function TodayCard({ daysLived }: { daysLived: number }): ReactElement {
                   <Label variant="captionStrong" colour="caution">{` · ${t("biorhythm.critical")}`}</Label>
                 )}
               </Label>
+              {crossesBeforeNextDay(cycle, daysLived) && <Footnote>{t("biorhythm.crossesSoon")}</Footnote>}
             </View>
             <Label variant="figure" testID={`value-${cycle}`}>
               {percent(cycleValue(cycle, daysLived))}

@@ -1,46 +1,66 @@
 import { BottomSheetScrollView } from "@gorhom/bottom-sheet";
-import type { FlashListProps } from "@shopify/flash-list";
-import { useContext, useDeferredValue, useMemo, type ReactElement } from "react";
+import type { FlashListProps, FlashListRef } from "@shopify/flash-list";
+import { useContext, useLayoutEffect, useRef, type ReactElement } from "react";
 import { View, type ViewStyle } from "react-native";
 import { Label } from "@/components/ui/Label";
-import { LabelledInput } from "@/components/ui/LabelledInput";
+import { LabelledInput, type LabelledInputProps } from "@/components/ui/LabelledInput";
 import { RowList } from "@/components/ui/RowList";
 import { InSheetContext } from "@/components/ui/Sheet";
 import { COLUMN } from "./ScreenFrame";
 
-type ListProps<Item> = FlashListProps<Item>;
-
-interface SearchListProps<Item> extends Pick<ListProps<Item>, "data" | "renderItem" | "keyExtractor"> {
-  label: string;
+interface SearchListProps<Item> extends Pick<LabelledInputProps, "label" | "trailing" | "onFocus"> {
   query: string;
   onQuery: (query: string) => void;
   /** Shown when there are no rows. */
   emptyText: string;
+  data: readonly Item[];
+  keyExtractor: (item: Item) => string;
+  renderItem: FlashListProps<Item>["renderItem"];
 }
 
 const ROWS: ViewStyle = { ...COLUMN, paddingTop: 0 };
-/** New results start at their top. */
 const NO_ANCHOR = { disabled: true };
 
 /** A search field over a long list, which fills a screen or a sheet. */
 export function SearchList<Item>({
-  label,
   query,
   onQuery,
   emptyText,
   data,
   renderItem,
   keyExtractor,
+  ...field
 }: SearchListProps<Item>): ReactElement {
   const inSheet = useContext(InSheetContext);
-  const rows = useMemo(
-    () => (
+  const list = useRef<FlashListRef<Item>>(null);
+  const firstKey = data.length > 0 ? keyExtractor(data[0]) : null;
+
+  // New results, and a new first row, are seen from the top.
+  useLayoutEffect(() => {
+    list.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [query, firstKey]);
+
+  return (
+    <View className="flex-1">
+      <View style={COLUMN}>
+        <LabelledInput
+          {...field}
+          testID="list-search"
+          value={query}
+          onChangeText={onQuery}
+          autoCapitalize="none"
+          enterKeyHint="search"
+          clearButtonMode="while-editing"
+          maxLength={80}
+        />
+      </View>
       <RowList
+        ref={list}
         data={data}
         renderItem={renderItem}
         keyExtractor={keyExtractor}
         renderScrollComponent={
-          inSheet ? (BottomSheetScrollView as ListProps<Item>["renderScrollComponent"]) : undefined
+          inSheet ? (BottomSheetScrollView as FlashListProps<Item>["renderScrollComponent"]) : undefined
         }
         contentContainerStyle={ROWS}
         keyboardShouldPersistTaps="handled"
@@ -51,25 +71,6 @@ export function SearchList<Item>({
           </Label>
         }
       />
-    ),
-    [data, renderItem, keyExtractor, inSheet, emptyText],
-  );
-  // New rows follow the key or the save that caused them. A sheet starts off screen, and needs none at first.
-  const laggingRows = useDeferredValue(rows, inSheet ? null : rows);
-  return (
-    <View className="flex-1">
-      <View style={COLUMN}>
-        <LabelledInput
-          label={label}
-          value={query}
-          onChangeText={onQuery}
-          autoCapitalize="none"
-          enterKeyHint="search"
-          clearButtonMode="while-editing"
-          maxLength={80}
-        />
-      </View>
-      {laggingRows}
     </View>
   );
 }

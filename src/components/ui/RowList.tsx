@@ -1,5 +1,5 @@
-import { FlashList, type FlashListProps } from "@shopify/flash-list";
-import type { ReactElement } from "react";
+import { FlashList, type FlashListProps, type FlashListRef } from "@shopify/flash-list";
+import type { ReactElement, Ref } from "react";
 import { View } from "react-native";
 
 /** The default of two rows at a time lays the screen out again for each pair. */
@@ -12,7 +12,7 @@ function Gap(): ReactElement {
 }
 
 /** A scrolling list of `MenuRow`s. */
-export function RowList<Item>(props: FlashListProps<Item>): ReactElement {
+export function RowList<Item>(props: FlashListProps<Item> & { ref?: Ref<FlashListRef<Item>> }): ReactElement {
   return (
     <FlashList
       overrideProps={FIRST_BATCH}

@@ -1,4 +1,4 @@
-/** Backup files on a phone. They hold patients' data, so every copy in the cache is short-lived. */
+/** Files on a phone. They may hold patients' data, so every copy in the cache is short-lived. */
 import { getDocumentAsync } from "expo-document-picker";
 import { Directory, File, Paths } from "expo-file-system";
 import { shareAsync } from "expo-sharing";
@@ -8,8 +8,8 @@ import { MS_PER_MINUTE } from "@/lib/core/calendar/units";
 const EXPORT_FOLDER = "Backup";
 /** Where expo-document-picker puts its copy, on both platforms. */
 const PICKER_FOLDER = "DocumentPicker";
-/** Android's share sheet returns before the receiving app has read the file. */
-const ANDROID_GRACE_MS = 10 * MS_PER_MINUTE;
+/** A share sheet may return before the receiving app has read the file, on iOS even while it is open. */
+const GRACE_MS = 10 * MS_PER_MINUTE;
 
 let pendingRemoval: ReturnType<typeof setTimeout> | undefined;
 
@@ -29,17 +29,39 @@ export function removeCachedBackups(): void {
 
 /** Offers the text to other apps. The platforms do not tell whether one took it. */
 export async function offerFile(name: string, mimeType: string, text: string): Promise<void> {
+  const file = new File(Paths.cache, EXPORT_FOLDER, name);
   clearTimeout(pendingRemoval);
-  let mayStillBeRead = false;
   try {
-    const file = new File(Paths.cache, EXPORT_FOLDER, name);
     file.create({ intermediates: true, overwrite: true });
     file.write(text);
     await shareAsync(file.uri, { mimeType });
-    mayStillBeRead = Platform.OS === "android";
+  } catch (error) {
+    if (file.exists) file.delete();
+    throw error;
   } finally {
-    if (mayStillBeRead) pendingRemoval = setTimeout(() => removeFolder(EXPORT_FOLDER), ANDROID_GRACE_MS);
-    else removeFolder(EXPORT_FOLDER);
+    pendingRemoval = setTimeout(() => removeFolder(EXPORT_FOLDER), GRACE_MS);
+  }
+}
+
+/** Many of Android's share sheets cannot save to the device, as that of iOS can. */
+export function needsFolderChoice(): boolean {
+  return Platform.OS === "android";
+}
+
+/** Writes the text into a folder that the user chooses. False if they cancel. */
+export async function saveToFolder(name: string, mimeType: string, text: string): Promise<boolean> {
+  const folder = await Directory.pickDirectoryAsync().catch((error: { code?: string }) => {
+    if (error.code !== "ERR_PICKER_CANCELLED") throw error;
+  });
+  if (!folder) return false;
+  const file = folder.createFile(name, mimeType);
+  try {
+    file.write(text);
+    return true;
+  } catch (error) {
+    // An empty file would pass for a backup.
+    file.delete();
+    throw error;
   }
 }
 

@@ -1,4 +1,4 @@
-/** Backup files in a browser, which has neither expo-file-system nor a share sheet for files. */
+/** Files in a browser, which has neither expo-file-system nor a share sheet for files. */
 import { getDocumentAsync } from "expo-document-picker";
 import { MS_PER_MINUTE } from "@/lib/core/calendar/units";
 
@@ -11,6 +11,15 @@ export async function offerFile(name: string, mimeType: string, text: string): P
   link.download = name;
   link.click();
   setTimeout(() => URL.revokeObjectURL(link.href), MS_PER_MINUTE);
+}
+
+/** A download is saved to the device as it is. */
+export function needsFolderChoice(): boolean {
+  return false;
+}
+
+export async function saveToFolder(): Promise<boolean> {
+  return false;
 }
 
 export async function pickFile(maxBytes: number): Promise<Uint8Array | "tooLarge" | null> {

@@ -1,28 +1,36 @@
+import { useSyncExternalStore } from "react";
 import type { PersistentState } from "@/lib/persistence/createPersistentStore";
 import { allowsWriting, type ReadTrouble } from "@/lib/persistence/readRecords";
-import { useBirths } from "@/lib/stores/births.store";
-import { useChannelNames } from "@/lib/stores/channelNames.store";
-import { useGroupOrders } from "@/lib/stores/groupOrder.store";
-import { useSettings } from "@/lib/stores/settings.store";
-import { useTempo } from "@/lib/stores/tempo.store";
-
-type Trouble = ReadTrouble | "unsaved";
+import { DATA_KINDS } from "@/lib/persistence/recordTypes";
+import { STORED_STORES } from "@/lib/stores/userData";
+import type { DataKind } from "@/types/backup";
 
 export interface StorageTrouble {
-  readonly kind: "settings" | "channelNames" | "groupOrders" | "metronome" | "birthRecords";
-  readonly trouble: Trouble;
+  readonly kind: DataKind;
+  readonly trouble: ReadTrouble | "unsaved";
 }
 
-const troubleOf = ({ trouble, unsaved }: PersistentState<unknown>): Trouble | null =>
-  unsaved && allowsWriting(trouble) ? "unsaved" : trouble;
+function untoldTrouble({
+  trouble,
+  unsaved,
+  told,
+}: PersistentState<unknown>): StorageTrouble["trouble"] | null {
+  if (told) return null;
+  return unsaved && allowsWriting(trouble) ? "unsaved" : trouble;
+}
 
+function subscribe(onChange: () => void): () => void {
+  const stops = DATA_KINDS.map((kind) => STORED_STORES[kind].subscribe(onChange));
+  return () => stops.forEach((stop) => stop());
+}
+
+/** As text, which stays equal while the troubles do. */
+function troublesText(): string {
+  const all = DATA_KINDS.map((kind) => ({ kind, trouble: untoldTrouble(STORED_STORES[kind].getState()) }));
+  return JSON.stringify(all.filter(({ trouble }) => trouble !== null));
+}
+
+/** What could not be read or saved, less what the user has acknowledged. */
 export function useStorageTroubles(): StorageTrouble[] {
-  const all = [
-    { kind: "settings", trouble: useSettings(troubleOf) },
-    { kind: "channelNames", trouble: useChannelNames(troubleOf) },
-    { kind: "groupOrders", trouble: useGroupOrders(troubleOf) },
-    { kind: "metronome", trouble: useTempo(troubleOf) },
-    { kind: "birthRecords", trouble: useBirths(troubleOf) },
-  ];
-  return all.filter((entry): entry is StorageTrouble => entry.trouble !== null);
+  return JSON.parse(useSyncExternalStore(subscribe, troublesText));
 }

@@ -2,6 +2,7 @@ import { create, type StoreApi, type UseBoundStore } from "zustand";
 import { writeEntries, writeTogether, type KeyedEntries } from "./disk";
 import { allowsWriting, readRecords, type ReadTrouble } from "./readRecords";
 import type { RecordType } from "./recordTypes";
+import { inTurn, succeeds } from "./turns";
 
 export interface PersistentState<Value> {
   readonly value: Value;
@@ -9,6 +10,8 @@ export interface PersistentState<Value> {
   readonly trouble: ReadTrouble | null;
   /** A change is in memory that storage does not have. */
   readonly unsaved: boolean;
+  /** The user has closed the warning. Each failed change warns anew. */
+  readonly told: boolean;
 }
 
 /** One store's part in `replaceTogether`. */
@@ -26,24 +29,10 @@ interface StoredActions<Value> {
   /** Writes first, and shows the change only if that worked. Resolves to whether it did. */
   commit: (update: (value: Value) => Value) => Promise<boolean>;
   replacedBy: (value: Value) => Replacement;
+  acknowledge: () => void;
 }
 
 export type PersistentStore<Value> = UseBoundStore<StoreApi<PersistentState<Value>>> & StoredActions<Value>;
-
-let lastTask: Promise<unknown> = Promise.resolve();
-
-/** All stores share one queue, so that no write falls into the middle of an import. */
-function inTurn<Result>(task: () => Promise<Result>): Promise<Result> {
-  const result = lastTask.then(task);
-  lastTask = result.catch(() => undefined);
-  return result;
-}
-
-const succeeds = (write: Promise<void>): Promise<boolean> =>
-  write.then(
-    () => true,
-    () => false,
-  );
 
 /** Storage was read, and holds nothing that memory lacks and a write would lose. */
 export function isWritable({ loaded, trouble }: PersistentState<unknown>): boolean {
@@ -57,10 +46,11 @@ export function createPersistentStore<Value>(type: RecordType<Value>): Persisten
     loaded: false,
     trouble: null,
     unsaved: false,
+    told: false,
   }));
 
   async function read(): Promise<void> {
-    store.setState({ ...(await readRecords(type)), loaded: true, unsaved: false });
+    store.setState({ ...(await readRecords(type)), loaded: true, unsaved: false, told: false });
   }
 
   async function write(value: Value): Promise<boolean> {
@@ -71,7 +61,10 @@ export function createPersistentStore<Value>(type: RecordType<Value>): Persisten
     load: () => inTurn(read),
     change: (update) => {
       store.setState(({ value }) => ({ value: update(value) }));
-      return inTurn(async () => store.setState({ unsaved: !(await write(store.getState().value)) }));
+      return inTurn(async () => {
+        const written = await write(store.getState().value);
+        store.setState(written ? { unsaved: false } : { unsaved: true, told: false });
+      });
     },
     commit: (update) =>
       inTurn(async () => {
@@ -88,13 +81,19 @@ export function createPersistentStore<Value>(type: RecordType<Value>): Persisten
       isAllowed: () => isWritable(store.getState()),
       show: () => store.setState({ value, trouble: null, unsaved: false }),
     }),
+    acknowledge: () => store.setState({ told: true }),
   };
   return Object.assign(store, actions);
 }
 
-/** Replaces several stores' values in storage and on screen, all or none. Resolves to whether it did. */
-export function replaceTogether(replacements: readonly Replacement[]): Promise<boolean> {
+/**
+ * Replaces several stores' values in storage and on screen, all or none. Resolves to whether it did.
+ * `prepare` runs once earlier writes are done, and gives null to call it off.
+ */
+export function replaceTogether(prepare: () => readonly Replacement[] | null): Promise<boolean> {
   return inTurn(async () => {
+    const replacements = prepare();
+    if (!replacements) return false;
     const written =
       replacements.every(({ isAllowed }) => isAllowed()) &&
       (await succeeds(writeTogether(replacements.map(({ stored }) => stored))));

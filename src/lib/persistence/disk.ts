@@ -55,13 +55,3 @@ export async function writeTogether(all: readonly KeyedEntries[]): Promise<void>
   }
   await copyIntoPlace(all).catch(() => undefined);
 }
-
-/** Sets unreadable text aside under a key of its own, once, without replacing what was set aside before. */
-export async function keepAside(key: string, text: string): Promise<void> {
-  for (let copy = 1; ; copy++) {
-    const asideKey = `${key}.unreadable.${copy}`;
-    const kept = await AsyncStorage.getItem(asideKey);
-    if (kept === text) return;
-    if (kept === null) return AsyncStorage.setItem(asideKey, text);
-  }
-}

@@ -1,6 +1,7 @@
-import { keepAside, readText } from "./disk";
+import { readText } from "./disk";
 import { unwrap } from "./envelope";
 import type { RecordType } from "./recordTypes";
+import { keepAside } from "./unreadable";
 
 /**
  * - damaged: the sound entries were read and the whole text was set aside.

@@ -3,6 +3,8 @@ import { recordLimit } from "@/lib/edition";
 import { createPersistentStore } from "@/lib/persistence/createPersistentStore";
 import { BIRTHS } from "@/lib/persistence/recordTypes";
 import { isBirthRecord } from "@/lib/persistence/schemas";
+import { inTurn, succeeds } from "@/lib/persistence/turns";
+import { removeFromCopies } from "@/lib/persistence/unreadable";
 import type { BirthData, BirthRecord } from "@/types/birth";
 
 /** In the order in which they were added. */
@@ -36,7 +38,9 @@ export async function saveBirth(
   return written ? result : { status: "failed" };
 }
 
-/** Resolves to whether the record is gone from storage. */
-export function deleteBirth(id: string): Promise<boolean> {
+/** Resolves to whether the record is gone. Unreadable copies come first, so that a failure can be tried again. */
+export async function deleteBirth(id: string): Promise<boolean> {
+  const deleted = useBirths.getState().value.find((record) => record.id === id);
+  if (deleted && !(await succeeds(inTurn(() => removeFromCopies(deleted))))) return false;
   return useBirths.commit((records) => records.filter((record) => record.id !== id));
 }

@@ -1,12 +1,19 @@
-/** The five stored record types as one whole, for backups. */
-import { isWritable, replaceTogether, type PersistentStore } from "@/lib/persistence/createPersistentStore";
+/** The five stored record types as one whole. */
+import { merge } from "@/lib/backup/merge";
+import { recordLimit } from "@/lib/edition";
+import {
+  isWritable,
+  replaceTogether,
+  type PersistentStore,
+  type Replacement,
+} from "@/lib/persistence/createPersistentStore";
 import { DATA_KINDS } from "@/lib/persistence/recordTypes";
 import { useBirths } from "./births.store";
 import { useChannelNames } from "./channelNames.store";
 import { useGroupOrders } from "./groupOrder.store";
 import { useSettings } from "./settings.store";
 import { useTempo } from "./tempo.store";
-import type { DataKind, UserData } from "@/types/backup";
+import type { Backup, DataKind, UserData } from "@/types/backup";
 
 export const STORED_STORES: { readonly [Kind in DataKind]: PersistentStore<UserData[Kind]> } = {
   settings: useSettings,
@@ -21,28 +28,44 @@ export async function loadPreferences(): Promise<void> {
   await Promise.all(DATA_KINDS.map((kind) => kind !== "birthRecords" && STORED_STORES[kind].load()));
 }
 
-/** False while some data is unread: an export would then lack it, and an import would destroy it. */
-export function isAllDataRead(): boolean {
-  return DATA_KINDS.every((kind) => isWritable(STORED_STORES[kind].getState()));
+/** Storage may hold more of it than memory does, so it must not be written. */
+export function isUnread(kind: DataKind): boolean {
+  return !isWritable(STORED_STORES[kind].getState());
+}
+
+function valuesOf(kinds: readonly DataKind[]): Partial<UserData> {
+  return Object.fromEntries(kinds.map((kind) => [kind, STORED_STORES[kind].getState().value]));
 }
 
 export function currentUserData(): UserData {
-  return {
-    settings: useSettings.getState().value,
-    channelNames: useChannelNames.getState().value,
-    birthRecords: useBirths.getState().value,
-    groupOrders: useGroupOrders.getState().value,
-    metronome: useTempo.getState().value,
-  };
+  return valuesOf(DATA_KINDS) as UserData;
 }
 
-/** All or nothing, in storage and in the running app. Resolves to whether it happened. */
-export function replaceUserData(data: UserData): Promise<boolean> {
-  return replaceTogether([
-    useSettings.replacedBy(data.settings),
-    useChannelNames.replacedBy(data.channelNames),
-    useBirths.replacedBy(data.birthRecords),
-    useGroupOrders.replacedBy(data.groupOrders),
-    useTempo.replacedBy(data.metronome),
-  ]);
+/** What an export holds: no defaults in place of unread data, and every birth record that is sound. */
+export function readableUserData(): Partial<UserData> {
+  const hasBirths = useBirths.getState().value.length > 0;
+  return valuesOf(DATA_KINDS.filter((kind) => !isUnread(kind) || (kind === "birthRecords" && hasBirths)));
+}
+
+function replacementsOf<Kind extends DataKind>(kind: Kind, value: UserData[Kind] | undefined): Replacement[] {
+  return value ? [STORED_STORES[kind].replacedBy(value)] : [];
+}
+
+/** Writes the kinds that `update` gives, all or none, to storage and the app. Resolves to whether it did. */
+export function updateUserData(update: (current: UserData) => Partial<UserData> | null): Promise<boolean> {
+  return replaceTogether(() => {
+    const data = update(currentUserData());
+    return data && DATA_KINDS.flatMap((kind) => replacementsOf(kind, data[kind]));
+  });
+}
+
+export function replaceUserData(data: Partial<UserData>): Promise<boolean> {
+  return updateUserData(() => data);
+}
+
+export function addRecords(backup: Backup): Promise<boolean> {
+  return updateUserData((current) => {
+    const { data } = merge(current, backup);
+    return data.birthRecords.length > recordLimit() ? null : data;
+  });
 }

@@ -44,6 +44,11 @@ export function crossingsOn(daysLived: number): Crossing[] {
   });
 }
 
+/** The curve is still above zero on this day, and below it on the next. */
+export function crossesBeforeNextDay(cycle: Cycle, daysLived: number): boolean {
+  return mod(daysLived, PERIOD_DAYS[cycle]) + 0.5 === PERIOD_DAYS[cycle] / 2;
+}
+
 /** The next days on which a cycle crosses zero, the given day included. */
 export function nextCriticalDays(daysLived: number, count: number): CriticalDay[] {
   const days: CriticalDay[] = [];

@@ -1,24 +1,64 @@
 import type { BirthRecord } from "../../../types/birth";
+import { dateWordsOf, describesDate, type DateWord, type MonthNames } from "./dateWords";
 import { fold } from "./fold";
 
-/** Records never change in place, so each is folded once. */
-const searchTexts = new WeakMap<BirthRecord, string>();
-
-function searchTextOf(record: BirthRecord): string {
-  let text = searchTexts.get(record);
-  if (text === undefined) {
-    text = fold(record.label);
-    searchTexts.set(record, text);
-  }
-  return text;
+interface Spellings {
+  readonly spaced: string;
+  /** The label run together from each word on, as "liwei" is typed for Li Wei. A space leads each run. */
+  readonly joined: string;
 }
 
-/** The records in which every typed word is part of the label or starts the birth year, last added first. */
-export function searchBirths(records: readonly BirthRecord[], query: string): BirthRecord[] {
-  const words = fold(query).split(" ").filter(Boolean);
-  const matches = (record: BirthRecord): boolean =>
-    words.every(
-      (word) => searchTextOf(record).includes(word) || (word.length > 2 && record.date.startsWith(word)),
+const TWO_LETTERS: Readonly<Record<string, string>> = { ä: "ae", ö: "oe", ü: "ue", ø: "oe", å: "aa" };
+
+/** Folded, and if it has umlauts also as a passport spells them: "muller" and "mueller". */
+function foldings(text: string): string[] {
+  const spelledOut = text.replace(/[äöüøå]/gi, (letter) => TWO_LETTERS[letter.toLowerCase()]);
+  return spelledOut === text ? [fold(text)] : [fold(text), fold(spelledOut)];
+}
+
+/** Records never change in place, so each is folded once. */
+const spellings = new WeakMap<BirthRecord, Spellings>();
+
+function spellingsOf(record: BirthRecord): Spellings {
+  let known = spellings.get(record);
+  if (!known) {
+    const labels = foldings(record.label);
+    const runs = labels.flatMap((label) =>
+      label.split(" ").map((_, from, words) => words.slice(from).join("")),
     );
-  return records.filter(matches).reverse();
+    known = { spaced: labels.join(" "), joined: ` ${runs.join(" ")}` };
+    spellings.set(record, known);
+  }
+  return known;
+}
+
+/** Folds the labels ahead, so that the first key costs no more than the next. */
+export function prepareSearch(records: readonly BirthRecord[]): void {
+  records.forEach(spellingsOf);
+}
+
+function notInLabel(record: BirthRecord, words: readonly DateWord[]): DateWord[] {
+  const { spaced, joined } = spellingsOf(record);
+  return words.filter(({ text }) => !spaced.includes(text) && !joined.includes(` ${text}`));
+}
+
+/**
+ * The records in which every typed word is part of the label or of the date of birth. Those found by
+ * their label alone come first, and within that the last added.
+ */
+export function searchBirths(
+  records: readonly BirthRecord[],
+  query: string,
+  months: readonly MonthNames[] = [],
+): BirthRecord[] {
+  const readings = foldings(query).map((folded) => dateWordsOf(folded, months));
+  if (readings[0].length === 0) return [...records].reverse();
+  const byLabel: BirthRecord[] = [];
+  const byDate: BirthRecord[] = [];
+  for (const record of records) {
+    const rests = readings.map((words) => notInLabel(record, words));
+    if (rests.some((rest) => rest.length === 0)) byLabel.push(record);
+    else if (rests.some((rest) => describesDate(rest, record.date))) byDate.push(record);
+  }
+  return byDate.concat(byLabel).reverse();
 }

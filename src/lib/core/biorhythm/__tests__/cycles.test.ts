@@ -1,5 +1,12 @@
 import * as fc from "fast-check";
-import { crossingsOn, CYCLES, cycleTrend, cycleValue, nextCriticalDays } from "../cycles";
+import {
+  crossesBeforeNextDay,
+  crossingsOn,
+  CYCLES,
+  cycleTrend,
+  cycleValue,
+  nextCriticalDays,
+} from "../cycles";
 
 const PERIODS = { physical: 23, emotional: 28, intellectual: 33 };
 const days = fc.integer({ min: -400, max: 80_000 });
@@ -35,6 +42,7 @@ test("values, trends and critical days agree with the sine curve on any day", ()
       const trend = rose ? (willRise ? "rising" : "peak") : willRise ? "trough" : "falling";
       expect(cycleTrend(cycle, day)).toBe(trend);
 
+      expect(crossesBeforeNextDay(cycle, day)).toBe(curve(0) * curve(1) < -1e-6);
       const crosses = curve(-0.01) * curve(0.99) < 0;
       expect(crossingsOn(day).filter((crossing) => crossing.cycle === cycle)).toEqual(
         crosses ? [{ cycle, trend }] : [],

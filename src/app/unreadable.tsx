@@ -1,0 +1,1 @@
+export { UnreadableScreen as default } from "@/components/backup/UnreadableScreen";
