@@ -1,96 +1,116 @@
-import Crosshair from "lucide-react-native/icons/crosshair";
-import SlidersHorizontal from "lucide-react-native/icons/sliders-horizontal";
-import { useMemo, useState, type ReactElement } from "react";
+import Share2 from "lucide-react-native/icons/share-2";
+import { useState, type ReactElement } from "react";
 import { LockedRow } from "@/components/paywall/LockedRow";
 import { ScreenFrame } from "@/components/shell/ScreenFrame";
+import { Button } from "@/components/ui/Button";
+import { Card } from "@/components/ui/Card";
 import { Notice } from "@/components/ui/Notice";
-import { pointOf } from "@/lib/core/channels/points";
-import { methodsOpening, type Target } from "@/lib/core/methods/finder";
-import type { SlotMethodId } from "@/lib/core/methods/slotMethods";
+import { Segments } from "@/components/ui/Segments";
+import { keptVisits } from "@/lib/core/booking/course";
+import { daysOf } from "@/lib/core/booking/fits";
+import { MAX_TARGETS, parseLinkedPoints } from "@/lib/core/booking/linkedPoints";
 import { isLocked } from "@/lib/edition";
-import { useChannelLabel } from "@/lib/hooks/useChannelLabel";
-import { useFormat } from "@/lib/hooks/useFormat";
 import { useT } from "@/lib/hooks/useT";
-import { useSetting } from "@/lib/stores/settings.store";
-import { ClinicFilter, WORK_WEEK } from "./ClinicFilter";
-import { Disclosure } from "./Disclosure";
-import { MethodFilter } from "./MethodFilter";
+import { useClock } from "@/lib/moment/clock.store";
+import { useMoment } from "@/lib/moment/useMoment";
+import { CourseView } from "./course/CourseView";
+import { discardPlan, usePlan } from "./course/plan.store";
 import { OpeningList } from "./OpeningList";
-import { TargetPicker } from "./TargetPicker";
+import { FilterChoice } from "./search/FilterChoice";
+import { SearchPeriod, StartChoice } from "./search/SearchPeriod";
+import { TargetChoice } from "./search/TargetChoice";
+import { openSending } from "./send/outbox.store";
+import { FINDER_VIEWS, useChoices, type Choices } from "./useChoices";
+import { useVisitSearch } from "./useVisitSearch";
+import { WeekView } from "./week/WeekView";
 
-function useTargetWords(target: Target | null): { title: string; summary?: string } {
+/** Answers "when is this open?" as a list, a week or a course. `link` names the points to start from. */
+export function FinderScreen({ link }: { link?: string }): ReactElement {
   const t = useT();
-  const labels = useChannelLabel();
-  if (!target) return { title: t("finder.lookFor") };
-  if (target.kind === "channel") return { title: labels.name(target.id), summary: t("finder.anyPoint") };
-  if (target.kind === "vessel")
-    return { title: t(`terms.vessel.${target.id}`), summary: t("finder.byConfluentPoint") };
-  const { pinyin, hanzi, channelId } = pointOf(target.id);
-  return { title: `${labels.point(target.id)} ${pinyin}`, summary: `${hanzi} · ${labels.name(channelId)}` };
-}
+  const linked = link ? (parseLinkedPoints(link) ?? []) : null;
+  const { choices, choose } = useChoices(linked);
+  const { targets, view, rhythm } = choices;
+  const [unfolded, setUnfolded] = useState<"target" | "filters" | null>(targets.length > 0 ? null : "target");
+  const [fromSelected, setFromSelected] = useState(false);
+  const { moment, isNow } = useMoment();
+  const startMs = useClock(({ nowMs }) => (fromSelected ? moment.instantMs : nowMs));
+  const { search, offered, method } = useVisitSearch(choices, startMs);
+  const findable = offered.length > 0;
+  const plan = usePlan(findable && view === "course" ? search : null, rhythm);
+  const visits = keptVisits(plan?.course ?? []);
+  const [firstDay, lastDay] = daysOf(search);
 
-function useClinicSummary(): string {
-  const t = useT();
-  const format = useFormat();
-  const weekdays = useSetting("clinicWeekdays");
-  const hours = useSetting("clinicHours");
-  const named = WORK_WEEK.filter((day) => weekdays.includes(day)).map((day) => format.shortWeekdays[day]);
-  const days =
-    named.length === WORK_WEEK.length ? t("finder.everyDay") : named.join(" ") || t("finder.noDay");
-  return `${days} · ${hours ? `${hours.from}–${hours.to}` : t("finder.allDay")}`;
-}
-
-/** Answers "when is this open?". With a target to start from, the results come first. */
-export function FinderScreen({ initialTarget }: { initialTarget: Target | null }): ReactElement {
-  const t = useT();
-  const [target, setTarget] = useState(initialTarget);
-  const [unfolded, setUnfolded] = useState<"target" | "filters" | null>(initialTarget ? null : "target");
-  const [chosenMethod, setChosenMethod] = useState<SlotMethodId | null>(null);
-  const [withPaired, setWithPaired] = useState(false);
-  const offered = useMemo(() => (target ? methodsOpening(target) : []), [target]);
-  const method = offered.find((id) => id === chosenMethod) ?? null;
-  const targetWords = useTargetWords(target);
-  const clinicSummary = useClinicSummary();
-  const fold = (part: "target" | "filters"): { open: boolean; onToggle: () => void; testID: string } => ({
-    open: unfolded === part,
-    onToggle: () => setUnfolded(unfolded === part ? null : part),
-    testID: `finder-${part}`,
-  });
-
-  function pick(picked: Target): void {
-    setTarget(picked);
+  function show(picked: Choices["view"]): void {
+    choose({ view: picked });
     setUnfolded(null);
   }
 
+  function startFrom(selected: boolean): void {
+    discardPlan();
+    setFromSelected(selected);
+  }
+
+  const footer = visits.length > 0 && unfolded === null && (
+    <Button
+      icon={Share2}
+      label={t("booking.send.course")}
+      testID="send-course"
+      onPress={() => openSending(visits)}
+    />
+  );
   return (
-    <ScreenFrame stacked title={t("finder.title")}>
-      <Disclosure icon={Crosshair} {...targetWords} {...fold("target")}>
-        <TargetPicker target={target} onPick={pick} />
-      </Disclosure>
-      {target && offered.length === 0 && <Notice text={t("finder.neverOpens")} />}
-      {target && offered.length > 0 && (
-        <>
-          <Disclosure
-            icon={SlidersHorizontal}
-            title={t(method ? `daily.methods.${method}` : "finder.allMethods")}
-            summary={clinicSummary}
-            {...fold("filters")}
-          >
-            <MethodFilter
-              offered={offered}
-              chosen={method}
-              onChoose={setChosenMethod}
-              withPaired={withPaired}
-              onPaired={setWithPaired}
-            />
-            <ClinicFilter />
-          </Disclosure>
-          <OpeningList
-            key={`${target.id} ${method}`}
-            target={target}
+    <ScreenFrame stacked title={t("finder.title")} footer={footer}>
+      {findable && (
+        <Segments
+          label={t("finder.view")}
+          options={FINDER_VIEWS.map((value) => ({
+            value,
+            label: t(`finder.views.${value}`),
+            testID: `view-${value}`,
+          }))}
+          selected={view}
+          onSelect={show}
+        />
+      )}
+      {linked && targets.length === 0 && (
+        <Notice colour="caution" text={t("finder.badLink", { most: MAX_TARGETS })} />
+      )}
+      <Card flush>
+        <TargetChoice
+          choices={choices}
+          choose={choose}
+          open={unfolded === "target"}
+          onUnfold={(open) => setUnfolded(open ? "target" : null)}
+        />
+        {findable && (
+          <FilterChoice
+            choices={choices}
+            choose={choose}
+            offered={offered}
             method={method}
-            withPaired={withPaired}
+            open={unfolded === "filters"}
+            onUnfold={(open) => setUnfolded(open ? "filters" : null)}
           />
+        )}
+      </Card>
+      {targets.length > 0 && !findable && <Notice text={t("finder.neverOpens")} />}
+      {findable && (
+        <>
+          {!isNow && (
+            <StartChoice selectedMs={moment.instantMs} fromSelected={fromSelected} onChoose={startFrom} />
+          )}
+          {view === "list" && (
+            <OpeningList
+              key={JSON.stringify([targets, method])}
+              search={search}
+              firstDay={firstDay}
+              lastDay={lastDay}
+              firstPage={8}
+            />
+          )}
+          {view === "week" && <WeekView key={firstDay} search={search} />}
+          {plan && <CourseView plan={plan} onRhythm={(picked) => choose({ rhythm: picked })} />}
+          <SearchPeriod search={search} />
         </>
       )}
       {isLocked("anyDate") && (

@@ -1,14 +1,26 @@
 /** When a point, a channel or an extraordinary vessel is open. */
+import type { Sex } from "../../../types/birth";
 import type { TimeBasis, TimeWindow } from "../../../types/calendar";
 import type { ChannelId, PointCode, VesselId } from "../../../types/channel";
-import type { OpenPoint } from "../../../types/method";
+import type { Offer, OpenPoint } from "../../../types/method";
 import type { School } from "../../../types/school";
-import { cyclic, range } from "../arithmetic";
+import { mod, range } from "../arithmetic";
 import { cached } from "../cached";
-import { DOUBLE_HOURS, windowsFrom, windowsWithin } from "../calendar/windows";
+import { dialMs } from "../calendar/civil";
+import { momentAt } from "../calendar/moment";
+import { MS_PER_MINUTE } from "../calendar/units";
+import {
+  ceilToClockMinute,
+  DOUBLE_HOURS,
+  slotOf,
+  windowAt,
+  windowsWithin,
+  type SlotWindow,
+} from "../calendar/windows";
+import { zonePeriodAt } from "../calendar/zones";
 import { confluenceOf, pointOf, POINTS } from "../channels/points";
 import { basisIn, DEFAULT_SCHOOL } from "../school";
-import { withinClinicHours, type ClinicWeek } from "./clinicHours";
+import { overlapOf, shiftsWithin, type ClinicWeek } from "./clinicHours";
 import { offeredPoints, SLOT_METHOD_IDS, SLOT_METHODS, type SlotMethodId } from "./slotMethods";
 
 export type Target =
@@ -16,35 +28,47 @@ export type Target =
   | { readonly kind: "channel"; readonly id: ChannelId }
   | { readonly kind: "vessel"; readonly id: VesselId };
 
-export interface Search {
-  readonly target: Target;
+export interface Filters {
   readonly methods: readonly SlotMethodId[];
   /** Whether a confluent point counts as open when it is the paired point. */
   readonly withPaired: boolean;
+  /** Leaves out the points that are only for the other sex. */
+  readonly sex?: Sex;
   readonly clinic: ClinicWeek;
   readonly basis: TimeBasis;
   readonly period: TimeWindow;
   readonly school?: School;
 }
 
-export interface Opening {
-  readonly method: SlotMethodId;
-  /** Those of the method's points that the target asks for. */
-  readonly points: readonly OpenPoint[];
-  /** Cut to the clinic's hours and the period searched. */
-  readonly window: TimeWindow;
+export interface Search extends Filters {
+  readonly target: Target;
 }
 
-/** In a school, a method's points for each slot, until they repeat. */
-const cyclesIn = cached((school: School) =>
+export interface VisitSearch extends Filters {
+  readonly targets: readonly Target[];
+  /** All targets at once, rather than any of them. */
+  readonly together: boolean;
+  /** Null asks for no particular length. */
+  readonly visitMinutes: number | null;
+}
+
+/** Those of a method's points that were asked for, and when they are open. */
+export interface Opening extends Offer {
+  readonly method: SlotMethodId;
+}
+
+/** A method's points for each slot until they repeat. Keyed by the school's JSON, so that equal schools share it. */
+const cyclesIn = cached((schoolJson: string) =>
   cached((method: SlotMethodId) => {
+    const school = JSON.parse(schoolJson) as School;
     const { cycleDays, grid } = SLOT_METHODS[method];
-    return range(cycleDays * grid(school).perDay).map((slot) => offeredPoints(method, slot, school));
+    const slots = range(cycleDays * grid(school).perDay).map((slot) => offeredPoints(method, slot, school));
+    return { slots, codes: [...new Set(slots.flat().map(({ code }) => code))] };
   }),
 );
 
 /** A vessel is opened only by the two methods that are about vessels: GB41 as a stream point is not the Dai Mai. */
-function isWanted(target: Target, method: SlotMethodId, code: PointCode): boolean {
+export function isWanted(target: Target, method: SlotMethodId, code: PointCode): boolean {
   if (target.kind === "point") return code === target.id;
   if (target.kind === "channel") return pointOf(code).channelId === target.id;
   return (method === "lingGui" || method === "feiTeng") && confluenceOf(code).vessel === target.id;
@@ -52,8 +76,9 @@ function isWanted(target: Target, method: SlotMethodId, code: PointCode): boolea
 
 /** Of all methods, those that ever open the target. */
 export function methodsOpening(target: Target, school: School = DEFAULT_SCHOOL): SlotMethodId[] {
+  const cycleOf = cyclesIn(JSON.stringify(school));
   return SLOT_METHOD_IDS.filter((method) =>
-    cyclesIn(school)(method).some((points) => points.some(({ code }) => isWanted(target, method, code))),
+    cycleOf(method).codes.some((code) => isWanted(target, method, code)),
   );
 }
 
@@ -65,49 +90,110 @@ export function findablePoints(channel: ChannelId, school: School = DEFAULT_SCHO
   ).map(({ code }) => code);
 }
 
-/** Openings in the order of their start. They are found as they are asked for. */
-export function* findOpenings({
-  target,
+/** The wanted double hours that touch a span. It leaps over the others, whose windows are dear in solar time. */
+function* wantedHours(
+  span: TimeWindow,
+  basis: TimeBasis,
+  wants: (hour: number) => boolean,
+): Generator<SlotWindow, void> {
+  for (let atMs = span.startMs; atMs < span.endMs;) {
+    const moment = momentAt(ceilToClockMinute(atMs, basis.timeZone), basis);
+    const hour = slotOf(moment, DOUBLE_HOURS);
+    if (wants(hour)) {
+      const window = windowAt(moment, DOUBLE_HOURS);
+      yield window;
+      atMs = window.endMs;
+    } else {
+      // At most a day, in which the equation of time drifts by less than the minute rounded off.
+      let next = hour + 1;
+      while (next < hour + DOUBLE_HOURS.perDay && !wants(next)) next++;
+      const minutes = Math.floor((DOUBLE_HOURS.startOf(next) - dialMs(moment.effective)) / MS_PER_MINUTE);
+      const { untilMs } = zonePeriodAt(basis.timeZone, moment.instantMs);
+      atMs = Math.min(moment.instantMs + Math.max(1, minutes) * MS_PER_MINUTE, untilMs);
+    }
+  }
+}
+
+/** The openings of one double hour, whole, and a shift that the hour touches. */
+export interface OpenHour {
+  readonly openings: readonly Opening[];
+  readonly shift: TimeWindow;
+}
+
+/** The double hours in which any target opens, or with `together` every one. They are found as they are asked for. */
+export function* findOpenHours({
+  targets,
+  together,
+  visitMinutes,
   methods,
   withPaired,
+  sex,
   clinic,
   basis: givenBasis,
   period,
   school = DEFAULT_SCHOOL,
-}: Search): Generator<Opening, void> {
+}: VisitSearch): Generator<OpenHour, void> {
   const basis = basisIn(school, givenBasis);
-  const searches = methods
-    .map((method) => ({
-      method,
-      grid: SLOT_METHODS[method].grid(school),
-      hits: cyclesIn(school)(method).map((points) =>
-        points.filter(({ code, use }) => (withPaired || use !== "paired") && isWanted(target, method, code)),
-      ),
-    }))
-    .filter(({ hits }) => hits.some((points) => points.length > 0));
-  if (searches.length === 0) return;
+  const cycleOf = cyclesIn(JSON.stringify(school));
+  const counts = (point: OpenPoint): boolean =>
+    (withPaired || point.use !== "paired") && (!sex || !point.sex || point.sex === sex);
+  const sources = methods.flatMap((method) => {
+    const { slots, codes } = cycleOf(method);
+    const wanted = codes.filter((code) => targets.some((target) => isWanted(target, method, code)));
+    const grid = SLOT_METHODS[method].grid(school);
+    const pointsAt = (slot: number): OpenPoint[] =>
+      slots[mod(slot, slots.length)].filter((point) => wanted.includes(point.code) && counts(point));
+    function opens(target: Target, hour: number): boolean {
+      const end = grid.slotAt(DOUBLE_HOURS.startOf(hour + 1));
+      for (let slot = grid.slotAt(DOUBLE_HOURS.startOf(hour)); slot < end; slot++)
+        if (pointsAt(slot).some(({ code }) => isWanted(target, method, code))) return true;
+      return false;
+    }
+    return wanted.length > 0 ? { method, grid, pointsAt, opens } : [];
+  });
+  if (sources.length === 0) return;
 
-  const usableParts = ({ startMs, endMs }: TimeWindow): TimeWindow[] =>
-    withinClinicHours(
-      { startMs: Math.max(startMs, period.startMs), endMs: Math.min(endMs, period.endMs) },
-      clinic,
-      basis.timeZone,
-    );
-
-  for (const hour of windowsFrom(period.startMs, basis, DOUBLE_HOURS)) {
-    if (hour.startMs >= period.endMs) return;
-    if (usableParts(hour).length === 0) continue;
-    const openings = searches.flatMap(({ method, grid, hits }) => {
-      const first = grid.slotAt(DOUBLE_HOURS.startOf(hour.slot));
-      const count = grid.slotAt(DOUBLE_HOURS.startOf(hour.slot + 1)) - first;
-      if (range(count).every((step) => cyclic(hits, first + step).length === 0)) return [];
-      return windowsWithin(hour, basis, grid).flatMap((slotWindow) => {
-        const points = cyclic(hits, slotWindow.slot);
-        return points.length === 0
-          ? []
-          : usableParts(slotWindow).map((window) => ({ method, points, window }));
-      });
-    });
-    yield* openings.sort((a, b) => a.window.startMs - b.window.startMs);
+  // Every method's cycle divides the longest.
+  const cycleHours =
+    DOUBLE_HOURS.perDay * Math.max(...sources.map(({ method }) => SLOT_METHODS[method].cycleDays));
+  const wants = cached((hour: number) =>
+    targets[together ? "every" : "some"]((target: Target) =>
+      sources.some(({ opens }) => opens(target, hour)),
+    ),
+  );
+  for (const shift of shiftsWithin(period, clinic, basis.timeZone)) {
+    if (shift.endMs - shift.startMs < (visitMinutes ?? 0) * MS_PER_MINUTE) continue;
+    for (const hour of wantedHours(shift, basis, (slot) => wants(mod(slot, cycleHours)))) {
+      const openings = sources
+        .filter(({ opens }) => targets.some((target) => opens(target, hour.slot)))
+        .flatMap(({ method, grid, pointsAt }) =>
+          windowsWithin(hour, basis, grid).map((window) => ({
+            method,
+            points: pointsAt(window.slot),
+            window,
+          })),
+        )
+        .filter(({ points }) => points.length > 0);
+      yield { openings, shift };
+    }
   }
+}
+
+/** Openings in the order of their start, cut to the clinic's hours and the period. */
+export function* findOpenings({ target, ...filters }: Search): Generator<Opening, void> {
+  const search = { ...filters, targets: [target], together: false, visitMinutes: null };
+  for (const { openings, shift } of findOpenHours(search)) {
+    const usable = openings.flatMap((opening) => {
+      const window = overlapOf(opening.window, shift);
+      return window ? { ...opening, window } : [];
+    });
+    yield* usable.sort((a, b) => a.window.startMs - b.window.startMs);
+  }
+}
+
+/** The first results of a search, which goes no further. */
+export function firstOf<Result>(results: Iterable<Result>, count: number): Result[] {
+  const first: Result[] = [];
+  for (const result of results) if (first.push(result) >= count) break;
+  return first;
 }

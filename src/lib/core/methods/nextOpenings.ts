@@ -1,17 +1,16 @@
 import type { PointCode } from "../../../types/channel";
-import { findOpenings, type Opening, type Search } from "./finder";
+import { ALWAYS_OPEN } from "./clinicHours";
+import { findOpenings, firstOf, type Filters, type Opening } from "./finder";
 
-export interface PointSearch extends Pick<Search, "methods" | "withPaired" | "basis" | "school" | "period"> {
+export interface PointSearch extends Omit<Filters, "clinic"> {
   readonly point: PointCode;
   readonly count: number;
 }
 
 /** A point's first openings in a period, at any hour. Two methods that open it together give two. */
-export function nextOpenings({ point, count, ...search }: PointSearch): Opening[] {
-  const found: Opening[] = [];
-  const clinic = { weekdays: [0, 1, 2, 3, 4, 5, 6], hours: null };
-  for (const opening of findOpenings({ ...search, clinic, target: { kind: "point", id: point } })) {
-    if (found.push(opening) >= count) break;
-  }
-  return found;
+export function nextOpenings({ point, count, ...filters }: PointSearch): Opening[] {
+  return firstOf(
+    findOpenings({ ...filters, clinic: ALWAYS_OPEN, target: { kind: "point", id: point } }),
+    count,
+  );
 }

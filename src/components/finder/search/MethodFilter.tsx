@@ -11,7 +11,8 @@ import { openUpgrade, whenUnlocked } from "@/lib/navigation/openUpgrade";
 interface MethodFilterProps {
   /** The methods that ever open the target. */
   offered: readonly SlotMethodId[];
-  /** Null is all of them. */
+  anyLabel: string;
+  /** Null is any of them. */
   chosen: SlotMethodId | null;
   onChoose: (method: SlotMethodId | null) => void;
   withPaired: boolean;
@@ -20,6 +21,7 @@ interface MethodFilterProps {
 
 export function MethodFilter({
   offered,
+  anyLabel,
   chosen,
   onChoose,
   withPaired,
@@ -30,7 +32,7 @@ export function MethodFilter({
     <>
       <GroupHeading minor title={t("finder.method")} />
       <ChipGroup label={t("finder.method")}>
-        <Chip label={t("finder.allMethods")} selected={chosen === null} onPress={() => onChoose(null)} />
+        <Chip label={anyLabel} selected={chosen === null} onPress={() => onChoose(null)} />
         {offered.map((method) => {
           const name = t(`daily.methods.${method}`);
           const behaviour = isMethodLocked(method)

@@ -1,0 +1,1 @@
+export { CourseVisitSheet as default } from "@/components/finder/course/CourseVisitSheet";

@@ -1,0 +1,1 @@
+export { ClinicDaysScreen as default } from "@/components/finder/search/ClinicDaysScreen";

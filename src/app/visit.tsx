@@ -1,0 +1,1 @@
+export { DuringVisitScreen as default } from "@/components/finder/during/DuringVisitScreen";
