@@ -1,6 +1,5 @@
 import type { Page } from "@playwright/test";
 import { birthRow, expect, openApp, test } from "./support/app";
-import { untilSlidIn } from "./support/finger";
 
 const rows = (page: Page) => page.getByTestId("record-row");
 const button = (page: Page, name: string) => page.getByRole("button", { name, exact: true });
@@ -25,7 +24,6 @@ test("check 4: with 3 records, the free edition blocks a fourth and shows the Up
   await fillBirth(page, "Fourth");
   await page.getByTestId("save-record").tap();
   await expect(page.getByTestId("upgrade-sheet")).toContainText("keeps three birth records");
-  await untilSlidIn(page.getByTestId("upgrade-sheet"));
   await button(page, "Close").tap();
   await expect(page.getByTestId("record-problem")).toContainText("at most 3 records");
   await expect(page.getByTestId("record-label")).toHaveValue("Fourth");
@@ -50,11 +48,14 @@ test("the free edition saves a birth abroad once, with its zone and without a lo
   expect(births).toEqual([[label, "1988-07-15", "11:30", null, "Asia/Shanghai"]]);
 });
 
-test("town search sets zone and longitude, and a typed offset replaces the zone", async ({ page }) => {
+test("town search sets zone and longitude, and both go when a typed offset replaces the zone", async ({
+  page,
+}) => {
   await openApp(page, { edition: "paid", path: "/records/new?date=1990-08-10&time=04:05" });
   await page.getByTestId("birth-town").tap();
   await page.getByTestId("place-search").fill("Mumbai");
   await page.getByTestId("place-result").first().tap();
+  await expect(page.getByTestId("birth-town")).toContainText("Mumbai");
   await expect(page.getByTestId("longitude")).toHaveValue("72.88");
   await expect(page.getByTestId("zone")).toContainText("Asia/Kolkata");
   await page.getByTestId("zone").tap();
@@ -63,8 +64,25 @@ test("town search sets zone and longitude, and a typed offset replaces the zone"
   await page.getByTestId("record-label").fill("Asha");
   await page.getByTestId("save-record").tap();
   await expect(page.getByText("Saved: Asha")).toBeVisible();
-  expect((await storedBirths(page))[0].slice(2, 6)).toEqual(["1990-08-10", "04:05", 72.88, "UTC+05:30"]);
+  expect((await storedBirths(page))[0].slice(2, 6)).toEqual(["1990-08-10", "04:05", null, "UTC+05:30"]);
 });
+
+for (const [timeZone, town, longitude] of [
+  ["Asia/Shanghai", "Tokyo", ""],
+  ["America/New_York", "Shanghai", "104.07"],
+]) {
+  test(`a saved birth at 104.07° E, moved from ${timeZone} to ${town}, has the longitude "${longitude}"`, async ({
+    page,
+  }) => {
+    const row = birthRow(1, { longitude: 104.07, timeZone });
+    await openApp(page, { path: `/records/${row[0]}`, stored: { birthRecords: [row] } });
+    await page.getByTestId("zone").tap();
+    await page.getByTestId("zone-search").fill(town);
+    await page.getByTestId("zone-result").first().tap();
+    await expect(page.getByTestId("zone")).toContainText(town);
+    await expect(page.getByTestId("longitude")).toHaveValue(longitude);
+  });
+}
 
 test("at the limit a record can be edited and deleted, and leaving typed text asks first", async ({
   page,

@@ -18,6 +18,15 @@ export const TEN_GODS = [
   "directResource",
 ] as const;
 
+/** The day master in a season, by the steps of the generating order from the season's element to its own. */
+export const SEASON_STATES = [
+  { id: "same", hanzi: "旺" },
+  { id: "generated", hanzi: "相" },
+  { id: "generating", hanzi: "休" },
+  { id: "controlling", hanzi: "囚" },
+  { id: "controlled", hanzi: "死" },
+] as const;
+
 export const LIFE_STAGES = [
   { id: "birth", hanzi: "长生" },
   { id: "bath", hanzi: "沐浴" },

@@ -2,8 +2,11 @@ import type { PILLAR_UNITS, SIDES, TEN_GODS } from "../constants/bazi";
 import type { BirthData } from "./birth";
 import type { Pillar } from "./calendar";
 
+/** The unit of time that a pillar stands for. */
 export type PillarUnit = (typeof PILLAR_UNITS)[number];
 export type SideId = (typeof SIDES)[number];
+/** Whose relationships are listed: those between the charts, or those within one. */
+export type RelationScope = SideId | "both";
 export type TenGod = (typeof TEN_GODS)[number];
 
 export interface HiddenStem {
@@ -31,7 +34,6 @@ export interface ChartPillars {
 }
 
 export interface PlacedPillar {
-  readonly side: SideId;
   readonly unit: PillarUnit;
   readonly pillar: ChartPillar;
 }
@@ -39,4 +41,8 @@ export interface PlacedPillar {
 export type SideSource =
   | { readonly kind: "record"; readonly id: string }
   | { readonly kind: "entered"; readonly birth: BirthData }
-  | { readonly kind: "now" };
+  | { readonly kind: "now" }
+  /** Whatever time Daily shows. */
+  | { readonly kind: "daily" }
+  /** A time at the app's place, reached by stepping from one of the two above. */
+  | { readonly kind: "instant"; readonly instantMs: number };

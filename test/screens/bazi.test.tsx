@@ -1,5 +1,9 @@
 import { act, fireEvent, screen } from "expo-router/testing-library";
-import { clearSide, fillSide } from "@/lib/stores/chartSides.store";
+import { selectMoment } from "@/lib/moment/selectMoment";
+import { useSelection } from "@/lib/moment/selection.store";
+import { saveBirth, useBirths } from "@/lib/stores/births.store";
+import { fillSide, useSides } from "@/lib/stores/chartSides.store";
+import { changeSettings } from "@/lib/stores/settings.store";
 import { device } from "@test/stand-ins/device";
 import { renderApp } from "./renderApp";
 
@@ -7,9 +11,29 @@ function enter(date: string, time: string | null, timeZone = "Europe/Berlin", se
   fillSide("A", { kind: "entered", birth: { date, time, timeZone, longitude: null, secondOccurrence } });
 }
 
-beforeEach(() => {
-  clearSide("A");
-  clearSide("B");
+const LI = {
+  date: "1988-07-15",
+  time: "10:30",
+  timeZone: "UTC+08:00",
+  longitude: 104.07,
+  secondOccurrence: false,
+};
+
+const save = async (label, birth = LI) => (await saveBirth({ ...birth, label })).record.id;
+const part = (testID) => screen.getByTestId(testID);
+const scrollTo = (y) => fireEvent.scroll(part("bazi-page"), { nativeEvent: { contentOffset: { y } } });
+
+async function press(...testIDs) {
+  for (const testID of testIDs) {
+    const target = await screen.findByTestId(testID);
+    await act(async () => fireEvent.press(target));
+  }
+}
+
+beforeEach(async () => {
+  useSides.setState(useSides.getInitialState());
+  changeSettings({ daySchool: "ziHour", summerTime: "kept", language: "en" });
+  await useBirths.commit(() => []);
 });
 
 test("a side on now follows the clock into the next double hour", async () => {
@@ -44,16 +68,145 @@ test("without a time on the day of Great Cold, the seasonal qi names the hour at
   device.edition = "paid";
   enter("2026-01-20", null, "Asia/Shanghai");
   await renderApp("/bazi");
+  scrollTo(5000);
   expect(await screen.findByText(/This year begins on this day at 09:4[45]/)).toBeTruthy();
   expect(screen.getByText("Water in excess")).toBeTruthy();
   expect(screen.getByText(/the year pillar changes only at the start of spring/)).toBeTruthy();
 });
 
-test.each(["/bazi-pillar?slot=A&position=hour", "/bazi-pillar?slot=A&position=x", "/bazi-slot?slot=C"])(
-  "the link %s, which names nothing, leads to the charts",
-  async (link) => {
+test.each([
+  "/bazi-pillar?slot=A&position=hour",
+  "/bazi-pillar?slot=A&position=x",
+  "/bazi-slot?slot=C",
+  "/bazi-luck?slot=A&decade=0",
+])("the link %s, which names nothing, leads to the charts", async (link) => {
+  enter("2000-01-01", null);
+  const app = await renderApp(link);
+  expect(app.getPathname()).toBe("/bazi");
+});
+
+test("another patient starts in the app's mode, and another hour for the same one keeps theirs", async () => {
+  fillSide("A", { kind: "record", id: await save("Li") });
+  await save("Mei");
+  await renderApp("/bazi");
+  await press("mode-A", "slot-A", "slot-view-date");
+  fireEvent.changeText(part("time"), "14:30");
+  await press("show-chart");
+  expect(part("slot-A")).toHaveTextContent(/15 July 198814:30/);
+  expect(part("mode-A")).toHaveTextContent("Solar");
+
+  await press("slot-A", "slot-view-record");
+  fireEvent.press(await screen.findByText("Mei"));
+  expect(await screen.findByTestId("mode-A")).toHaveTextContent("Clock");
+});
+
+test("Save as record makes that side, and only that one, the corrected record", async () => {
+  for (const id of ["A", "B"]) fillSide(id, { kind: "entered", birth: LI });
+  await renderApp("/bazi");
+  await press("save-B");
+  fireEvent.changeText(await screen.findByTestId("record-label"), "Li");
+  fireEvent.changeText(part("time"), "04:00");
+  await press("save-record");
+  expect(await screen.findByTestId("slot-B")).toHaveTextContent(/Li.*04:00/);
+  expect(part("slot-A")).toHaveTextContent(/Entered.*10:30/);
+});
+
+test("B is read against A's day master at a switch, and says so", async () => {
+  fillSide("A", { kind: "entered", birth: LI });
+  await renderApp("/bazi");
+  await press("fill-B-now");
+  expect(part("lunar-A")).toHaveTextContent(/1988, month 6, day 2$/);
+  expect(screen.getByLabelText(/^B: Day\. Wu-Zi.*Day Master.*Direct Wealth/)).toBeTruthy();
+  await press("against-A");
+  expect(screen.getByLabelText(/^B: Day\. Wu-Zi.*Direct Resource.*Eating God/)).toBeTruthy();
+  expect(part("against-note")).toHaveTextContent(/Xin/);
+  expect(screen.queryByTestId("relation-summary")).toBeNull();
+});
+
+test("B on Daily's time has Daily's pillars, and a step leaves Daily where it is", async () => {
+  changeSettings({ daySchool: "midnight", summerTime: "removed" });
+  await renderApp("/bazi", "2024-05-19T10:00:00Z");
+  await press("fill-B-daily");
+  // 00:20 by Berlin's summer clock, and 23:20 the day before by its standard time.
+  const selectedMs = Date.parse("2024-05-20T22:20:00Z");
+  act(() => void selectMoment(selectedMs));
+  expect(screen.getByLabelText(/^B: Day\. Jia-Shen/)).toBeTruthy();
+  expect(part("basis-B")).toHaveTextContent(/Standard time 23:20 \(20 May\)/);
+  await press("step-forward");
+  expect(screen.getByLabelText(/^B: Day\. Yi-You/)).toBeTruthy();
+  expect(useSelection.getState().selectedMs).toBe(selectedMs);
+});
+
+test.each([
+  ["day", "/", Date.parse("2027-03-11T09:30:00Z")],
+  ["month", "/upgrade", null],
+])("in the free edition, B a %s on leads to %s", async (unit, path, selectedMs) => {
+  const app = await renderApp("/bazi");
+  await press("fill-B-now", `step-${unit}`, "step-forward", "show-B-on-daily");
+  expect([app.getPathname(), useSelection.getState().selectedMs]).toEqual([path, selectedMs]);
+});
+
+test("a skipped day is named", async () => {
+  enter("2011-12-30", "10:00", "Pacific/Apia");
+  await renderApp("/bazi");
+  expect(part("input-note-A")).toHaveTextContent(/30 Dec.*31 Dec/);
+});
+
+describe("the paid charts", () => {
+  beforeEach(() => {
+    device.edition = "paid";
+  });
+
+  test("luck pillars ask for the sex, keep it, and open a decade's years", async () => {
+    fillSide("A", { kind: "record", id: await save("Li") });
+    await renderApp("/bazi");
+    expect(screen.queryByTestId("luck-A")).toBeNull();
+    scrollTo(3000);
+    expect(screen.queryByTestId("luck-A-0")).toBeNull();
+    await press("luck-A-male");
+    expect(useBirths.getState().value[0].sex).toBe("male");
+    expect(part("luck-A")).toHaveTextContent(/7 y 8 m 24 d.*Forward.*Start of Autumn: 23 d 4 h 50 min/);
+    expect(part("luck-A-3")).toHaveTextContent(/PresentAge 37–46 · 2026–2035Gui-Hai · Eating God/);
+    await press("luck-A-3", "luck-year-2027");
+    expect(part("luck-year-2027")).toHaveTextContent(/Present2027Ding-Wei · Seven Killings/);
+    expect(part("luck-year-2027-reading")).toHaveTextContent(/Stem clashHour 癸 Gui – 2027 丁 Ding/);
+  });
+
+  test.each([
+    ["2024-02-04", null, "month", /Yi-Chou.*Bing-Yin/],
+    ["1990-05-20", "22:58", "day", /Yi-You.*Bing-Xu/],
+  ])(
+    "the doubt about %s %s is in the balance and on the %s pillar's sheet",
+    async (date, time, unit, both) => {
+      enter(date, time, "Asia/Shanghai");
+      await renderApp("/bazi");
+      expect(part("extra-balance")).toHaveTextContent(both);
+      fireEvent.press(screen.getAllByLabelText(new RegExp(`^A: ${unit}\\.`, "i"))[0]);
+      expect(await screen.findByTestId("pillar-sheet")).toHaveTextContent(both);
+    },
+  );
+
+  test("the relationships within a chart stay with their person through a swap", async () => {
+    fillSide("A", { kind: "record", id: await save("Li") });
+    await renderApp("/bazi");
+    await press("fill-B-now");
+    scrollTo(2000);
+    await press("relations-A", "swap");
+    expect(part("relations-B")).toBeChecked();
+    expect(part("extra-relations")).toHaveTextContent(/B: Li/);
+  });
+
+  test("the line under the pair follows a step", async () => {
+    // 己卯 丙子 戊午, against the same year and month with 己未 and then 庚申.
     enter("2000-01-01", null);
-    const app = await renderApp(link);
-    expect(app.getPathname()).toBe("/bazi");
-  },
-);
+    fillSide("B", { kind: "entered", birth: { ...LI, date: "2000-01-02", time: null } });
+    await renderApp("/bazi");
+    expect(part("relation-summary")).toHaveTextContent(
+      "A with B: Combination 1 · Harmony 1 · Clash 1 · Punishment 2 · Harm 1 · Destruction 1",
+    );
+    await press("step-forward");
+    expect(part("relation-summary")).toHaveTextContent(
+      "A with B: Harmony 1 · Clash 1 · Punishment 2 · Destruction 1",
+    );
+  });
+});

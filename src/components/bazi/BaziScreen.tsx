@@ -1,19 +1,32 @@
 import ArrowLeftRight from "lucide-react-native/icons/arrow-left-right";
-import { memo, useMemo, type ReactElement } from "react";
+import type { ReactElement } from "react";
+import { useWindowDimensions, View } from "react-native";
 import { ScreenFrame } from "@/components/shell/ScreenFrame";
 import { Button } from "@/components/ui/Button";
-import { useLaggingWhileHidden } from "@/lib/hooks/useLaggingWhileHidden";
+import { Card } from "@/components/ui/Card";
 import { useT } from "@/lib/hooks/useT";
 import { swapSides } from "@/lib/stores/chartSides.store";
+import { ChartFootnotes } from "./ChartFootnotes";
+import { ChartNotices } from "./ChartNotices";
 import { ChartPair } from "./ChartPair";
-import { DaySchoolCard } from "./DaySchoolCard";
-import { Extras } from "./extras/Extras";
-import { useFilledSide, type FilledSide } from "./useFilledSide";
+import { WithExtras } from "./extras/WithExtras";
+import { StepBar } from "./StepBar";
+import { useFilledSide } from "./useFilledSide";
 
-const Charts = memo(function Charts({ filled }: { filled: readonly FilledSide[] }): ReactElement {
+/** In a lower window, the step bar would cover the hour pillars. */
+const ROOMY_HEIGHT = 700;
+
+export function BaziScreen(): ReactElement {
   const t = useT();
+  const a = useFilledSide("A");
+  const b = useFilledSide("B");
+  const filled = [a, b].filter((side) => side !== null);
+  // A second person is seldom stepped, so their pillars get the room where it is short.
+  const isPinned = useWindowDimensions().height >= ROOMY_HEIGHT || !b?.record;
+  const stepBar = b && <StepBar a={a} b={b} />;
   return (
     <ScreenFrame
+      scroll={false}
       title={t("common.tabs.bazi")}
       subtitle={t("bazi.subtitle")}
       actions={
@@ -28,15 +41,14 @@ const Charts = memo(function Charts({ filled }: { filled: readonly FilledSide[] 
         />
       }
     >
-      <ChartPair filled={filled} />
-      <DaySchoolCard />
-      <Extras filled={filled} />
+      <WithExtras filled={filled}>
+        <ChartPair a={a} b={b} />
+        {!isPinned && <Card flush>{stepBar}</Card>}
+        {a && <ChartNotices side={a} />}
+        {b && <ChartNotices side={b} />}
+        {filled.length > 0 && <ChartFootnotes />}
+      </WithExtras>
+      {stepBar && isPinned && <View className="border-t border-divider bg-panel px-1.5">{stepBar}</View>}
     </ScreenFrame>
   );
-});
-
-export function BaziScreen(): ReactElement {
-  const [a, b] = [useFilledSide("A"), useFilledSide("B")];
-  const filled = useMemo(() => [a, b].filter((side) => side !== null), [a, b]);
-  return <Charts filled={useLaggingWhileHidden(filled)} />;
 }

@@ -1,79 +1,95 @@
-import { useMemo, type ReactElement } from "react";
+import Clock from "lucide-react-native/icons/clock";
+import Square from "lucide-react-native/icons/square";
+import type { ReactElement } from "react";
 import { useWindowDimensions, View } from "react-native";
-import { useShallow } from "zustand/react/shallow";
 import { Card } from "@/components/ui/Card";
-import { Footnote } from "@/components/ui/Footnote";
+import { Chip } from "@/components/ui/Chip";
 import { Spotlight } from "@/components/ui/Spotlight";
-import { SIDES, TEN_GODS } from "@/constants/bazi";
 import { useT } from "@/lib/hooks/useT";
-import { useSides } from "@/lib/stores/chartSides.store";
-import type { PillarUnit } from "@/types/bazi";
+import { toggleAgainstA, useSides } from "@/lib/stores/chartSides.store";
 import { ChartBasis } from "./ChartBasis";
-import { ChartNotices } from "./ChartNotices";
 import { EmptySide } from "./EmptySide";
-import { gridLayoutFor, rowHeight } from "./gridLayout";
+import { gridLayoutFor, rowHeightsOf, type GridLayout } from "./gridLayout";
 import { PillarColumn } from "./PillarColumn";
+import { showOnDaily } from "./sideActions";
 import { SideHeading } from "./SideHeading";
-import type { FilledSide } from "./useFilledSide";
+import { useBorrowedMaster, type FilledSide } from "./useFilledSide";
 
-/** The abbreviations of the ten gods, in the languages that need any. */
-function GodKey(): ReactElement | null {
-  const t = useT();
-  const entries = TEN_GODS.map((god) => [t(`bazi.godShort.${god}`), t(`bazi.god.${god}`)])
-    .filter(([short, full]) => short !== full)
-    .map((entry) => entry.join(" ").replaceAll(" ", "\u00a0"));
-  if (entries.length === 0) return null;
-  return <Footnote>{entries.join("\u00a0· ")}</Footnote>;
+interface PairProps {
+  a: FilledSide | null;
+  b: FilledSide | null;
 }
 
-/** Charts A and B in two columns, year against year, and what must be known to trust them. */
-export function ChartPair({ filled }: { filled: readonly FilledSide[] }): ReactElement {
+function PillarColumns({
+  a,
+  b,
+  layout,
+  masterOfB,
+}: PairProps & { layout: GridLayout; masterOfB: number | null }): ReactElement {
+  const keyOfA = useSides(({ A }) => A.key);
+  const keyOfB = useSides(({ B }) => B.key);
+  const rowHeights = rowHeightsOf(
+    layout,
+    [a, b].flatMap((side) => side?.chart.pillars ?? []),
+  );
+  const columns = [
+    { key: keyOfA, id: "A", side: a, master: null },
+    { key: keyOfB, id: "B", side: b, master: masterOfB },
+  ] as const;
+  return (
+    <View className="flex-row gap-px bg-divider">
+      {columns.map(({ key, id, side, master }) => (
+        <View key={key} testID={`chart-${id}`} className="flex-1 bg-panel">
+          {side ? (
+            <>
+              <PillarColumn side={side} borrowedMaster={master} layout={layout} {...rowHeights} />
+              <ChartBasis side={side} />
+            </>
+          ) : (
+            <EmptySide id={id} />
+          )}
+        </View>
+      ))}
+    </View>
+  );
+}
+
+/** Charts A and B in two columns, year against year, and what can be done with B. */
+export function ChartPair({ a, b }: PairProps): ReactElement {
   const t = useT();
   const { width, height } = useWindowDimensions();
-  const layout = useMemo(() => gridLayoutFor(width, height), [width, height]);
-  const tallest = (unit: PillarUnit): number =>
-    Math.max(...filled.map(({ chart }) => rowHeight(layout, chart.pillars[unit])));
-  const rowHeights = {
-    year: tallest("year"),
-    month: tallest("month"),
-    day: tallest("day"),
-    hour: tallest("hour"),
-  };
-  const keys = useSides(useShallow((sides) => SIDES.map((id) => sides[id].key)));
-  const columns = SIDES.map((id) => ({ id, side: filled.find((side) => side.id === id) ?? null }));
-
+  const masterOfB = useBorrowedMaster("B");
+  const instantOfB = b?.chart.timed ? b.chart.moment.instantMs : null;
   return (
-    <>
-      <Card flush testID="charts">
-        <Spotlight flush className="flex-row">
-          {columns.map((column) => (
-            <SideHeading key={column.id} {...column} />
-          ))}
-        </Spotlight>
-        <View className="flex-row gap-px bg-divider">
-          {columns.map(({ id, side }, column) => (
-            <View key={keys[column]} testID={`chart-${id}`} className="flex-1 bg-panel">
-              {side ? (
-                <>
-                  <PillarColumn side={side} layout={layout} {...rowHeights} />
-                  <ChartBasis side={side} />
-                </>
-              ) : (
-                <EmptySide id={id} />
-              )}
-            </View>
-          ))}
-        </View>
-      </Card>
-      {filled.map((side) => (
-        <ChartNotices key={side.id} side={side} />
-      ))}
-      {filled.length > 0 && (
-        <View className="gap-1.5">
-          {layout.hiddenLine === 0 && <GodKey />}
-          <Footnote>{t("bazi.tapHint")}</Footnote>
+    <Card flush testID="charts">
+      <Spotlight flush className="flex-row">
+        <SideHeading id="A" side={a} borrowedMaster={null} />
+        <SideHeading id="B" side={b} borrowedMaster={masterOfB} />
+      </Spotlight>
+      <PillarColumns a={a} b={b} layout={gridLayoutFor(width, height)} masterOfB={masterOfB} />
+      {b && (a || instantOfB !== null) && (
+        <View className="flex-row flex-wrap gap-x-2 border-t border-divider px-2 py-0.5">
+          {a && (
+            <Chip
+              role="checkbox"
+              testID="against-A"
+              icon={masterOfB === null ? Square : undefined}
+              label={t("bazi.against.switch")}
+              selected={masterOfB !== null}
+              onPress={toggleAgainstA}
+            />
+          )}
+          {instantOfB !== null && (
+            <Chip
+              role="button"
+              testID="show-B-on-daily"
+              icon={Clock}
+              label={t("bazi.side.showOnDaily")}
+              onPress={() => showOnDaily(instantOfB)}
+            />
+          )}
         </View>
       )}
-    </>
+    </Card>
   );
 }

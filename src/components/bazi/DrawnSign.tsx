@@ -2,7 +2,7 @@ import type { ReactElement } from "react";
 import { Rect } from "react-native-svg";
 import { CORNERS } from "@/constants/scales";
 import { usePalette } from "@/lib/hooks/usePalette";
-import { Lettering } from "./Lettering";
+import { Lettering } from "@/components/ui/Lettering";
 import type { Sign } from "./wording";
 
 interface DrawnSignProps {

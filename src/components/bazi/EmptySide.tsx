@@ -1,5 +1,6 @@
 import CalendarDays from "lucide-react-native/icons/calendar-days";
 import Clock from "lucide-react-native/icons/clock";
+import Link from "lucide-react-native/icons/link";
 import UserRound from "lucide-react-native/icons/user-round";
 import type { ReactElement } from "react";
 import { View } from "react-native";
@@ -21,6 +22,7 @@ export function EmptySide({ id }: { id: SideId }): ReactElement {
     },
     { way: "date", label: t("bazi.side.date"), icon: CalendarDays, onPress: () => openSideSheet(id, "date") },
     { way: "now", label: t("common.now"), icon: Clock, onPress: () => fillSide(id, { kind: "now" }) },
+    { way: "daily", label: t("bazi.side.daily"), icon: Link, onPress: () => fillSide(id, { kind: "daily" }) },
   ];
   return (
     <View className="gap-2 px-2 py-4">

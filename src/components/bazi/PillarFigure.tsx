@@ -1,11 +1,11 @@
-import { Fragment, memo, type ReactElement } from "react";
+import { Fragment, type ReactElement } from "react";
 import Svg from "react-native-svg";
-import { pillarPinyin } from "@/lib/core/calendar/sexagenary";
+import { useFormat } from "@/lib/hooks/useFormat";
 import { useT } from "@/lib/hooks/useT";
 import type { ChartPillar } from "@/types/bazi";
 import { DrawnSign } from "./DrawnSign";
 import { pillarHeight, SMALL_FONT, TILE_GAP, type GridLayout } from "./gridLayout";
-import { Lettering } from "./Lettering";
+import { Lettering } from "@/components/ui/Lettering";
 import { natureOf, signOf } from "./wording";
 
 interface PillarFigureProps {
@@ -19,17 +19,15 @@ interface PillarFigureProps {
 const TITLE_EMS = 4;
 /** Room for one hidden stem and its abbreviated god, when three share a line. */
 const SHARED_STEP = 36;
-/** Room for the longest stem in pinyin. */
-const PINYIN_WIDTH = 32;
+/** Room for the longest sound of a stem. */
+const SOUND_WIDTH = 33;
 
 /** One pillar: the stem over the branch, each with its element, and the ten gods. */
-export const PillarFigure = memo(function PillarFigure({
-  title,
-  pillar,
-  layout,
-  inDoubt,
-}: PillarFigureProps): ReactElement {
+export function PillarFigure({ title, pillar, layout, inDoubt }: PillarFigureProps): ReactElement {
   const t = useT();
+  const format = useFormat();
+  const sound = format.pillarSound(pillar);
+  const soundWidth = sound === "" ? 0 : SOUND_WIDTH;
   const { width, zoom, inset, titleHeight, tile, fontSize, hiddenLine } = layout;
   const height = pillarHeight(layout, pillar);
   const [stem, branch] = [signOf("stem", pillar.stem), signOf("branch", pillar.branch)];
@@ -44,9 +42,11 @@ export const PillarFigure = memo(function PillarFigure({
       <Lettering x={inset} y={titleHeight / 2} colour={inDoubt ? "caution" : "inkSoft"} {...bold}>
         {title}
       </Lettering>
-      <Lettering x={inset + TITLE_EMS * fontSize} y={titleHeight / 2} {...bold} size={fontSize + 1}>
-        {pillarPinyin(pillar)}
-      </Lettering>
+      {sound !== "" && (
+        <Lettering x={inset + TITLE_EMS * fontSize} y={titleHeight / 2} {...bold} size={fontSize + 1}>
+          {sound}
+        </Lettering>
+      )}
 
       <DrawnSign sign={stem} x={inset} y={titleHeight} size={tile} solid={isMaster} />
       <Lettering x={textX} y={titleHeight + upper} colour={stem.element} {...bold}>
@@ -62,7 +62,7 @@ export const PillarFigure = memo(function PillarFigure({
       </Lettering>
 
       {pillar.hidden.map(({ stem: index, god }, rank) => {
-        const { hanzi, pinyin, element } = signOf("stem", index);
+        const { hanzi, element } = signOf("stem", index);
         const x = hiddenLine ? inset + (tile - fontSize) / 2 : textX + rank * SHARED_STEP;
         const y = hiddenLine ? branchY + tile + (rank + 0.65) * hiddenLine : branchY + lower;
         const small = { y, size: SMALL_FONT };
@@ -71,12 +71,12 @@ export const PillarFigure = memo(function PillarFigure({
             <Lettering x={x} y={y} size={fontSize} face="hanzi" colour={element}>
               {hanzi}
             </Lettering>
-            {hiddenLine > 0 && (
+            {hiddenLine > 0 && sound !== "" && (
               <Lettering x={textX} colour={element} {...small}>
-                {pinyin}
+                {format.stemSound(index)}
               </Lettering>
             )}
-            <Lettering x={hiddenLine ? textX + PINYIN_WIDTH : x + fontSize + 1} colour="inkSoft" {...small}>
+            <Lettering x={hiddenLine ? textX + soundWidth : x + fontSize + 1} colour="inkSoft" {...small}>
               {t(hiddenLine ? `bazi.god.${god}` : `bazi.godShort.${god}`)}
             </Lettering>
           </Fragment>
@@ -84,4 +84,4 @@ export const PillarFigure = memo(function PillarFigure({
       })}
     </Svg>
   );
-});
+}

@@ -6,32 +6,36 @@ import { GroupHeading } from "@/components/ui/GroupHeading";
 import { Label } from "@/components/ui/Label";
 import type { ColourName } from "@/constants/palette";
 import { lifeStageOf, naYinOf, voidBranchesOf } from "@/lib/core/bazi/attributes";
-import { pillarPinyin } from "@/lib/core/calendar/sexagenary";
+import { isInDoubt } from "@/lib/core/bazi/datedChart";
+import type { Layer } from "@/lib/core/bazi/relations";
 import { channelOfBranch, channelOfStem } from "@/lib/core/channels/channels";
 import { useChannelLabel } from "@/lib/hooks/useChannelLabel";
+import { useFormat } from "@/lib/hooks/useFormat";
 import { useT } from "@/lib/hooks/useT";
 import type { PillarUnit, SideId } from "@/types/bazi";
 import type { ChannelId } from "@/types/channel";
+import { DoubtNotice } from "./ChartNotices";
 import { SignTile } from "./SignTile";
-import { useFilledSide } from "./useFilledSide";
-import { natureOf, signOf, sideName, type Sign } from "./wording";
+import { shownPillars, useBorrowedMaster, useFilledSide } from "./useFilledSide";
+import { dotted, natureOf, sideTitle, signOf, soundOf } from "./wording";
 
 const SECTIONS = ["stem", "branch", "hidden", "naYin", "stage", "void"] as const;
 
 interface Fact {
   readonly hanzi: string;
   readonly colour?: ColourName;
-  readonly title: string;
+  /** The first that is not empty is the title. */
   readonly lines: readonly string[];
 }
 
-function PillarDetail({ hanzi, colour, title, lines }: Fact): ReactElement {
+function PillarDetail({ hanzi, colour, lines }: Fact): ReactElement {
+  const [title, ...details] = lines.filter(Boolean);
   return (
     <View className="flex-row items-center gap-3">
       <SignTile hanzi={hanzi} colour={colour} large />
       <View className="flex-1">
         <Label variant="strong">{title}</Label>
-        {lines.map((line) => (
+        {details.map((line) => (
           <Label key={line} colour="inkSoft">
             {line}
           </Label>
@@ -53,60 +57,71 @@ export function PillarSheet({ id, unit, choice }: PillarSheetProps): ReactElemen
   const t = useT();
   const channels = useChannelLabel();
   const side = useFilledSide(id);
-  const pillar = side?.chart.pillars[unit][choice];
+  const format = useFormat();
+  const borrowedMaster = useBorrowedMaster(id);
+  const pillar = side && shownPillars(side.chart, borrowedMaster)[unit][choice];
   if (!side || !pillar) return <Redirect href="/bazi" />;
 
   const [day] = side.chart.pillars.day;
   const naYin = naYinOf(pillar);
-  const stage = lifeStageOf(day.stem, pillar.branch);
+  const master = borrowedMaster ?? day.stem;
+  const branch = signOf("branch", pillar.branch);
+  // Those who read characters get the name in their own forms as the title, and need no second copy.
+  const readsHan = format.pillarSound(pillar) === "";
+  const stage = lifeStageOf(master, pillar.branch);
   const voids = voidBranchesOf(day);
-  const voidSigns = voids.map((branch) => signOf("branch", branch));
   const channelLine = (channel: ChannelId): string =>
     t("bazi.pillar.channel", { name: channels.name(channel), abbr: channels.abbr(channel) });
-  const signFact = (sign: Sign, ...lines: string[]): Fact => ({
-    hanzi: sign.hanzi,
-    colour: sign.element,
-    title: `${sign.pinyin} · ${natureOf(t, sign)}`,
-    lines,
-  });
+  const signFact = (layer: Layer, index: number, ...lines: string[]): Fact => {
+    const sign = signOf(layer, index);
+    const title = dotted(soundOf(format, layer, index), natureOf(t, sign));
+    return { hanzi: sign.hanzi, colour: sign.element, lines: [title, ...lines] };
+  };
 
   const sections: Readonly<Record<(typeof SECTIONS)[number], readonly Fact[]>> = {
     stem: [
-      signFact(
-        signOf("stem", pillar.stem),
-        t(`bazi.god.${pillar.god}`),
-        channelLine(channelOfStem(pillar.stem)),
-      ),
+      signFact("stem", pillar.stem, t(`bazi.god.${pillar.god}`), channelLine(channelOfStem(pillar.stem))),
     ],
-    branch: [signFact(signOf("branch", pillar.branch), channelLine(channelOfBranch(pillar.branch)))],
-    hidden: pillar.hidden.map(({ stem, god }) => signFact(signOf("stem", stem), t(`bazi.god.${god}`))),
+    branch: [signFact("branch", pillar.branch, channelLine(channelOfBranch(pillar.branch)))],
+    hidden: pillar.hidden.map(({ stem, god }) => signFact("stem", stem, t(`bazi.god.${god}`))),
     naYin: [
       {
-        hanzi: naYin.hanzi,
+        hanzi: readsHan ? naYin.hanzi.slice(-1) : naYin.hanzi,
         colour: naYin.element,
-        title: t("bazi.naYin").split("|")[naYin.image],
-        lines: [],
+        lines: [t("bazi.naYin").split("|")[naYin.image]],
       },
     ],
     stage: [
       {
-        hanzi: stage.hanzi,
-        title: t(`bazi.stage.${stage.id}`),
-        lines: [t("bazi.pillar.stageOf", { stem: signOf("stem", day.stem).hanzi })],
+        hanzi: readsHan ? branch.hanzi : stage.hanzi,
+        lines: [
+          t(`bazi.stage.${stage.id}`),
+          t("bazi.pillar.stageOf", { stem: signOf("stem", master).hanzi }),
+        ],
       },
     ],
     void: [
       {
-        hanzi: voidSigns.map(({ hanzi }) => hanzi).join(""),
-        title: voidSigns.map(({ pinyin }) => pinyin).join(", "),
-        lines: [t(voids.includes(pillar.branch) ? "bazi.pillar.isVoid" : "bazi.pillar.notVoid")],
+        hanzi: voids.map((index) => signOf("branch", index).hanzi).join(""),
+        lines: [
+          readsHan ? "" : voids.map(format.branchSound).join(", "),
+          t(voids.includes(pillar.branch) ? "bazi.pillar.isVoid" : "bazi.pillar.notVoid"),
+        ],
       },
     ],
   };
 
   return (
-    <RouteSheet testID="pillar-sheet" title={`${t(`terms.pillar.${unit}`)} · ${pillarPinyin(pillar)}`}>
-      <Label colour="inkSoft">{t("bazi.side.named", { side: id, text: sideName(t, side) })}</Label>
+    <RouteSheet testID="pillar-sheet" title={dotted(t(`terms.pillar.${unit}`), format.pillar(pillar))}>
+      {/* Another day pillar would change every pillar's gods, stage and voids. */}
+      {isInDoubt(side.chart, unit) || isInDoubt(side.chart, "day") ? (
+        <DoubtNotice side={side} testID="pillar-doubt" />
+      ) : (
+        <Label colour="inkSoft">{sideTitle(t, format, side)}</Label>
+      )}
+      {borrowedMaster !== null && (
+        <Label variant="strong">{t("bazi.against.note", { stem: format.stem(master) })}</Label>
+      )}
       {SECTIONS.map((section) => (
         <View key={section} className="gap-2">
           <GroupHeading minor title={t(`bazi.pillar.${section}`)} />

@@ -1,5 +1,5 @@
 import ChevronDown from "lucide-react-native/icons/chevron-down";
-import { memo, type ReactElement } from "react";
+import type { ReactElement } from "react";
 import { Pressable, View } from "react-native";
 import { Glyph } from "@/components/ui/Glyph";
 import { Label } from "@/components/ui/Label";
@@ -11,18 +11,24 @@ import { openSideSheet } from "./sideActions";
 import type { FilledSide } from "./useFilledSide";
 import { sideName } from "./wording";
 
-/** Whose chart stands below, on the hero's ground. Opens the sheet that fills the side. */
-export const SideHeading = memo(function SideHeading({
-  id,
-  side,
-}: {
+interface SideHeadingProps {
   id: SideId;
   side: FilledSide | null;
-}): ReactElement {
+  /** The other chart's day master, when this one is read against it. */
+  borrowedMaster: number | null;
+}
+
+/** A longer name is set smaller. It is never cut: two patients may differ only in its end. */
+const SHORT_NAME = 11;
+
+/** Whose chart stands below, on the hero's ground. Opens the sheet that fills the side. */
+export function SideHeading({ id, side, borrowedMaster }: SideHeadingProps): ReactElement {
   const t = useT();
   const format = useFormat();
-  const chart = t("bazi.side.title", { side: id });
-  const name = side ? sideName(t, side) : chart;
+  const title = t("bazi.side.title", { side: id });
+  const name = side ? sideName(t, format, side) : title;
+  const reading =
+    side && borrowedMaster !== null ? t("bazi.against.note", { stem: format.stem(borrowedMaster) }) : null;
 
   function when({ chart }: FilledSide): string[] {
     if (!chart.timed) return [format.date(chart.epochDay, "long")];
@@ -34,17 +40,23 @@ export const SideHeading = memo(function SideHeading({
     <Pressable
       role="button"
       testID={`slot-${id}`}
-      aria-label={[chart, ...(side ? [name, ...when(side)] : []), t("bazi.side.change")].join(". ")}
+      aria-label={[title, ...(side ? [name, ...when(side)] : []), reading, t("bazi.side.change")]
+        .filter(Boolean)
+        .join(". ")}
       className="min-h-11 flex-1 gap-0.5 px-2 py-2 active:opacity-70"
       onPress={() => openSideSheet(id, side?.source.kind === "record" ? "record" : "date")}
     >
-      <View className="flex-row items-center gap-1.5">
+      <View className="flex-row items-center gap-1">
         <View className="min-w-5 items-center rounded-tag bg-onHero/20 px-1">
           <Label variant="strong" colour="onHero">
             {id}
           </Label>
         </View>
-        <Label variant="strong" colour="onHero" numberOfLines={1} className="flex-1">
+        <Label
+          variant={name.length > SHORT_NAME ? "captionStrong" : "strong"}
+          colour="onHero"
+          className="flex-1"
+        >
           {name}
         </Label>
         <Glyph icon={ChevronDown} colour="onHero" size="small" />
@@ -63,6 +75,16 @@ export const SideHeading = memo(function SideHeading({
           ))}
         </View>
       )}
+      {reading !== null && (
+        <Label
+          variant="captionStrong"
+          colour="onHero"
+          testID="against-note"
+          className="self-start rounded-tag bg-scrim/45 px-1.5 py-0.5"
+        >
+          {reading}
+        </Label>
+      )}
     </Pressable>
   );
-});
+}

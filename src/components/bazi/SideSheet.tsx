@@ -1,5 +1,6 @@
 import Clock from "lucide-react-native/icons/clock";
 import Eraser from "lucide-react-native/icons/eraser";
+import Link from "lucide-react-native/icons/link";
 import { useRef, useState, type ReactElement } from "react";
 import { Keyboard, View } from "react-native";
 import { BirthFields } from "@/components/fields/BirthFields";
@@ -13,18 +14,25 @@ import { Label } from "@/components/ui/Label";
 import { FIRST_CHART_DATE, LAST_CHART_DATE } from "@/constants/limits";
 import { useT } from "@/lib/hooks/useT";
 import { goBack } from "@/lib/navigation/goBack";
-import { clearSide, fillSide, keepTyped, useSides } from "@/lib/stores/chartSides.store";
+import { amendSide, fillSide, keepTyped, useSides } from "@/lib/stores/chartSides.store";
 import type { SideId, SideSource } from "@/types/bazi";
+import type { BirthData } from "@/types/birth";
 import type { SideView } from "./sideActions";
-import { useFilledSide } from "./useFilledSide";
+import { useFilledSide, type FilledSide } from "./useFilledSide";
 
 const CHART_DATES = { first: FIRST_CHART_DATE, last: LAST_CHART_DATE };
 const VIEWS = ["record", "date"] as const;
 
-/** The form's draft, which starts from the side's entered date and outlasts the sheet. */
-function useSideDraft(id: SideId): BirthDraft {
-  const [{ source, typed }] = useState(() => useSides.getState()[id]);
-  const draft = useBirthDraft(source?.kind === "entered" ? source.birth : {}, CHART_DATES, typed);
+/** The same record, or another time or place on the same birthday. Anything else is a new chart. */
+function isSamePerson({ record, birth }: FilledSide, source: SideSource): boolean {
+  if (source.kind === "record") return source.id === record?.id;
+  return source.kind === "entered" && source.birth.date === birth?.date;
+}
+
+/** The form's draft, which starts from the side's birth and outlasts the sheet. */
+function useSideDraft(id: SideId, birth?: BirthData | null): BirthDraft {
+  const typed = useSides((sides) => sides[id].typed);
+  const draft = useBirthDraft(birth ?? {}, CHART_DATES, typed);
   return {
     ...draft,
     change(changes) {
@@ -34,12 +42,12 @@ function useSideDraft(id: SideId): BirthDraft {
   };
 }
 
-/** Fills a side from a record, an entered date or the present, or clears it. */
+/** Fills a side from a record, an entered date, the present or Daily's time, or clears it. */
 export function SideSheet({ id, firstView }: { id: SideId; firstView: SideView }): ReactElement {
   const t = useT();
   const [view, setView] = useState(firstView);
-  const isFilled = useFilledSide(id) !== null;
-  const draft = useSideDraft(id);
+  const side = useFilledSide(id);
+  const draft = useSideDraft(id, side?.birth);
   const finished = useRef(false);
   const title = t("bazi.side.title", { side: id });
 
@@ -47,8 +55,8 @@ export function SideSheet({ id, firstView }: { id: SideId; firstView: SideView }
     // A second tap would go back once more, off the charts.
     if (finished.current) return;
     finished.current = true;
-    if (source) fillSide(id, source);
-    else clearSide(id);
+    if (side && source && isSamePerson(side, source)) amendSide(id, source);
+    else fillSide(id, source);
     goBack();
   }
 
@@ -78,7 +86,14 @@ export function SideSheet({ id, firstView }: { id: SideId; firstView: SideView }
         label={t("common.now")}
         onPress={() => finish({ kind: "now" })}
       />
-      {isFilled && (
+      <Chip
+        role="button"
+        testID="slot-daily"
+        icon={Link}
+        label={t("bazi.side.daily")}
+        onPress={() => finish({ kind: "daily" })}
+      />
+      {side && (
         <Chip
           role="button"
           testID="slot-clear"
@@ -109,7 +124,10 @@ export function SideSheet({ id, firstView }: { id: SideId; firstView: SideView }
   ) : (
     <RouteSheet testID="slot-sheet" title={title} scroll={false}>
       <View className="w-full max-w-[720px] self-center px-3.5 pt-3.5">{ways}</View>
-      <RecordPicker onPick={(record) => finish({ kind: "record", id: record.id })} />
+      <RecordPicker
+        currentId={side?.record?.id}
+        onPick={(record) => finish({ kind: "record", id: record.id })}
+      />
     </RouteSheet>
   );
 }

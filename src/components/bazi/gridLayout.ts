@@ -1,6 +1,6 @@
 /** The measures of a drawn pillar, in the units of its view box. */
 import { CONTENT_MAX_WIDTH, GUTTER, TEXT_SIZES } from "@/constants/scales";
-import type { ChartPillar } from "@/types/bazi";
+import type { ChartPillar, ChartPillars, PillarUnit } from "@/types/bazi";
 
 interface Design {
   /** The narrowest cell in which every language's longest name fits. */
@@ -61,7 +61,17 @@ export function pillarHeight(
 }
 
 /** In points, with the rule under it. A unit without a pillar is as high as a plain one. */
-export function rowHeight(layout: GridLayout, pillars: readonly ChartPillar[]): number {
+function rowHeight(layout: GridLayout, pillars: readonly ChartPillar[]): number {
   const units = pillars.reduce((sum, pillar) => sum + pillarHeight(layout, pillar), 0);
   return Math.ceil((units || pillarHeight(layout, { hidden: [] })) * layout.zoom) + 1;
+}
+
+/** Both charts take the taller of each row, so that they line up. */
+export function rowHeightsOf(
+  layout: GridLayout,
+  charts: readonly ChartPillars[],
+): Record<PillarUnit, number> {
+  const tallest = (unit: PillarUnit): number =>
+    Math.max(...charts.map((chart) => rowHeight(layout, chart[unit])));
+  return { year: tallest("year"), month: tallest("month"), day: tallest("day"), hour: tallest("hour") };
 }

@@ -1,13 +1,17 @@
 import type { ReactElement } from "react";
 import { View } from "react-native";
+import { Footnote } from "@/components/ui/Footnote";
 import { GroupHeading } from "@/components/ui/GroupHeading";
 import { Notice } from "@/components/ui/Notice";
-import { isLongitudeSuspect, resolveMoment } from "@/lib/core/calendar/moment";
+import { Segments } from "@/components/ui/Segments";
+import { SEXES } from "@/constants/choices";
+import { birthMoment } from "@/lib/core/calendar/birthMoment";
+import { isLongitudeSuspect } from "@/lib/core/calendar/moment";
 import { parseDate } from "@/lib/core/input/date";
-import { longitudeText, parseLongitude } from "@/lib/core/input/longitude";
+import { parseLongitude } from "@/lib/core/input/longitude";
+import { placeOfTown, townOf } from "@/lib/core/input/place";
 import { parseOptionalTime } from "@/lib/core/input/time";
 import { useT } from "@/lib/hooks/useT";
-import type { PlaceResult } from "@/types/place";
 import { AmbiguityNotice } from "./AmbiguityNotice";
 import { BirthTownRow } from "./BirthTownRow";
 import { DateFields } from "./DateFields";
@@ -16,7 +20,7 @@ import { TimeField } from "./TimeField";
 import type { BirthDraft } from "./useBirthDraft";
 import { ZoneField } from "./ZoneField";
 
-/** The date, time and place of a birth, for a screen or a sheet. The form owns the draft (`useBirthDraft`). */
+/** The date, time, place and sex of a birth, for a screen or a sheet. The form owns the draft (`useBirthDraft`). */
 export function BirthFields({ draft }: { draft: BirthDraft }): ReactElement {
   const t = useT();
   const { text, change, range, submitted } = draft;
@@ -28,11 +32,12 @@ export function BirthFields({ draft }: { draft: BirthDraft }): ReactElement {
   const moment =
     date === undefined
       ? undefined
-      : resolveMoment({ date, time: time ?? "12:00", timeZone, longitude, secondOccurrence, mode: "solar" });
-
-  function takePlace({ timezone, lng }: PlaceResult): void {
-    change({ timeZone: timezone, longitude: longitudeText(lng, t("calendar.decimalMark")) });
-  }
+      : birthMoment({ date, timeZone, longitude, secondOccurrence }, time ?? "12:00", { mode: "solar" });
+  const sexes = (["unstated", ...SEXES] as const).map((value) => ({
+    value,
+    label: t(`bazi.sex.${value}`),
+    testID: `sex-${value}`,
+  }));
 
   return (
     <View className="gap-3">
@@ -61,8 +66,11 @@ export function BirthFields({ draft }: { draft: BirthDraft }): ReactElement {
         />
       )}
       <GroupHeading minor title={t("records.form.where")} />
-      <BirthTownRow onPick={takePlace} />
-      <ZoneField timeZone={timeZone} moment={moment} onChange={(picked) => change({ timeZone: picked })} />
+      <BirthTownRow
+        townName={townOf(text)?.name}
+        onPick={(town) => change(placeOfTown(town, t("calendar.decimalMark")))}
+      />
+      <ZoneField timeZone={timeZone} moment={moment} onChange={(picked) => change(draft.placeIn(picked))} />
       <LongitudeField
         label={t("records.form.longitude")}
         text={text.longitude}
@@ -72,6 +80,16 @@ export function BirthFields({ draft }: { draft: BirthDraft }): ReactElement {
       {moment && isLongitudeSuspect(moment) && (
         <Notice colour="caution" testID="suspect-longitude" text={t("records.form.suspectLongitude")} />
       )}
+      <GroupHeading minor title={t("bazi.sex.label")} />
+      <View className="gap-1">
+        <Segments
+          label={t("bazi.sex.label")}
+          options={sexes}
+          selected={text.sex ?? "unstated"}
+          onSelect={(sex) => change({ sex: sex === "unstated" ? null : sex })}
+        />
+        <Footnote>{t("bazi.sex.hint")}</Footnote>
+      </View>
     </View>
   );
 }

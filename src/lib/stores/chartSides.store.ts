@@ -1,6 +1,6 @@
 import { create } from "zustand";
 import type { BirthText } from "@/lib/core/input/birth";
-import type { SideId, SideSource } from "@/types/bazi";
+import type { PillarUnit, RelationScope, SideId, SideSource } from "@/types/bazi";
 import type { TimeMode } from "@/types/calendar";
 
 interface Side {
@@ -13,12 +13,32 @@ interface Side {
   readonly typed?: BirthText;
 }
 
-const empty = (key: number): Side => ({ key, source: null, mode: null });
+interface SidesState extends Readonly<Record<SideId, Side>> {
+  /** B's ten gods are those of A's day master. */
+  readonly againstA: boolean;
+  /** What B's arrows step by. */
+  readonly stepUnit: PillarUnit;
+  readonly relationScope: RelationScope;
+}
+
+const fresh = (key: number, source: SideSource | null = null): Side => ({ key, source, mode: null });
 
 /** BaZi's two sides. Never stored, so the next launch shows nobody's birth. */
-export const useSides = create<Readonly<Record<SideId, Side>>>(() => ({ A: empty(0), B: empty(1) }));
+export const useSides = create<SidesState>(() => ({
+  A: fresh(0),
+  B: fresh(1),
+  againstA: false,
+  stepUnit: "day",
+  relationScope: "both",
+}));
 
-export function fillSide(id: SideId, source: SideSource): void {
+/** Starts a new chart, in the app's time mode. Null empties the side. */
+export function fillSide(id: SideId, source: SideSource | null): void {
+  useSides.setState((sides) => ({ [id]: fresh(sides[id].key, source) }));
+}
+
+/** Corrects, steps or saves the chart that is there, which keeps its time mode. */
+export function amendSide(id: SideId, source: SideSource): void {
   useSides.setState((sides) => ({ [id]: { ...sides[id], source, typed: undefined } }));
 }
 
@@ -30,10 +50,21 @@ export function keepTyped(id: SideId, typed: BirthText): void {
   useSides.setState((sides) => ({ [id]: { ...sides[id], typed } }));
 }
 
-export function clearSide(id: SideId): void {
-  useSides.setState((sides) => ({ [id]: empty(sides[id].key) }));
+const SWAPPED = { A: "B", B: "A", both: "both" } as const;
+
+/** The listed relationships stay with their person. */
+export function swapSides(): void {
+  useSides.setState(({ A, B, relationScope }) => ({ A: B, B: A, relationScope: SWAPPED[relationScope] }));
 }
 
-export function swapSides(): void {
-  useSides.setState(({ A, B }) => ({ A: B, B: A }));
+export function chooseRelationScope(relationScope: RelationScope): void {
+  useSides.setState({ relationScope });
+}
+
+export function toggleAgainstA(): void {
+  useSides.setState(({ againstA }) => ({ againstA: !againstA }));
+}
+
+export function chooseStepUnit(stepUnit: PillarUnit): void {
+  useSides.setState({ stepUnit });
 }

@@ -7,20 +7,23 @@ import { elementBalance } from "@/lib/core/bazi/balance";
 import { settledPillars } from "@/lib/core/bazi/chart";
 import { useFormat } from "@/lib/hooks/useFormat";
 import { useT } from "@/lib/hooks/useT";
-import { LeftOutNote, PairRow, SideNames, type ExtraProps } from "./parts";
+import { DayMasterEvidence } from "./DayMasterEvidence";
+import { DoubtNotes } from "./DoubtNotes";
+import { PairRow, SideNames, type ExtraProps } from "./parts";
 
 /** The five elements of A against B. Bars show shares, so that three pillars compare with four. */
 export function BalanceChart({ filled }: ExtraProps): ReactElement {
   const t = useT();
   const format = useFormat();
   const sides = filled.map(({ id, chart }) => {
-    const pillars = settledPillars(id, chart.pillars).map(({ pillar }) => pillar);
+    const pillars = settledPillars(chart.pillars).map(({ pillar }) => pillar);
     return { id, weights: elementBalance(pillars), total: 2 * pillars.length };
   });
   const longest = Math.max(...sides.map(({ weights, total }) => Math.max(...Object.values(weights)) / total));
 
   return (
     <>
+      <DoubtNotes filled={filled} />
       <SideNames filled={filled} />
       {ELEMENTS.map((element) => (
         <PairRow key={element} sides={sides}>
@@ -59,7 +62,7 @@ export function BalanceChart({ filled }: ExtraProps): ReactElement {
         {({ total }) => <Label variant="captionStrong">{t("bazi.balance.total", { total })}</Label>}
       </PairRow>
       <Footnote>{t("bazi.balance.weights")}</Footnote>
-      <LeftOutNote filled={filled} />
+      <DayMasterEvidence filled={filled} />
     </>
   );
 }

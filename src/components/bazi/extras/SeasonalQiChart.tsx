@@ -1,21 +1,20 @@
 import type { TFunction } from "i18next";
 import type { ReactElement } from "react";
 import { View } from "react-native";
-import { Footnote } from "@/components/ui/Footnote";
 import { Label } from "@/components/ui/Label";
 import { Notice } from "@/components/ui/Notice";
 import { Tag } from "@/components/ui/Tag";
 import type { DatedChart } from "@/lib/core/bazi/datedChart";
-import { settledPillars } from "@/lib/core/bazi/chart";
 import { QI_ELEMENTS, seasonalQi, type SeasonalQi } from "@/lib/core/bazi/seasonalQi";
 import { clockTimeOf } from "@/lib/core/calendar/civil";
 import { momentAt } from "@/lib/core/calendar/moment";
+import { useFormat } from "@/lib/hooks/useFormat";
 import { useT } from "@/lib/hooks/useT";
-import type { PlacedPillar } from "@/types/bazi";
 import type { Division, Element } from "@/types/channel";
-import { SignTile } from "../SignTile";
-import { pillarName, placedName, signOf } from "../wording";
-import { LeftOutNote, PairRow, SideNames, type ExtraProps } from "./parts";
+import { PillarStrip } from "../PillarStrip";
+import { namedPillars, pillarName } from "../wording";
+import { DoubtNotes } from "./DoubtNotes";
+import { PairRow, SideNames, type ExtraProps } from "./parts";
 import { StepTable } from "./StepTable";
 
 /** A date without a time is read at its end, so a step that began during it has to be named. */
@@ -27,26 +26,10 @@ function notesOn(t: TFunction, chart: DatedChart, { qi, movements, aheadOfBazi }
   return [t(qi.current === 0 ? "bazi.qi.yearDay" : "bazi.qi.stepDay", { time }), ...notes];
 }
 
-function PillarStrip({ pillars }: { pillars: readonly PlacedPillar[] }): ReactElement {
-  const t = useT();
-  const spoken = pillars.map(({ unit, pillar }) => placedName(t, unit, pillar));
-  return (
-    <View accessible role="img" aria-label={spoken.join(", ")} className="flex-row flex-wrap gap-0.5">
-      {pillars.map(({ unit, pillar }) => (
-        <View key={unit} className="items-center gap-0.5">
-          <Footnote>{t(`bazi.relations.initial.${unit}`)}</Footnote>
-          {[signOf("stem", pillar.stem), signOf("branch", pillar.branch)].map(({ hanzi, element }) => (
-            <SignTile key={hanzi} hanzi={hanzi} colour={element} />
-          ))}
-        </View>
-      ))}
-    </View>
-  );
-}
-
 /** The four pillars with the five movements and six qi of each date's year. */
 export function SeasonalQiChart({ filled }: ExtraProps): ReactElement {
   const t = useT();
+  const format = useFormat();
   const sides = filled.map(({ id, chart }) => {
     const { instantMs, basis } = chart.timed ? chart.moment : chart.last;
     return { id, chart, timeZone: basis.timeZone, ...seasonalQi(instantMs) };
@@ -70,13 +53,13 @@ export function SeasonalQiChart({ filled }: ExtraProps): ReactElement {
     <>
       <SideNames filled={filled} />
       <PairRow title={t("bazi.qi.pillars")} sides={sides}>
-        {({ id, chart }) => <PillarStrip pillars={settledPillars(id, chart.pillars)} />}
+        {({ chart }) => <PillarStrip pillars={namedPillars(t, chart.pillars)} />}
       </PairRow>
-      <LeftOutNote filled={filled} />
+      <DoubtNotes filled={filled} />
       <PairRow title={t("bazi.qi.year")} sides={sides}>
         {({ year, special }) => (
           <View className="items-start gap-1">
-            <Label variant="strong">{pillarName(year)}</Label>
+            <Label variant="strong">{pillarName(format, year)}</Label>
             {special && <Tag label={t(`bazi.qi.special.${special}`)} />}
           </View>
         )}

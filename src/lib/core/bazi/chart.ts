@@ -1,6 +1,6 @@
 /** The four pillars with their hidden stems and ten gods. */
 import { PILLAR_UNITS } from "../../../constants/bazi";
-import type { ChartPillars, ChartPillar, PlacedPillar, SideId } from "../../../types/bazi";
+import type { ChartPillars, ChartPillar, PlacedPillar } from "../../../types/bazi";
 import type { DaySchool, Moment, Pillar } from "../../../types/calendar";
 import { range } from "../arithmetic";
 import { fourPillars, pillarAt } from "../calendar/sexagenary";
@@ -33,11 +33,16 @@ export function baziChart(moment: Moment, school: DaySchool = "ziHour"): ChartPi
   };
 }
 
+/** A chart as another chart's day master sees it. Its own day stem is then one of the ten gods. */
+export function pillarsSeenBy(dayMaster: number, { year, month, day, hour }: ChartPillars): ChartPillars {
+  const read = ({ index }: Pillar): ChartPillar => cycleSeenBy(dayMaster)[index];
+  return { year: year.map(read), month: month.map(read), day: [read(day[0])], hour: hour.map(read) };
+}
+
 /** The pillars that are certain. Nothing is concluded from an unknown hour or an undecided month. */
-export function settledPillars(side: SideId, chart: ChartPillars): PlacedPillar[] {
-  return PILLAR_UNITS.filter((unit) => chart[unit].length === 1).map((unit) => ({
-    side,
+export function settledPillars(pillars: ChartPillars): PlacedPillar[] {
+  return PILLAR_UNITS.filter((unit) => pillars[unit].length === 1).map((unit) => ({
     unit,
-    pillar: chart[unit][0],
+    pillar: pillars[unit][0],
   }));
 }

@@ -2,9 +2,10 @@
 import { PILLAR_UNITS } from "../../../constants/bazi";
 import type { ChartPillars, PillarUnit } from "../../../types/bazi";
 import type { BirthData } from "../../../types/birth";
-import type { Ambiguity, DaySchool, Moment, Pillar, TimeBasis, TimeMode } from "../../../types/calendar";
+import type { Ambiguity, DaySchool, Moment, Pillar, TimeBasis } from "../../../types/calendar";
+import { birthMoment, type BirthMoment, type TimeRule } from "../calendar/birthMoment";
 import { epochDayOf } from "../calendar/civil";
-import { momentAt, momentAtWallClock, resolveMoment } from "../calendar/moment";
+import { momentAt, momentAtWallClock } from "../calendar/moment";
 import { dayPillar, fourPillars } from "../calendar/sexagenary";
 import { termAt, termStartMs } from "../calendar/solarTerms";
 import { MS_PER_DAY, MS_PER_MINUTE } from "../calendar/units";
@@ -27,17 +28,19 @@ export interface NearBoundary {
   readonly beyond: readonly { readonly unit: PillarUnit; readonly pillar: Pillar }[];
 }
 
-export interface TimedChart {
-  readonly timed: true;
+interface ChartBase extends Pick<BirthMoment, "meanTime"> {
   readonly pillars: ChartPillars;
+}
+
+export interface TimedChart extends ChartBase {
+  readonly timed: true;
   readonly moment: Moment;
   readonly ambiguity: Ambiguity | null;
   readonly boundaries: readonly NearBoundary[];
 }
 
-export interface UntimedChart {
+export interface UntimedChart extends ChartBase {
   readonly timed: false;
-  readonly pillars: ChartPillars;
   readonly epochDay: number;
   /** The first and the last moment of the civil day. */
   readonly first: Moment;
@@ -50,8 +53,13 @@ export interface UntimedChart {
 
 export type DatedChart = TimedChart | UntimedChart;
 
+/** The term that began the month in force. */
+export function monthTermAt(instantMs: number): number {
+  return 2 * Math.floor(termAt(instantMs) / 2);
+}
+
 function monthTermBefore(instantMs: number, basis: TimeBasis): MonthTerm {
-  const term = 2 * Math.floor(termAt(instantMs) / 2);
+  const term = monthTermAt(instantMs);
   return { term, start: momentAt(termStartMs(term), basis) };
 }
 
@@ -78,20 +86,23 @@ function nearBoundaries(moment: Moment, school: DaySchool): NearBoundary[] {
   });
 }
 
-export function chartOfMoment(
-  moment: Moment,
-  school: DaySchool,
-  ambiguity: Ambiguity | null = null,
-): TimedChart {
+export function chartOfMoment(moment: Moment, school: DaySchool): TimedChart {
   const boundaries = nearBoundaries(moment, school);
-  return { timed: true, pillars: baziChart(moment, school), moment, ambiguity, boundaries };
+  return {
+    timed: true,
+    pillars: baziChart(moment, school),
+    moment,
+    boundaries,
+    ambiguity: null,
+    meanTime: null,
+  };
 }
 
 /** No hour is assumed: the year and month are those that any moment of the civil day can have. */
-function chartOfDay({ date, timeZone }: BirthData, school: DaySchool): UntimedChart {
-  const basis: TimeBasis = { timeZone, mode: "clock", longitude: null };
-  const epochDay = epochDayOf(date);
-  const first = momentAtWallClock(epochDay * MS_PER_DAY, basis);
+function chartOfDay(birth: BirthData, school: DaySchool): UntimedChart {
+  const epochDay = epochDayOf(birth.date);
+  const first = birthMoment(birth, "00:00", { mode: "clock" });
+  const { basis, meanTime } = first;
   const last = momentAt(momentAtWallClock((epochDay + 1) * MS_PER_DAY, basis).instantMs - 1, basis);
   const day = DAY_PILLARS[dayPillar(epochDay).index];
   const ends = [fourPillars(first), fourPillars(last)];
@@ -101,6 +112,7 @@ function chartOfDay({ date, timeZone }: BirthData, school: DaySchool): UntimedCh
   return {
     timed: false,
     pillars,
+    meanTime,
     epochDay,
     first,
     last,
@@ -110,15 +122,21 @@ function chartOfDay({ date, timeZone }: BirthData, school: DaySchool): UntimedCh
 }
 
 /** Depends on nothing but its arguments: a birth has its own zone and longitude. */
-export function chartOfBirth(birth: BirthData, mode: TimeMode, school: DaySchool): DatedChart {
+export function chartOfBirth(birth: BirthData, rule: TimeRule, school: DaySchool): DatedChart {
   if (birth.time === null) return chartOfDay(birth, school);
-  const moment = resolveMoment({ ...birth, time: birth.time, mode });
-  return chartOfMoment(moment, school, moment.ambiguity);
+  const moment = birthMoment(birth, birth.time, rule);
+  return { ...chartOfMoment(moment, school), ambiguity: moment.ambiguity, meanTime: moment.meanTime };
 }
 
-/** Whether a small error in the time, or the lack of one, could change the pillar at a unit. */
+/** The pillars that a small error in the time, or the lack of one, leaves possible. The chart's own comes first. */
+export function possiblePillars(chart: DatedChart, unit: PillarUnit): readonly Pillar[] {
+  const beyond = chart.timed ? chart.boundaries.flatMap((boundary) => boundary.beyond) : [];
+  return [
+    ...chart.pillars[unit],
+    ...beyond.filter((other) => other.unit === unit).map(({ pillar }) => pillar),
+  ];
+}
+
 export function isInDoubt(chart: DatedChart, unit: PillarUnit): boolean {
-  return chart.timed
-    ? chart.boundaries.some(({ beyond }) => beyond.some((other) => other.unit === unit))
-    : chart.pillars[unit].length > 1;
+  return possiblePillars(chart, unit).length > 1;
 }

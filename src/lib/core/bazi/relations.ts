@@ -1,24 +1,27 @@
 /** Relationships among stems and among branches. A combination names its element; whether it transforms is not judged. */
-import type { PlacedPillar } from "../../../types/bazi";
+import type { Pillar } from "../../../types/calendar";
 import type { Element } from "../../../types/channel";
 import { readBranches, readStems } from "./notation";
 
 export type Layer = "stem" | "branch";
 
-export type RelationKind =
-  | "stemCombination"
-  | "stemClash"
-  | "harmony"
-  | "directional"
-  | "halfHarmony"
-  | "combination"
-  | "clash"
-  | "harm"
-  | "destruction"
-  | "ungratefulPunishment"
-  | "bullyingPunishment"
-  | "uncivilPunishment"
-  | "selfPunishment";
+/** The kinds under the broad names by which they are summed up. */
+const FAMILIES = {
+  combination: ["stemCombination", "combination"],
+  harmony: ["harmony", "directional", "halfHarmony"],
+  clash: ["stemClash", "clash"],
+  punishment: ["ungratefulPunishment", "bullyingPunishment", "uncivilPunishment", "selfPunishment"],
+  harm: ["harm"],
+  destruction: ["destruction"],
+} as const;
+
+type RelationFamily = keyof typeof FAMILIES;
+type RelationKind = (typeof FAMILIES)[RelationFamily][number];
+
+/** A pillar with whatever says where it stands. */
+interface Holder {
+  readonly pillar: Pillar;
+}
 
 interface Rule {
   readonly kind: RelationKind;
@@ -28,9 +31,9 @@ interface Rule {
   readonly element: Element | null;
 }
 
-export interface Relation extends Omit<Rule, "signs"> {
+export interface Relation<Member extends Holder = Holder> extends Omit<Rule, "signs"> {
   /** In the order in which tradition names their signs. */
-  readonly members: readonly PlacedPillar[];
+  readonly members: readonly Member[];
 }
 
 function rule(kind: RelationKind, layer: Layer, text: string, element: Element | null): Rule {
@@ -89,8 +92,8 @@ const RULES: readonly Rule[] = [
 ];
 
 /** Every way to give each sign a pillar of its own. A sign that repeats takes its pillars in order, to count once. */
-function matches({ layer, signs }: Rule, pillars: readonly PlacedPillar[]): PlacedPillar[][] {
-  return signs.reduce<PlacedPillar[][]>(
+function matches<Member extends Holder>({ layer, signs }: Rule, pillars: readonly Member[]): Member[][] {
+  return signs.reduce<Member[][]>(
     (partials, sign, at) =>
       partials.flatMap((chosen) =>
         pillars
@@ -103,7 +106,7 @@ function matches({ layer, signs }: Rule, pillars: readonly PlacedPillar[]): Plac
 }
 
 /** Among the pillars of one chart. A half harmony is left out where the whole one stands. */
-export function relationsWithin(pillars: readonly PlacedPillar[]): Relation[] {
+export function relationsWithin<Member extends Holder>(pillars: readonly Member[]): Relation<Member>[] {
   const found = RULES.flatMap((candidate) => {
     const { kind, layer, element } = candidate;
     return matches(candidate, pillars).map((members) => ({ kind, layer, element, members }));
@@ -112,9 +115,26 @@ export function relationsWithin(pillars: readonly PlacedPillar[]): Relation[] {
   return found.filter(({ kind, element }) => kind !== "halfHarmony" || !complete.includes(element));
 }
 
-/** Those that need pillars of both charts. */
-export function relationsBetween(a: readonly PlacedPillar[], b: readonly PlacedPillar[]): Relation[] {
+/** Those that need pillars of both sets. */
+export function relationsBetween<Member extends Holder>(
+  a: readonly Member[],
+  b: readonly Member[],
+): Relation<Member>[] {
   return relationsWithin([...a, ...b]).filter(({ members }) =>
-    members.some(({ side }) => side !== members[0].side),
+    [a, b].every((set) => members.some((member) => set.includes(member))),
   );
+}
+
+export interface RelationCount {
+  readonly family: RelationFamily;
+  readonly joins: boolean;
+  readonly count: number;
+}
+
+/** How many there are of each family that has any, those that join first. */
+export function countRelations(relations: readonly Relation[]): RelationCount[] {
+  return (Object.keys(FAMILIES) as RelationFamily[]).flatMap((family) => {
+    const found = relations.filter(({ kind }) => FAMILIES[family].some((member) => member === kind));
+    return found.length > 0 ? [{ family, joins: found[0].element !== null, count: found.length }] : [];
+  });
 }

@@ -3,6 +3,7 @@ import type { BirthData } from "../../../../types/birth";
 import type { DaySchool, TimeMode } from "../../../../types/calendar";
 import { clockTimeOf } from "../../calendar/civil";
 import { pillarPinyin } from "../../calendar/sexagenary";
+import { offsetName } from "../../calendar/zones";
 import { chartOfBirth, type DatedChart } from "../datedChart";
 import { settledPillars } from "../chart";
 
@@ -11,7 +12,7 @@ type Options = Partial<BirthData> & { mode?: TimeMode; school?: DaySchool };
 function cast(when: string, { mode = "clock", school = "ziHour", ...birth }: Options = {}) {
   const [date, time = null] = when.split(" ");
   const place = { timeZone: "Asia/Shanghai", longitude: null, secondOccurrence: false };
-  return chartOfBirth({ date, time, ...place, ...birth }, mode, school);
+  return chartOfBirth({ date, time, ...place, ...birth }, { mode }, school);
 }
 
 const names = ({ pillars }: DatedChart) =>
@@ -93,7 +94,38 @@ describe("an unknown time", () => {
   });
 
   test("keeps undecided pillars out of the other charts", () => {
-    const units = settledPillars("A", cast("2010-07-07").pillars).map(({ unit }) => unit);
+    const units = settledPillars(cast("2010-07-07").pillars).map(({ unit }) => unit);
     expect(units).toEqual(["year", "day"]);
+  });
+});
+
+describe("before standard time", () => {
+  test.each([
+    ["1900-06-15 12:00", "Asia/Shanghai", null, "mainCity", "UTC+08:05:43"],
+    ["1900-06-15 12:00", "Asia/Shanghai", 104.07, "own", "UTC+06:56:17"],
+    ["1910-06-15 12:00", "America/Sao_Paulo", -43.2, "own", "UTC-02:52:48"],
+    ["1945-06-15 12:00", "Asia/Riyadh", 39.2, "own", "UTC+02:36:48"],
+    // Uelen lies west of 180° and keeps Asia's date.
+    ["1910-06-15 12:00", "Asia/Anadyr", -169.8, "own", "UTC+12:40:48"],
+    // East and west are swapped.
+    ["1900-06-15 12:00", "Asia/Shanghai", -104.07, "mainCity", "UTC+08:05:43"],
+    ["1901-06-15 12:00", "Asia/Shanghai", 104.07, null, "UTC+08:00"],
+  ])("%s in %s at %s has %s mean time, %s", (when, timeZone, longitude, meanTime, offset) => {
+    const chart = cast(when, { timeZone, longitude });
+    expect([chart.meanTime, offsetName(chart.moment.offsetMs)]).toEqual([meanTime, offset]);
+  });
+
+  test("a town's solar time differs from its clock only by the equation of time", () => {
+    const { moment } = cast("1900-11-03 11:30", { mode: "solar", longitude: 104.07 });
+    expect(clockTimeOf(moment.effective.msOfDay)).toBe("11:46");
+  });
+
+  test("every longitude gives a chart at the stated clock time", () => {
+    for (const timeZone of ["Asia/Anadyr", "Pacific/Apia", "Asia/Shanghai"]) {
+      for (let longitude = -180; longitude <= 180; longitude += 7.5) {
+        const { moment } = cast("1900-06-15 12:00", { timeZone, longitude, mode: "solar" });
+        expect(clockTimeOf(moment.clock.msOfDay)).toBe("12:00");
+      }
+    }
   });
 });

@@ -5,7 +5,7 @@ import { BRANCHES, STEMS } from "@/constants/tradition";
 import type { SideId } from "@/types/bazi";
 import { range } from "../../arithmetic";
 import { cycleSeenBy } from "../chart";
-import { relationsBetween, relationsWithin, type Relation } from "../relations";
+import { countRelations, relationsBetween, relationsWithin, type Relation } from "../relations";
 
 const ELEMENTS = { wood: "木", fire: "火", earth: "土", metal: "金", water: "水" };
 
@@ -105,4 +105,12 @@ test("relationships between charts use both, and survive a swap", () => {
       expect(words(relationsBetween(placed(b), placed(a, "B")))).toEqual(words(found));
     }),
   );
+});
+
+test("relationships are summed up by family, those that join first", () => {
+  expect(countRelations(relationsWithin(chart("己巳 甲申")))).toEqual([
+    { family: "combination", joins: true, count: 2 },
+    { family: "punishment", joins: false, count: 1 },
+    { family: "destruction", joins: false, count: 1 },
+  ]);
 });

@@ -24,10 +24,10 @@ export function Lettering({
   colour = "ink",
   ...props
 }: LetteringProps): ReactElement {
-  const { palette, systemFont } = useContext(LookContext);
+  const { palette, systemFont, hanziFont } = useContext(LookContext);
   const font =
     systemFont && face !== "hanzi"
       ? { fontFamily: "sans-serif", fontWeight: face === "inter" ? "normal" : "bold" }
-      : { fontFamily: FONTS[face] };
+      : { fontFamily: FONTS[face === "hanzi" ? hanziFont : face] };
   return <Text y={y + size * BASELINE_DROP} fontSize={size} fill={palette[colour]} {...font} {...props} />;
 }
