@@ -1,6 +1,5 @@
 import type { Page } from "@playwright/test";
 import { birthRow, expect, openApp, test, type Start } from "./support/app";
-import { untilLaidOut } from "./support/finger";
 
 /** A test id, or a visible text in quotes. */
 const find = (page: Page, target: string) =>
@@ -129,7 +128,6 @@ test.use({ geolocation: { latitude: 48.14, longitude: 11.58 }, permissions: ["ge
 async function walk(page: Page, edition: Start["edition"], { path, stored, taps = [] }: Way) {
   await openApp(page, { edition, path, stored });
   for (const target of taps) {
-    if (target.startsWith("arrange-")) await untilLaidOut(page);
     if (target === "record-label") await find(page, target).fill("Ana");
     else await find(page, target).tap();
   }

@@ -1,5 +1,7 @@
 import ArrowDown from "lucide-react-native/icons/arrow-down";
 import ArrowUp from "lucide-react-native/icons/arrow-up";
+import Eye from "lucide-react-native/icons/eye";
+import EyeOff from "lucide-react-native/icons/eye-off";
 import GripVertical from "lucide-react-native/icons/grip-vertical";
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
@@ -16,7 +18,11 @@ interface ArrangeRowProps {
   title: string;
   index: number;
   total: number;
+  hidden: boolean;
   onMove: (toIndex: number) => void;
+  onArrow: (by: number) => void;
+  /** Absent where groups cannot be hidden. */
+  onToggle?: () => void;
 }
 
 const MOVES = [
@@ -25,17 +31,26 @@ const MOVES = [
 ] as const;
 
 const styles = StyleSheet.create({
-  handle: { width: 48, alignSelf: "stretch", alignItems: "center", justifyContent: "center" },
+  handle: { width: 44, alignSelf: "stretch", alignItems: "center", justifyContent: "center" },
 });
 
 /** A group's title, moved by its handle, by its buttons or by a screen reader's actions. */
-export function ArrangeRow({ id, title, index, total, onMove }: ArrangeRowProps): ReactElement {
+export function ArrangeRow({
+  id,
+  title,
+  index,
+  total,
+  hidden,
+  onMove,
+  onArrow,
+  onToggle,
+}: ArrangeRowProps): ReactElement {
   const t = useT();
   const possible = MOVES.filter(({ by }) => index + by >= 0 && index + by < total);
   return (
     <>
       <Tray />
-      <Card flush testID={`row-${id}`} className="min-h-13 flex-row items-center gap-0.5 pr-1">
+      <Card flush testID={`row-${id}`} className="min-h-12 flex-row items-center">
         <Sortable.Handle style={styles.handle}>
           <View testID={`handle-${id}`}>
             <Glyph icon={GripVertical} colour="inkSoft" size="large" />
@@ -43,7 +58,7 @@ export function ArrangeRow({ id, title, index, total, onMove }: ArrangeRowProps)
         </Sortable.Handle>
         <View
           accessible
-          className="flex-1 py-2"
+          className="flex-1 py-1"
           accessibilityHint={t("arrange.place", { position: index + 1, total })}
           accessibilityActions={possible.map(({ name }) => ({ name, label: t(`arrange.${name}`) }))}
           onAccessibilityAction={({ nativeEvent }) => {
@@ -51,8 +66,20 @@ export function ArrangeRow({ id, title, index, total, onMove }: ArrangeRowProps)
             if (move) onMove(index + move.by);
           }}
         >
-          <Label variant="strong">{title}</Label>
+          <Label variant={hidden ? "body" : "strong"} colour={hidden ? "inkSoft" : "ink"}>
+            {title}
+          </Label>
         </View>
+        {onToggle && (
+          <Button
+            variant="bare"
+            iconOnly
+            icon={hidden ? EyeOff : Eye}
+            label={t("arrange.action", { action: t(hidden ? "arrange.show" : "arrange.hide"), name: title })}
+            testID={`hide-${id}`}
+            onPress={onToggle}
+          />
+        )}
         {MOVES.map((move) => (
           <Button
             key={move.name}
@@ -62,7 +89,7 @@ export function ArrangeRow({ id, title, index, total, onMove }: ArrangeRowProps)
             label={t("arrange.action", { action: t(`arrange.${move.name}`), name: title })}
             disabled={!possible.includes(move)}
             className={possible.includes(move) ? "opacity-100" : "opacity-30"}
-            onPress={() => onMove(index + move.by)}
+            onPress={() => onArrow(move.by)}
           />
         ))}
       </Card>

@@ -1,15 +1,15 @@
 import type { ReactElement } from "react";
 import { View, type ScrollView } from "react-native";
+import { GestureHandlerRootView } from "react-native-gesture-handler";
 import Animated, { useAnimatedRef } from "react-native-reanimated";
+import { ScreenFrame, SPACED_COLUMN } from "@/components/shell/ScreenFrame";
 import { Button } from "@/components/ui/Button";
 import { Footnote } from "@/components/ui/Footnote";
-import { moveTo } from "@/lib/core/order";
 import { useT } from "@/lib/hooks/useT";
 import type { OrderedScreen } from "@/types/settings";
-import { ScreenFrame, SPACED_COLUMN } from "@/components/shell/ScreenFrame";
 import { ArrangeRow } from "./ArrangeRow";
-import type { GroupTitle } from "./arranging";
 import { DragList } from "./DragList";
+import type { GroupTitle } from "./group";
 import { useArrangement } from "./useArrangement";
 
 interface ArrangeScreenProps {
@@ -18,34 +18,31 @@ interface ArrangeScreenProps {
   groups: readonly GroupTitle[];
 }
 
-const ROW_GAP = 6;
-
 /** A screen's groups as a short list of titles. */
 export function ArrangeScreen({ screen, groups }: ArrangeScreenProps): ReactElement {
   const t = useT();
   const scroller = useAnimatedRef<ScrollView>();
-  const { order, report, canUndo, isDefault, titleOf, reorder, reset, undo } = useArrangement(screen, groups);
+  const { order, hiddenIds, report, canUndo, isDefault, titleOf, move, tapArrow, toggle, reset, undo } =
+    useArrangement(screen, groups);
+  const canHide = screen === "daily";
   const footer = (
-    <View className={report ? "gap-2" : "gap-0"}>
-      <Footnote role="status" testID="last-step">
-        {report}
-      </Footnote>
-      <View className="flex-row flex-wrap gap-2">
-        <Button
-          variant="outline"
-          className="grow"
-          label={t("arrange.undo")}
-          disabled={!canUndo}
-          onPress={undo}
-        />
-        <Button
-          variant="outline"
-          className="grow"
-          label={t("arrange.reset")}
-          disabled={isDefault}
-          onPress={reset}
-        />
-      </View>
+    <View className="flex-row flex-wrap gap-2">
+      <Button
+        variant="outline"
+        className="grow"
+        label={t("arrange.undo")}
+        testID="undo-step"
+        disabled={!canUndo}
+        onPress={undo}
+      />
+      <Button
+        variant="outline"
+        className="grow"
+        label={t("arrange.reset")}
+        testID="reset-groups"
+        disabled={isDefault}
+        onPress={reset}
+      />
     </View>
   );
   return (
@@ -56,25 +53,34 @@ export function ArrangeScreen({ screen, groups }: ArrangeScreenProps): ReactElem
       subtitle={t(`arrange.screen.${screen}`)}
       footer={footer}
     >
-      <Animated.ScrollView ref={scroller} contentContainerStyle={SPACED_COLUMN}>
-        <DragList
-          byHandle
-          ids={order}
-          gap={ROW_GAP}
-          scroller={scroller}
-          onReorder={reorder}
-          renderItem={({ item: id, index }) => (
-            <ArrangeRow
-              id={id}
-              title={titleOf(id)}
-              index={index}
-              total={order.length}
-              onMove={(toIndex) => reorder(moveTo(order, id, toIndex), id)}
-            />
-          )}
-        />
-        <Footnote>{t("arrange.hint")}</Footnote>
-      </Animated.ScrollView>
+      <GestureHandlerRootView>
+        <Animated.ScrollView ref={scroller} contentContainerStyle={SPACED_COLUMN}>
+          <View testID="arranging-hint" className="gap-1">
+            <Footnote>{t("arrange.hint")}</Footnote>
+            {canHide && <Footnote>{t("arrange.hideHint")}</Footnote>}
+          </View>
+          <DragList
+            ids={order}
+            scroller={scroller}
+            onDrop={move}
+            renderItem={({ item: id, index }) => (
+              <ArrangeRow
+                id={id}
+                title={titleOf(id)}
+                index={index}
+                total={order.length}
+                hidden={hiddenIds.includes(id)}
+                onMove={(toIndex) => move(id, toIndex)}
+                onArrow={(by) => tapArrow(id, by)}
+                onToggle={canHide ? () => toggle(id) : undefined}
+              />
+            )}
+          />
+          <Footnote role="status" testID="last-step">
+            {report}
+          </Footnote>
+        </Animated.ScrollView>
+      </GestureHandlerRootView>
     </ScreenFrame>
   );
 }

@@ -1,34 +1,32 @@
 import ArrowUpDown from "lucide-react-native/icons/arrow-up-down";
 import {
-  useDeferredValue,
   useImperativeHandle,
+  useLayoutEffect,
   useRef,
+  useState,
   type ReactElement,
   type ReactNode,
   type Ref,
 } from "react";
-import { useWindowDimensions, View, type ScrollView } from "react-native";
-import Animated, { useAnimatedRef } from "react-native-reanimated";
+import { AccessibilityInfo, Platform, ScrollView, View } from "react-native";
+import { LockedRow } from "@/components/paywall/LockedRow";
+import { SPACED_COLUMN } from "@/components/shell/ScreenFrame";
+import { flash } from "@/components/ui/FlashMessage";
 import { MenuRow } from "@/components/ui/MenuRow";
-import { CARD_GAP } from "@/constants/scales";
+import { moveTo } from "@/lib/core/order";
 import { isLocked } from "@/lib/edition";
 import { useT } from "@/lib/hooks/useT";
-import { useGroupOrder } from "@/lib/stores/groupOrder.store";
+import { keepGroups, useGroupOrder, useHiddenGroups } from "@/lib/stores/groupOrder.store";
 import type { OrderedScreen } from "@/types/settings";
-import { LockedRow } from "@/components/paywall/LockedRow";
 import { openArrange } from "./arranging";
-import { DraggableGroups } from "./DraggableGroups";
-import { FixedGroups } from "./FixedGroups";
-import { SPACED_COLUMN } from "@/components/shell/ScreenFrame";
+import { CarriedTitle } from "./CarriedTitle";
+import type { Group } from "./group";
+import { GroupFrame } from "./GroupFrame";
+import { useGroupDrag } from "./useGroupDrag";
+import { useReadsOutOfView } from "./useReadsOutOfView";
+import { createViewport, NOTHING_DRAWN } from "./viewport";
 
-export interface Group {
-  readonly id: string;
-  /** Names the group in the Arrange view and to screen readers. The content shows its own heading. */
-  readonly title: string;
-  readonly content: ReactNode;
-  /** Roughly how tall the content is, until it has been drawn. */
-  readonly estimatedHeight?: number;
-}
+export type { Group };
 
 export interface GroupsHandle {
   /** Brings a group to the top of the screen. */
@@ -38,63 +36,88 @@ export interface GroupsHandle {
 
 interface ReorderableGroupsProps {
   screen: OrderedScreen;
-  /** In their default order. */
+  /** In their default order, hidden ones too. */
   groups: readonly Group[];
   /** Scrolls with the groups, above them. */
   header?: ReactNode;
   ref?: Ref<GroupsHandle>;
 }
 
-const NO_GROUPS: readonly Group[] = [];
-/** One group for so many points of the window's height fills it, given the bars and the header. */
-const HEIGHT_PER_GROUP = 280;
-
 /** A screen's scroller, its groups in the user's order, and the way to the Arrange view. */
 export function ReorderableGroups({ screen, groups, header, ref }: ReorderableGroupsProps): ReactElement {
   const t = useT();
-  const scroller = useAnimatedRef<ScrollView>();
-  const order = useGroupOrder(
-    screen,
-    groups.map(({ id }) => id),
-  );
+  const defaultIds = groups.map(({ id }) => id);
+  const groupOf = (id: string): Group => groups[defaultIds.indexOf(id)];
+  const order = useGroupOrder(screen, defaultIds);
+  const hiddenIds = useHiddenGroups(screen);
+  const shown = order.filter((id) => !hiddenIds.includes(id));
 
-  const views = useRef<Record<string, View | null>>({});
+  const scroller = useRef<ScrollView>(null);
+  const [drawing, setDrawing] = useState(NOTHING_DRAWN);
+  const [viewport] = useState(() => createViewport(setDrawing));
+  const drawsAll = useReadsOutOfView();
+  useLayoutEffect(() => viewport.rendered(scroller.current, drawing));
   useImperativeHandle(ref, () => ({
-    scrollToTop: () => scroller.current?.scrollTo({ y: 0 }),
+    scrollToTop: () => viewport.jumpTo(0),
     scrollTo: (id) =>
-      views.current[id]?.measureLayout(scroller.current?.getInnerViewNode(), (_, top) =>
-        scroller.current?.scrollTo({ y: top - CARD_GAP }),
-      ),
+      void AccessibilityInfo.isReduceMotionEnabled().then((reduced) => viewport.travelTo(id, !reduced)),
   }));
 
-  // Groups below the fold follow in a second pass, so that the top of the screen paints sooner.
-  const inView = Math.floor(useWindowDimensions().height / HEIGHT_PER_GROUP);
-  const lagging = useDeferredValue(groups, NO_GROUPS);
-  const contents = new Map(
-    order.map((id, index) => [
-      id,
-      <View key={id} ref={(view) => void (views.current[id] = view)}>
-        {(index < inView ? groups : lagging).find((group) => group.id === id)?.content}
-      </View>,
-    ]),
-  );
+  const { drag, areaProps, grip } = useGroupDrag(viewport, (id, placeOfId) => {
+    keepGroups(screen, { groupIds: moveTo(order, id, order.indexOf(placeOfId)) });
+    const place = { name: groupOf(id).title, position: shown.indexOf(placeOfId) + 1, total: shown.length };
+    flash(t("arrange.position", place), "good", {
+      label: t("arrange.undo"),
+      onPress: () => keepGroups(screen, { groupIds: order }),
+    });
+  });
 
-  const locked = isLocked("reorder");
+  // A browser would drop its scroll bar and reflow; there the touch itself is kept from scrolling.
+  const scrolls = !drag || Platform.OS === "web";
   const entry = { icon: ArrowUpDown, title: t("arrange.title"), testID: `arrange-${screen}` };
+  const hiddenCount = order.length - shown.length;
   return (
-    <Animated.ScrollView ref={scroller} testID={`groups-${screen}`} contentContainerStyle={SPACED_COLUMN}>
-      {header}
-      {locked ? (
-        <FixedGroups contents={contents} />
-      ) : (
-        <DraggableGroups screen={screen} order={order} contents={contents} scroller={scroller} />
-      )}
-      {lagging !== NO_GROUPS &&
-        (locked ? (
+    <View className="flex-1" {...areaProps}>
+      <ScrollView
+        ref={scroller}
+        testID={`groups-${screen}`}
+        contentContainerStyle={SPACED_COLUMN}
+        scrollEnabled={scrolls}
+        scrollEventThrottle={16}
+        maintainVisibleContentPosition={{ minIndexForVisible: drag ? 0 : 1 }}
+        onScroll={({ nativeEvent }) => scrolls && viewport.scrolled(nativeEvent.contentOffset.y)}
+        onTouchStart={viewport.stopTravelling}
+        onLayout={viewport.review}
+        onContentSizeChange={viewport.review}
+      >
+        {/* A phone's scroll anchor in a drag. Turned off and on instead, iOS would reuse a stale one. */}
+        <View collapsable={false} className="absolute inset-y-0" />
+        {header && <View className="gap-3">{header}</View>}
+        {shown.map((id, index) => (
+          <GroupFrame
+            key={id}
+            {...groupOf(id)}
+            viewport={viewport}
+            drawn={drawsAll || drawing.drawnIds.includes(id)}
+            lastHeight={drawing.heights[id]}
+            shift={drag?.shifts[index]}
+            held={drag?.id === id}
+            onGrip={grip}
+          />
+        ))}
+        {isLocked("reorder") ? (
           <LockedRow feature="reorder" {...entry} />
         ) : (
-          <MenuRow {...entry} subtitle={t("arrange.orDrag")} onPress={() => openArrange(screen, groups)} />
-        ))}
-    </Animated.ScrollView>
+          <MenuRow
+            {...entry}
+            subtitle={
+              hiddenCount > 0 ? t("arrange.hiddenTotal", { total: hiddenCount }) : t("arrange.orDrag")
+            }
+            onPress={() => openArrange(screen, groups)}
+          />
+        )}
+      </ScrollView>
+      {drag && <CarriedTitle drag={drag} title={groupOf(drag.id).title} total={shown.length} />}
+    </View>
   );
 }

@@ -1,11 +1,7 @@
 import { router } from "expo-router";
 import { create } from "zustand";
 import type { OrderedScreen } from "@/types/settings";
-
-export interface GroupTitle {
-  readonly id: string;
-  readonly title: string;
-}
+import type { GroupTitle } from "./group";
 
 /** The groups of each screen that has opened the Arrange view, in their default order. */
 export const useGroupTitles = create<Partial<Record<OrderedScreen, readonly GroupTitle[]>>>(() => ({}));

@@ -1,50 +1,89 @@
-import { useState } from "react";
+import { useRef, useState } from "react";
 import { AccessibilityInfo } from "react-native";
-import { isSameOrder } from "@/lib/core/order";
+import { isSameOrder, moveTo } from "@/lib/core/order";
 import { useT } from "@/lib/hooks/useT";
-import { keepGroupOrder, useGroupOrder } from "@/lib/stores/groupOrder.store";
+import { keepGroups, useGroupOrder, useHiddenGroups, type GroupLayout } from "@/lib/stores/groupOrder.store";
 import type { OrderedScreen } from "@/types/settings";
-import type { GroupTitle } from "./arranging";
+import type { GroupTitle } from "./group";
 
 interface Arrangement {
   readonly order: string[];
+  readonly hiddenIds: readonly string[];
   /** What the last step did. */
   readonly report: string;
   readonly canUndo: boolean;
   readonly isDefault: boolean;
   readonly titleOf: (id: string) => string;
-  readonly reorder: (ids: string[], movedId: string) => void;
+  readonly move: (id: string, toIndex: number) => void;
+  readonly tapArrow: (id: string, by: number) => void;
+  readonly toggle: (id: string) => void;
   readonly reset: () => void;
   readonly undo: () => void;
 }
 
-/** A screen's order under edit. Each step is kept at once, announced, and can be taken back. */
+/** Sooner than this, a finger cannot have meant the row that has just come under it. */
+const QUICK_TAP_MS = 500;
+
+/** A screen's groups under edit. Each step is kept at once, announced, and can be taken back. */
 export function useArrangement(screen: OrderedScreen, groups: readonly GroupTitle[]): Arrangement {
   const t = useT();
   const defaultIds = groups.map(({ id }) => id);
   const order = useGroupOrder(screen, defaultIds);
-  const [earlier, setEarlier] = useState<readonly string[][]>([]);
+  const hiddenIds = useHiddenGroups(screen);
+  const [earlier, setEarlier] = useState<readonly GroupLayout[]>([]);
   const [report, setReport] = useState("");
+  const lastTap = useRef<{ id: string; row: number; by: number; atMs: number }>(null);
   const titleOf = (id: string): string => groups[defaultIds.indexOf(id)].title;
 
-  function step(ids: string[], history: readonly string[][], text: string): void {
-    keepGroupOrder(screen, ids);
+  function apply(change: Partial<GroupLayout>, text: string, history: readonly GroupLayout[]): void {
+    lastTap.current = null;
+    keepGroups(screen, change);
     setEarlier(history);
     setReport(text);
     AccessibilityInfo.announceForAccessibility(text);
   }
 
+  function step(change: Partial<GroupLayout>, text: string): void {
+    apply(change, text, [{ groupIds: order, hiddenIds }, ...earlier]);
+  }
+
+  function move(id: string, toIndex: number): void {
+    const groupIds = moveTo(order, id, toIndex);
+    if (isSameOrder(groupIds, order)) return;
+    step(
+      { groupIds },
+      t("arrange.position", { name: titleOf(id), position: toIndex + 1, total: order.length }),
+    );
+  }
+
+  function tapArrow(tappedId: string, by: number): void {
+    const tap = { id: tappedId, row: order.indexOf(tappedId), by, atMs: performance.now() };
+    const last = lastTap.current;
+    const goesOn =
+      last?.by === by && tap.atMs - last.atMs < QUICK_TAP_MS && (last.row === tap.row || last.id === tap.id);
+    const { id, row } = goesOn ? last : tap;
+    move(id, order.indexOf(id) + by);
+    lastTap.current = { ...tap, id, row };
+  }
+
+  function toggle(id: string): void {
+    const name = titleOf(id);
+    if (hiddenIds.includes(id))
+      step({ hiddenIds: hiddenIds.filter((other) => other !== id) }, t("arrange.wasShown", { name }));
+    else step({ hiddenIds: [...hiddenIds, id] }, t("arrange.wasHidden", { name }));
+  }
+
   return {
     order,
+    hiddenIds,
     report,
     titleOf,
+    move,
+    tapArrow,
+    toggle,
     canUndo: earlier.length > 0,
-    isDefault: isSameOrder(order, defaultIds),
-    reorder(ids, movedId) {
-      const place = { name: titleOf(movedId), position: ids.indexOf(movedId) + 1, total: ids.length };
-      step(ids, [order, ...earlier], t("arrange.position", place));
-    },
-    reset: () => step([], [order, ...earlier], t("arrange.wasReset")),
-    undo: () => step(earlier[0], earlier.slice(1), t("arrange.wasUndone")),
+    isDefault: isSameOrder(order, defaultIds) && hiddenIds.length === 0,
+    reset: () => step({ groupIds: [], hiddenIds: [] }, t("arrange.wasReset")),
+    undo: () => apply(earlier[0], t("arrange.wasUndone"), earlier.slice(1)),
   };
 }

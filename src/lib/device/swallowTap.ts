@@ -1,5 +1,5 @@
 /**
- * Keeps the finger that is down from tapping anything when it lifts. On phones there is nothing to
- * do: a gesture that activates cancels the presses under it.
+ * Keeps the finger that is down from tapping anything when it lifts. On phones each button that can
+ * be held does so itself, by having an `onLongPress`.
  */
 export function swallowTap(): void {}

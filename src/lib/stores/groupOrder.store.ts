@@ -3,7 +3,7 @@ import { reconcileOrder } from "@/lib/core/order";
 import { isLocked } from "@/lib/edition";
 import { createPersistentStore } from "@/lib/persistence/createPersistentStore";
 import { GROUP_ORDERS } from "@/lib/persistence/recordTypes";
-import type { OrderedScreen } from "@/types/settings";
+import type { GroupOrder, OrderedScreen } from "@/types/settings";
 
 export const useGroupOrders = createPersistentStore(GROUP_ORDERS);
 
@@ -25,10 +25,17 @@ export function useHiddenGroups(screen: OrderedScreen): readonly string[] {
   return (!isLocked("reorder") && hidden) || NONE;
 }
 
-/** Shows the order at once, however long storage takes. An empty list stands for the default order. */
-export function keepGroupOrder(screen: OrderedScreen, groupIds: readonly string[]): void {
-  void useGroupOrders.change((orders) => [
-    ...orders.filter((order) => order.screen !== screen),
-    ...(groupIds.length > 0 ? [{ screen, groupIds }] : []),
-  ]);
+export type GroupLayout = Required<Omit<GroupOrder, "screen">>;
+
+/** Shows the change at once, however long storage takes. No `groupIds` stand for the default order. */
+export function keepGroups(screen: OrderedScreen, change: Partial<GroupLayout>): void {
+  void useGroupOrders.change((orders) => {
+    const { groupIds = [], hiddenIds = [] } = {
+      ...orders.find((order) => order.screen === screen),
+      ...change,
+    };
+    const others = orders.filter((order) => order.screen !== screen);
+    if (hiddenIds.length > 0) return [...others, { screen, groupIds, hiddenIds }];
+    return groupIds.length > 0 ? [...others, { screen, groupIds }] : others;
+  });
 }
