@@ -22,9 +22,9 @@ export const TEN_GODS = [
 export const SEASON_STATES = [
   { id: "same", hanzi: "旺" },
   { id: "generated", hanzi: "相" },
-  { id: "generating", hanzi: "休" },
-  { id: "controlling", hanzi: "囚" },
   { id: "controlled", hanzi: "死" },
+  { id: "controlling", hanzi: "囚" },
+  { id: "generating", hanzi: "休" },
 ] as const;
 
 export const LIFE_STAGES = [
