@@ -9,7 +9,7 @@ import { ZONE_DATA_VERSION } from "@/lib/core/calendar/zones";
 import { currentEdition } from "@/lib/edition";
 import { useT } from "@/lib/hooks/useT";
 
-const CREDITS = ["classics", "places", "zones", "sun", "fonts"] as const;
+const CREDITS = ["classics", "places", "zones", "sun", "lunar", "fonts"] as const;
 
 export function AboutCards(): ReactElement {
   const t = useT();

@@ -1,5 +1,7 @@
 import { router } from "expo-router";
 import Archive from "lucide-react-native/icons/archive";
+import ArrowRightLeft from "lucide-react-native/icons/arrow-right-left";
+import FileX from "lucide-react-native/icons/file-x";
 import GraduationCap from "lucide-react-native/icons/graduation-cap";
 import Info from "lucide-react-native/icons/info";
 import Languages from "lucide-react-native/icons/languages";
@@ -14,6 +16,7 @@ import { GroupHeading } from "@/components/ui/GroupHeading";
 import { MenuRow } from "@/components/ui/MenuRow";
 import { isLocked } from "@/lib/edition";
 import { useT } from "@/lib/hooks/useT";
+import { useUnreadableCopies } from "@/lib/hooks/useUnreadableCopies";
 
 const SECTIONS = [
   {
@@ -58,11 +61,39 @@ function EntryRow({ entry }: { entry: Entry }): ReactElement {
   );
 }
 
+/** The rows that only some users have. */
+function DataRows(): ReactElement {
+  const t = useT();
+  const hasCopies = useUnreadableCopies().length > 0;
+  return (
+    <>
+      {hasCopies && (
+        <MenuRow
+          icon={FileX}
+          title={t("storage.copies.title")}
+          testID="more-unreadable"
+          onPress={() => router.navigate("/unreadable")}
+        />
+      )}
+      {isLocked("backup") && (
+        <MenuRow
+          icon={ArrowRightLeft}
+          title={t("backup.handover.title")}
+          subtitle={t("backup.handover.summary")}
+          testID="more-handover"
+          onPress={() => router.navigate("/handover")}
+        />
+      )}
+    </>
+  );
+}
+
 export function MoreMenu(): ReactElement[] {
   const t = useT();
   return SECTIONS.map(({ id, entries }) => (
     <View key={id} className="gap-2 pb-1">
       <GroupHeading minor title={t(`more.sections.${id}`)} />
+      {id === "app" && <DataRows />}
       {entries.map((entry) => (
         <EntryRow key={entry.id} entry={entry} />
       ))}
