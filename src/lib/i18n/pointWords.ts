@@ -20,16 +20,13 @@ export interface PointWords {
 }
 
 const WORD_JOINER = "\u2060";
-/** Browsers and phones never break between these, but may at a hyphen, a space or a Han character. */
-const UNBREAKABLE = /^[\w\u00c0-\u04ff]*$/;
+/** A line may break after these: dashes, slashes and East Asian characters. */
+const BREAKS_AFTER = /[-/\u2010-\u2014\u2e80-\u9fff\uac00-\ud7af\uff00-\uffef]/g;
 
 function codeUnder(abbr: string, number: number): string {
   // "M1" and point 1 must not read as "M11".
   const code = /[\d０-９]$/.test(abbr) ? `${abbr}-${number}` : `${abbr}${number}`;
-  if (UNBREAKABLE.test(abbr)) return code;
-  return code
-    .replaceAll(" ", "\u00a0")
-    .replace(/[-/\u2e80-\u9fff\uac00-\ud7af\uff00-\uffef]/g, `$&${WORD_JOINER}`);
+  return code.replaceAll(" ", "\u00a0").replace(BREAKS_AFTER, `$&${WORD_JOINER}`);
 }
 
 export function wordPoint(
