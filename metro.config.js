@@ -6,6 +6,9 @@ const config = getDefaultConfig(__dirname);
 // The app config is inlined into transformed files, so a shared cache would leak one edition into the other.
 config.cacheVersion = `edition-${process.env.APP_EDITION ?? "free"}`;
 
+// The town list.
+config.resolver.assetExts.push("bin");
+
 // Modules are evaluated on first use, which keeps other screens and languages out of start-up.
 config.transformer.getTransformOptions = async () => ({
   transform: { experimentalImportSupport: true, inlineRequires: true },

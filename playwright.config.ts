@@ -1,6 +1,14 @@
 import { defineConfig } from "@playwright/test";
 import { ADDRESSES, EDITIONS } from "./e2e/support/editions";
+import { ONE_BUTTON } from "./scripts/bench/setups";
 import { chromiumOptions } from "./scripts/chromium";
+
+const serve = (folder: string, url: string) => ({
+  command: `serve --single --no-clipboard --no-compression --no-request-logging -l tcp://${new URL(url).host} ${folder}`,
+  url,
+  env: { NO_UPDATE_CHECK: "1" },
+  reuseExistingServer: !process.env.CI,
+});
 
 export default defineConfig({
   timeout: 90_000,
@@ -20,10 +28,8 @@ export default defineConfig({
     { name: "bench", testDir: "scripts/bench", testMatch: "*.bench.ts", timeout: 1_800_000 },
     { name: "screenshots", testDir: "scripts", testMatch: "screenshots.spec.ts" },
   ],
-  webServer: EDITIONS.map((edition) => ({
-    command: `serve --single --no-clipboard --no-compression --no-request-logging -l tcp://${new URL(ADDRESSES[edition]).host} dist/${edition}`,
-    url: ADDRESSES[edition],
-    env: { NO_UPDATE_CHECK: "1" },
-    reuseExistingServer: !process.env.CI,
-  })),
+  webServer: [
+    ...EDITIONS.map((edition) => serve(`dist/${edition}`, ADDRESSES[edition])),
+    ...(process.argv.includes("bench") ? [serve(ONE_BUTTON.folder, ONE_BUTTON.address)] : []),
+  ],
 });

@@ -2,12 +2,15 @@ import "@/global.css";
 import { Stack } from "expo-router";
 import { hide, preventAutoHideAsync } from "expo-splash-screen";
 import { useEffect, type ReactElement } from "react";
+import { LanguageRoot } from "@/components/shell/LanguageRoot";
+import { Scene } from "@/components/shell/Scene";
 import { TapGuard } from "@/components/shell/TapGuard";
 import { ThemeRoot } from "@/components/shell/ThemeRoot";
 import { FlashMessage } from "@/components/ui/FlashMessage";
+import { LOAD_SHEETS_AHEAD } from "@/components/ui/loadSheetsAhead";
 import { useRunningClock } from "@/lib/moment/useRunningClock";
 import { useStartUp } from "@/lib/hooks/useStartUp";
-import { screenOptions } from "@/lib/navigation/screenOptions";
+import { exposureOf, screenOptions } from "@/lib/navigation/stack";
 import { stopMetronome } from "@/lib/stores/tempo.store";
 
 export { CrashScreen as ErrorBoundary } from "@/components/shell/CrashScreen";
@@ -18,7 +21,7 @@ export const unstable_settings = { anchor: "(tabs)" };
 void preventAutoHideAsync();
 
 export default function RootLayout(): ReactElement | null {
-  const ready = useStartUp();
+  const ready = useStartUp(LOAD_SHEETS_AHEAD);
   useRunningClock();
   // Closing the app on Android unmounts it, while its audio service keeps the process alive.
   useEffect(() => stopMetronome, []);
@@ -29,9 +32,14 @@ export default function RootLayout(): ReactElement | null {
   return (
     <TapGuard>
       <ThemeRoot>
-        <Stack
-          screenOptions={({ route, navigation }) => screenOptions(route, navigation.getState().routes)}
-        />
+        <LanguageRoot>
+          <Stack
+            screenLayout={({ route, navigation, children }) => (
+              <Scene exposure={exposureOf(route, navigation.getState().routes)}>{children}</Scene>
+            )}
+            screenOptions={({ route, navigation }) => screenOptions(route, navigation.getState().routes)}
+          />
+        </LanguageRoot>
         <FlashMessage />
       </ThemeRoot>
     </TapGuard>

@@ -1,55 +1,45 @@
-import hanzi from "@assets/fonts/NotoSerifSC-Bold.ttf";
-import kanji from "@assets/fonts/NotoSerifJP-Bold.ttf";
-import interBold from "@assets/fonts/Inter-Bold.ttf";
-import interHeavy from "@assets/fonts/Inter-ExtraBold.ttf";
-import inter from "@assets/fonts/Inter-Regular.ttf";
-import { loadAsync } from "expo-font";
-import { useEffect, useState } from "react";
-import { FONTS } from "@/constants/scales";
-import { isLocked } from "@/lib/edition";
+import { useEffect, useLayoutEffect, useState } from "react";
 import { removeCachedBackups } from "@/lib/device/files";
+import { loadFontsInExpoGo } from "@/lib/device/fonts";
+import { isLocked } from "@/lib/edition";
 import { switchLanguage } from "@/lib/i18n";
 import { fetchCitiesAhead } from "@/lib/places/placeSearch";
 import { useBirths } from "@/lib/stores/births.store";
-import { useChannelNames } from "@/lib/stores/channelNames.store";
-import { useGroupOrders } from "@/lib/stores/groupOrder.store";
 import { useSettings } from "@/lib/stores/settings.store";
-import { useTempo } from "@/lib/stores/tempo.store";
+import { loadPreferences } from "@/lib/stores/userData";
 
-/** What the first paint depends on. Birth records may be many, and load after it. */
-const PREFERENCE_STORES = [useSettings, useChannelNames, useGroupOrders, useTempo];
+type Chore = () => unknown;
 
-const FONT_FILES = {
-  [FONTS.inter]: inter,
-  [FONTS["inter-bold"]]: interBold,
-  [FONTS["inter-heavy"]]: interHeavy,
-  [FONTS.hanzi]: hanzi,
-  [FONTS.kanji]: kanji,
-};
+/** Leaves room for a frame, and for any touch, before each chore. */
+const PAUSE_MS = 50;
 
-/** Loads fonts and preferences, and is true once the first screen can be painted as the user left it. */
-export function useStartUp(): boolean {
+/** Birth records may be many, and the first screen needs none. */
+const OWN_CHORES: readonly Chore[] = [
+  () => useBirths.load().then(removeCachedBackups),
+  () => isLocked("places") || fetchCitiesAhead(),
+];
+
+/** Gives the function that calls the rest off. */
+function doInTurn(chores: readonly Chore[]): () => void {
+  let timer = setTimeout(doFrom, PAUSE_MS, 0);
+  function doFrom(index: number): void {
+    chores[index]();
+    if (index + 1 < chores.length) timer = setTimeout(doFrom, PAUSE_MS, index + 1);
+  }
+  return () => clearTimeout(timer);
+}
+
+const applyLanguage = (): void => switchLanguage(useSettings.getState().value.language);
+
+function prepare(onReady: () => void): () => void {
+  void Promise.allSettled([loadFontsInExpoGo(), loadPreferences()]).then(applyLanguage).then(onReady);
+  return useSettings.subscribe(applyLanguage);
+}
+
+/** True once the first screen can be painted as the user left it. The chores are done after that. */
+export function useStartUp(chores: readonly Chore[]): boolean {
   const [ready, setReady] = useState(false);
-
-  useEffect(() => {
-    // Settled, not all: a font that fails to load leaves the system's in its place.
-    void Promise.allSettled([loadAsync(FONT_FILES), ...PREFERENCE_STORES.map((store) => store.load())]).then(
-      () => {
-        switchLanguage(useSettings.getState().value.language);
-        setReady(true);
-      },
-    );
-    return useSettings.subscribe(({ value }) => switchLanguage(value.language));
-  }, []);
-
-  useEffect(() => {
-    if (!ready) return;
-    const afterFirstPaint = setTimeout(() => {
-      void useBirths.load().then(removeCachedBackups);
-      if (!isLocked("places")) fetchCitiesAhead();
-    }, 50);
-    return () => clearTimeout(afterFirstPaint);
-  }, [ready]);
-
+  useLayoutEffect(() => prepare(() => setReady(true)), []);
+  useEffect(() => (ready ? doInTurn([...OWN_CHORES, ...chores]) : undefined), [ready, chores]);
   return ready;
 }

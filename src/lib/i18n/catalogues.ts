@@ -10,18 +10,24 @@ import { zhHans } from "./locales/zh-Hans";
 
 declare module "i18next" {
   interface CustomTypeOptions {
-    resources: { translation: typeof en };
+    resources: { translation: { [Section in keyof typeof en]: ReturnType<(typeof en)[Section]> } };
   }
+}
+
+/** A section is evaluated when one of its texts is first read. */
+function onDemand(sections: Record<string, () => object>): object {
+  const getters = Object.entries(sections).map(([name, get]) => [name, { get, enumerable: true }]);
+  return Object.defineProperties({}, Object.fromEntries(getters));
 }
 
 /** Functions over named imports, so that Metro's inline requires evaluate only the language in use. */
 export const CATALOGUES: Readonly<Record<Language, () => object>> = {
-  en: () => en,
-  de: () => de,
-  es: () => es,
-  fr: () => fr,
-  it: () => it,
-  ja: () => ja,
-  ru: () => ru,
-  "zh-Hans": () => zhHans,
+  en: () => onDemand(en),
+  de: () => onDemand(de),
+  es: () => onDemand(es),
+  fr: () => onDemand(fr),
+  it: () => onDemand(it),
+  ja: () => onDemand(ja),
+  ru: () => onDemand(ru),
+  "zh-Hans": () => onDemand(zhHans),
 };

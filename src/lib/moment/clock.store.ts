@@ -1,4 +1,4 @@
-import { create } from "zustand";
+import { createScreenStore } from "@/lib/exposure/createScreenStore";
 import { MS_PER_MINUTE } from "@/lib/core/calendar/units";
 import { heedDevice } from "@/lib/core/calendar/zones";
 import { deviceOffsetAt, deviceTimeZone } from "@/lib/device/locale";
@@ -16,7 +16,7 @@ function readClock(): ClockState {
   return { nowMs, deviceZone };
 }
 
-export const useClock = create<ClockState>(readClock);
+export const useClock = createScreenStore<ClockState>(readClock);
 
 export function refreshClock(): void {
   useClock.setState(readClock());

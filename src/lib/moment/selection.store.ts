@@ -1,4 +1,4 @@
-import { create } from "zustand";
+import { createScreenStore } from "@/lib/exposure/createScreenStore";
 import type { SlotMethodId } from "@/lib/core/methods/slotMethods";
 import type { Reading, TimeWindow } from "@/types/calendar";
 import type { PointCode } from "@/types/channel";
@@ -22,7 +22,7 @@ interface SelectionState extends Arrival {
 }
 
 /** Read it through `useMoment` and set it through `selectMoment`, which apply the edition's window. */
-export const useSelection = create<SelectionState>(() => ({ selectedMs: null }));
+export const useSelection = createScreenStore<SelectionState>(() => ({ selectedMs: null }));
 
 export function showNow(): void {
   useSelection.setState({ selectedMs: null }, true);

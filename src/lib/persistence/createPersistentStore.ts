@@ -1,4 +1,5 @@
-import { create, type StoreApi, type UseBoundStore } from "zustand";
+import type { StoreApi, UseBoundStore } from "zustand";
+import { createScreenStore } from "@/lib/exposure/createScreenStore";
 import { writeEntries, writeTogether, type KeyedEntries } from "./disk";
 import { allowsWriting, readRecords, type ReadTrouble } from "./readRecords";
 import type { RecordType } from "./recordTypes";
@@ -41,7 +42,7 @@ export function isWritable({ loaded, trouble }: PersistentState<unknown>): boole
 
 /** A zustand store that writes one record type through to storage. */
 export function createPersistentStore<Value>(type: RecordType<Value>): PersistentStore<Value> {
-  const store = create<PersistentState<Value>>(() => ({
+  const store = createScreenStore<PersistentState<Value>>(() => ({
     value: type.fromEntries([]),
     loaded: false,
     trouble: null,

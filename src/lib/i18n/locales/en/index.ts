@@ -1,45 +1,23 @@
-import arrange from "./arrange.json";
-import backup from "./backup.json";
-import bazi from "./bazi.json";
-import biorhythm from "./biorhythm.json";
-import booking from "./booking.json";
-import calendar from "./calendar.json";
-import common from "./common.json";
-import daily from "./daily.json";
-import datePlace from "./datePlace.json";
-import fields from "./fields.json";
-import finder from "./finder.json";
-import metronome from "./metronome.json";
-import more from "./more.json";
-import point from "./point.json";
-import records from "./records.json";
-import reference from "./reference.json";
-import school from "./school.json";
-import storage from "./storage.json";
-import terms from "./terms.json";
-import upgrade from "./upgrade.json";
-import yijing from "./yijing.json";
-
 export const en = {
-  arrange,
-  backup,
-  bazi,
-  biorhythm,
-  booking,
-  calendar,
-  common,
-  daily,
-  datePlace,
-  fields,
-  finder,
-  metronome,
-  more,
-  point,
-  records,
-  reference,
-  school,
-  storage,
-  terms,
-  upgrade,
-  yijing,
+  arrange: (): typeof import("./arrange.json") => require("./arrange.json"),
+  backup: (): typeof import("./backup.json") => require("./backup.json"),
+  bazi: (): typeof import("./bazi.json") => require("./bazi.json"),
+  biorhythm: (): typeof import("./biorhythm.json") => require("./biorhythm.json"),
+  booking: (): typeof import("./booking.json") => require("./booking.json"),
+  calendar: (): typeof import("./calendar.json") => require("./calendar.json"),
+  common: (): typeof import("./common.json") => require("./common.json"),
+  daily: (): typeof import("./daily.json") => require("./daily.json"),
+  datePlace: (): typeof import("./datePlace.json") => require("./datePlace.json"),
+  fields: (): typeof import("./fields.json") => require("./fields.json"),
+  finder: (): typeof import("./finder.json") => require("./finder.json"),
+  metronome: (): typeof import("./metronome.json") => require("./metronome.json"),
+  more: (): typeof import("./more.json") => require("./more.json"),
+  point: (): typeof import("./point.json") => require("./point.json"),
+  records: (): typeof import("./records.json") => require("./records.json"),
+  reference: (): typeof import("./reference.json") => require("./reference.json"),
+  school: (): typeof import("./school.json") => require("./school.json"),
+  storage: (): typeof import("./storage.json") => require("./storage.json"),
+  terms: (): typeof import("./terms.json") => require("./terms.json"),
+  upgrade: (): typeof import("./upgrade.json") => require("./upgrade.json"),
+  yijing: (): typeof import("./yijing.json") => require("./yijing.json"),
 };

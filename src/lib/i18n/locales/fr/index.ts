@@ -1,45 +1,23 @@
-import arrange from "./arrange.json";
-import backup from "./backup.json";
-import bazi from "./bazi.json";
-import biorhythm from "./biorhythm.json";
-import booking from "./booking.json";
-import calendar from "./calendar.json";
-import common from "./common.json";
-import daily from "./daily.json";
-import datePlace from "./datePlace.json";
-import fields from "./fields.json";
-import finder from "./finder.json";
-import metronome from "./metronome.json";
-import more from "./more.json";
-import point from "./point.json";
-import records from "./records.json";
-import reference from "./reference.json";
-import school from "./school.json";
-import storage from "./storage.json";
-import terms from "./terms.json";
-import upgrade from "./upgrade.json";
-import yijing from "./yijing.json";
-
-export const fr = {
-  arrange,
-  backup,
-  bazi,
-  biorhythm,
-  booking,
-  calendar,
-  common,
-  daily,
-  datePlace,
-  fields,
-  finder,
-  metronome,
-  more,
-  point,
-  records,
-  reference,
-  school,
-  storage,
-  terms,
-  upgrade,
-  yijing,
+export const fr: Record<string, () => object> = {
+  arrange: () => require("./arrange.json"),
+  backup: () => require("./backup.json"),
+  bazi: () => require("./bazi.json"),
+  biorhythm: () => require("./biorhythm.json"),
+  booking: () => require("./booking.json"),
+  calendar: () => require("./calendar.json"),
+  common: () => require("./common.json"),
+  daily: () => require("./daily.json"),
+  datePlace: () => require("./datePlace.json"),
+  fields: () => require("./fields.json"),
+  finder: () => require("./finder.json"),
+  metronome: () => require("./metronome.json"),
+  more: () => require("./more.json"),
+  point: () => require("./point.json"),
+  records: () => require("./records.json"),
+  reference: () => require("./reference.json"),
+  school: () => require("./school.json"),
+  storage: () => require("./storage.json"),
+  terms: () => require("./terms.json"),
+  upgrade: () => require("./upgrade.json"),
+  yijing: () => require("./yijing.json"),
 };

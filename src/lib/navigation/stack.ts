@@ -1,11 +1,15 @@
 import type { NativeStackNavigationOptions } from "expo-router";
+import type { Exposure } from "@/lib/exposure/gate";
 
 interface StackedRoute {
   readonly key: string;
   readonly name: string;
 }
 
-export const isSheet = ({ name }: StackedRoute): boolean => name.startsWith("(sheets)/");
+const placeOf = (route: StackedRoute, stack: readonly StackedRoute[]): number =>
+  stack.findIndex(({ key }) => key === route.key);
+
+const isSheet = ({ name }: StackedRoute): boolean => name.startsWith("(sheets)/");
 
 /** A sheet slides in by itself, over the screen that opened it. */
 const SHEET: NativeStackNavigationOptions = {
@@ -21,7 +25,7 @@ export function screenOptions(
   stack: readonly StackedRoute[],
 ): NativeStackNavigationOptions {
   if (isSheet(route)) return SHEET;
-  const place = stack.findIndex(({ key }) => key === route.key);
+  const place = placeOf(route, stack);
   const isOverSheet = stack.some((other, index) => index < place && isSheet(other));
   return {
     headerShown: false,
@@ -30,4 +34,9 @@ export function screenOptions(
     // From iOS 26 the back swipe starts anywhere, and would take a drag that misses the slider's thumb.
     ...(route.name === "metronome" && { fullScreenGestureEnabled: false }),
   };
+}
+
+export function exposureOf(route: StackedRoute, stack: readonly StackedRoute[]): Exposure {
+  const covers = stack.slice(placeOf(route, stack) + 1).filter((other) => !isSheet(other)).length;
+  return covers === 0 ? "shown" : covers === 1 ? "beneath" : "hidden";
 }

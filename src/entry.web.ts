@@ -1,0 +1,2 @@
+import "@/lib/device/webFonts";
+import "expo-router/entry";

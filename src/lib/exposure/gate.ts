@@ -1,0 +1,48 @@
+import { createContext } from "react";
+
+/** A screen is in view, also behind a sheet; or one back swipe away; or further out of sight. */
+export type Exposure = "shown" | "beneath" | "hidden";
+
+type Listener = () => void;
+
+/** Holds back a store's news from a screen that cannot be seen. */
+export interface Gate {
+  readonly tell: (listener: Listener) => void;
+  readonly expose: (exposure: Exposure) => void;
+}
+
+/** After the tap on the screen in front is painted, and before that finger could start a back swipe. */
+const CATCH_UP_MS = 100;
+
+export const GateContext = createContext<Pick<Gate, "tell">>({ tell: (listener) => listener() });
+
+/** A tab's gate lies within the gate of the stacked screen that holds the tabs. */
+export function createGate(outer: Pick<Gate, "tell">): Gate {
+  const waiting = new Set<Listener>();
+  let exposure: Exposure = "shown";
+  let timer: ReturnType<typeof setTimeout> | undefined;
+
+  function catchUp(): void {
+    clearTimeout(timer);
+    timer = undefined;
+    waiting.forEach((listener) => outer.tell(listener));
+    waiting.clear();
+  }
+
+  function pass(): void {
+    if (waiting.size === 0) return;
+    if (exposure === "shown") catchUp();
+    else if (exposure === "beneath") timer ??= setTimeout(catchUp, CATCH_UP_MS);
+  }
+
+  return {
+    tell(listener) {
+      waiting.add(listener);
+      pass();
+    },
+    expose(next) {
+      exposure = next;
+      pass();
+    },
+  };
+}
