@@ -102,5 +102,5 @@ test("characters ask for the one weight that their font has", () => {
       戊
     </Label>,
   );
-  expect(screen.getByText("戊").props.className).toContain("font-normal");
+  expect(screen.getByText("戊")).toHaveStyle({ fontFamily: "NotoSerifSC-Bold", fontWeight: "400" });
 });

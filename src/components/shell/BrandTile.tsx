@@ -1,10 +1,10 @@
-import { memo, type ReactElement } from "react";
+import type { ReactElement } from "react";
 import { View } from "react-native";
 import Svg, { Path } from "react-native-svg";
 import { EMBLEM } from "@/constants/emblem";
 import { usePalette } from "@/lib/hooks/usePalette";
 
-export const BrandTile = memo(function BrandTile(): ReactElement {
+export function BrandTile(): ReactElement {
   const { onHero } = usePalette();
   return (
     <View aria-hidden className="h-8 w-8 items-center justify-center rounded-small bg-heroFrom">
@@ -14,4 +14,4 @@ export const BrandTile = memo(function BrandTile(): ReactElement {
       </Svg>
     </View>
   );
-});
+}

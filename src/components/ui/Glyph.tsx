@@ -1,5 +1,5 @@
 import type { LucideIcon } from "lucide-react-native";
-import { memo, type ReactElement } from "react";
+import type { ReactElement } from "react";
 import type { ColourName } from "@/constants/palette";
 import { ICON_SIZES } from "@/constants/scales";
 import { usePalette } from "@/lib/hooks/usePalette";
@@ -14,10 +14,6 @@ interface GlyphProps {
 }
 
 /** A decorative icon in a palette colour. */
-export const Glyph = memo(function Glyph({
-  icon: Shape,
-  colour = "brand",
-  size = "medium",
-}: GlyphProps): ReactElement {
+export function Glyph({ icon: Shape, colour = "brand", size = "medium" }: GlyphProps): ReactElement {
   return <Shape aria-hidden color={usePalette()[colour]} size={ICON_SIZES[size]} style={{ flexShrink: 0 }} />;
-});
+}

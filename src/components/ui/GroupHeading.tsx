@@ -1,4 +1,4 @@
-import { memo, type ReactElement, type ReactNode } from "react";
+import type { ReactElement, ReactNode } from "react";
 import { View } from "react-native";
 import { Label } from "./Label";
 
@@ -9,11 +9,7 @@ interface GroupHeadingProps {
   trailing?: ReactNode;
 }
 
-export const GroupHeading = memo(function GroupHeading({
-  title,
-  minor,
-  trailing,
-}: GroupHeadingProps): ReactElement {
+export function GroupHeading({ title, minor, trailing }: GroupHeadingProps): ReactElement {
   return (
     <View className="flex-row items-center gap-2">
       <Label
@@ -28,4 +24,4 @@ export const GroupHeading = memo(function GroupHeading({
       {trailing}
     </View>
   );
-});
+}

@@ -1,4 +1,4 @@
-import { memo, type ReactElement } from "react";
+import type { ReactElement } from "react";
 import { View } from "react-native";
 import type { ColourName } from "@/constants/palette";
 import { Glyph, type Icon } from "./Glyph";
@@ -11,7 +11,7 @@ interface TagProps {
 }
 
 /** A status. Square-cornered, since pills mean tappable. Put it in a row, or it stretches. */
-export const Tag = memo(function Tag({ label, colour = "brand", icon }: TagProps): ReactElement {
+export function Tag({ label, colour = "brand", icon }: TagProps): ReactElement {
   return (
     <View
       className={`max-w-full flex-row items-center gap-1 rounded-tag border px-1.5 py-0.5 bg-${colour}/10 border-${colour}/25`}
@@ -22,4 +22,4 @@ export const Tag = memo(function Tag({ label, colour = "brand", icon }: TagProps
       </Label>
     </View>
   );
-});
+}

@@ -1,5 +1,5 @@
 import { vars } from "nativewind";
-import { useMemo, type ReactElement, type ReactNode } from "react";
+import type { ReactElement, ReactNode } from "react";
 import { View } from "react-native";
 import { usePalette } from "@/lib/hooks/usePalette";
 import { channelsOf } from "@/lib/theme/contrast";
@@ -7,14 +7,10 @@ import { channelsOf } from "@/lib/theme/contrast";
 /** Hands the palette to the classes below it. A `Modal` is outside the root's scope and needs its own. */
 export function ThemeScope({ children }: { children: ReactNode }): ReactElement {
   const palette = usePalette();
-  const variables = useMemo(
-    () =>
-      vars(
-        Object.fromEntries(
-          Object.entries(palette).map(([token, hex]) => [`--${token}`, channelsOf(hex).join(" ")]),
-        ),
-      ),
-    [palette],
+  const variables = vars(
+    Object.fromEntries(
+      Object.entries(palette).map(([token, hex]) => [`--${token}`, channelsOf(hex).join(" ")]),
+    ),
   );
   return (
     <View className="flex-1" style={variables}>

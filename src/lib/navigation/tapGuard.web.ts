@@ -18,7 +18,7 @@ export function guardSecondTap(): void {
   }
   document.body.append(disc);
   // Unlike a timer, an animation starts with the frame that shows the change.
-  disc.animate(null, withinMs).onfinish = () => disc.remove();
+  disc.animate(null, { delay: withinMs }).onfinish = () => disc.remove();
 }
 
 export const TAP_GUARD: ViewProps = {
