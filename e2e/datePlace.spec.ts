@@ -1,12 +1,13 @@
 import { AxeBuilder } from "@axe-core/playwright";
 import type { Page } from "@playwright/test";
 import { expect, openApp, test, type Start } from "./support/app";
-import { untilSlidIn } from "./support/finger";
+import { untilAtRest } from "./support/finger";
 
 async function openSheet(page: Page, start: Start = {}) {
   await openApp(page, { edition: "paid", ...start });
   await page.getByTestId("open-date-place").tap();
-  await untilSlidIn(page.getByTestId("date-place"));
+  await expect(page.getByTestId("date-place")).toBeVisible();
+  await untilAtRest(page);
 }
 
 async function typeDate(page: Page, date: string) {
@@ -30,7 +31,6 @@ const day = (page: Page, date: string) => page.getByTestId(`day-${date}`);
 const upgradeSheet = (page: Page) => page.getByRole("dialog", { name: "Upgrade to the paid edition" });
 
 async function dismissUpgrade(page: Page) {
-  await untilSlidIn(upgradeSheet(page));
   await upgradeSheet(page).getByRole("button", { name: "Close" }).tap();
   await expect(upgradeSheet(page)).toBeHidden();
 }
@@ -57,9 +57,9 @@ test("check 10: offline, the search says so, and the built-in list and a typed l
 }) => {
   const methods = new Set<string>();
   page.on("request", (request) => methods.add(request.method()));
-  const chunk = page.waitForEvent("requestfinished", (request) => request.url().includes("cityQueries"));
+  const townList = page.waitForEvent("requestfinished", (request) => request.url().includes("/towns."));
   await openApp(page, { edition: "paid" });
-  await chunk;
+  await townList;
   await context.setOffline(true);
   await page.getByTestId("open-date-place").tap();
   await page.getByTestId("place-search").fill("München");
@@ -69,7 +69,7 @@ test("check 10: offline, the search says so, and the built-in list and a typed l
 
   await page.getByTestId("longitude").fill("13,4");
   await save(page);
-  await expect(page.getByTestId("place")).toHaveText("13.4° E");
+  await expect(page.getByTestId("place")).toContainText("13.4° E");
   // netinfo's ping would be a HEAD request.
   expect([...methods]).toEqual(["GET"]);
 });
@@ -161,13 +161,24 @@ test("Daily names a chosen town, and one tap returns to the device's zone", asyn
 test.describe("with location allowed", () => {
   test.use({ permissions: ["geolocation"], geolocation: { latitude: 38.7223, longitude: -9.1393 } });
 
-  test("the fix gives the longitude, and the nearest town the zone", async ({ page }) => {
+  test("with no town near on the device's clock, the zone is asked for", async ({ page }) => {
     await openSheet(page);
     await page.getByTestId("use-location").tap();
     await expect(page.getByTestId("longitude")).toHaveValue("-9.14");
+    await expect(page.getByTestId("zone-question")).toBeInViewport({ ratio: 0.99 });
+    await page.getByTestId("keep-zone").tap();
     await save(page);
     await expect(page.getByTestId("place")).toHaveText("Lisbon · Europe/Lisbon · 9.14° W");
   });
+});
+
+test("a skipped or repeated time is explained above the Save bar", async ({ page }) => {
+  await openSheet(page);
+  await page.getByTestId("time").fill("2:30");
+  await day(page, "2027-03-28").tap();
+  await expect(page.getByTestId("ambiguity")).toBeInViewport({ ratio: 0.99 });
+  await typeDate(page, "2027-10-31");
+  await expect(page.getByLabel("Second, UTC+01:00")).toBeInViewport({ ratio: 0.99 });
 });
 
 test("a double hour sets the time, and closing discards it", async ({ page }) => {

@@ -50,9 +50,9 @@ jest.mock("@/lib/device/locale", () => ({
 
 jest.mock("expo-audio", () => jest.requireActual("./stand-ins/audio"));
 
-// Jest has no import().
+// Jest has no assets.
 jest.mock("@/lib/places/loadCities", () => ({
-  loadCities: async () => jest.requireActual("@/lib/places/cityQueries"),
+  loadCities: async () => jest.requireActual("./townList").readTownList(),
 }));
 
 jest.mock("expo-crypto", () => ({ randomUUID: () => jest.requireActual("node:crypto").randomUUID() }));

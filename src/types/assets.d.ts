@@ -7,3 +7,8 @@ declare module "*.wav" {
   const asset: number;
   export default asset;
 }
+
+declare module "*.bin" {
+  const asset: number;
+  export default asset;
+}

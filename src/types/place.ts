@@ -16,9 +16,11 @@ export interface PlaceResult extends Coordinates {
 export interface PlaceSearch<Place = PlaceResult> {
   /** The best match first. */
   readonly search: (query: string) => Promise<Place[]>;
+  /** The same answer without waiting, or undefined while the source is not ready. */
+  readonly searchAtOnce?: (query: string) => Place[] | undefined;
 }
 
-/** A time zone, with the town or country by which it was found. */
+/** A time zone, with the name by which it was found. */
 export interface ZoneMatch {
   readonly timeZone: string;
   readonly name: string;
@@ -31,4 +33,9 @@ export interface Town extends Pick<PlaceResult, "lng" | "timezone"> {
   readonly name: string | null;
   /** Null for a town that was stored without it. */
   readonly lat: number | null;
+}
+
+export interface DeviceClock {
+  readonly deviceZone: string;
+  readonly nowMs: number;
 }

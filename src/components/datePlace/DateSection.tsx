@@ -1,10 +1,10 @@
-import { useCallback, type ReactElement } from "react";
+import type { ReactElement } from "react";
 import { View } from "react-native";
 import { DateFields } from "@/components/fields/DateFields";
 import { ExtrapolatedNotice } from "@/components/shell/ExtrapolatedNotice";
 import { LockedRow } from "@/components/paywall/LockedRow";
 import { civilDateOf, epochDayOf } from "@/lib/core/calendar/civil";
-import { dateText, type DateText } from "@/lib/core/input/date";
+import { dateText } from "@/lib/core/input/date";
 import { dateWindow, isWithin } from "@/lib/edition";
 import { useT } from "@/lib/hooks/useT";
 import { openUpgrade } from "@/lib/navigation/openUpgrade";
@@ -19,15 +19,12 @@ export function DateSection({ form, sections }: SectionProps): ReactElement {
   const format = useFormat();
   const { date, today, changeWhen } = form;
   const { firstDay, lastDay } = dateWindow(today);
+  const { lunar } = form.when.date;
 
-  const typeDate = useCallback((text: DateText) => changeWhen({ date: text }), [changeWhen]);
-  const pickDay = useCallback(
-    (epochDay: number) => {
-      if (isWithin(dateWindow(today), epochDay)) changeWhen({ date: dateText(civilDateOf(epochDay)) });
-      else openUpgrade("anyDate");
-    },
-    [today, changeWhen],
-  );
+  function pickDay(epochDay: number): void {
+    if (isWithin(dateWindow(today), epochDay)) changeWhen({ date: dateText(civilDateOf(epochDay), lunar) });
+    else openUpgrade("anyDate");
+  }
 
   return (
     <View ref={sections.mark("date")} className="gap-3">
@@ -36,7 +33,7 @@ export function DateSection({ form, sections }: SectionProps): ReactElement {
         range={ANY_DATE}
         submitted={form.submitted}
         onFocus={sections.enter.date}
-        onChange={typeDate}
+        onChange={(text) => changeWhen({ date: text })}
       />
       {form.isDateLocked && (
         <LockedRow
@@ -49,6 +46,8 @@ export function DateSection({ form, sections }: SectionProps): ReactElement {
         />
       )}
       <DayPicker
+        // Now brings back today's month, also when today is chosen already.
+        key={form.nowCount}
         selectedDay={date === undefined ? undefined : epochDayOf(date)}
         today={today}
         timeZone={form.basis.timeZone}

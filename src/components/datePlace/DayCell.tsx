@@ -1,4 +1,4 @@
-import { createContext, memo, useContext, type ReactElement } from "react";
+import { createContext, useContext, type ReactElement } from "react";
 import { Pressable, View } from "react-native";
 import type { DayProps } from "react-native-calendars/src/calendar/day";
 import type { MarkingProps } from "react-native-calendars/src/calendar/day/marking";
@@ -10,6 +10,7 @@ import { dayPillar, pillarHanzi } from "@/lib/core/calendar/sexagenary";
 export interface DayMarking extends MarkingProps {
   epochDay: number;
   locked: boolean;
+  lunarDay?: string;
 }
 
 export interface DaySelection {
@@ -27,25 +28,29 @@ interface DayFaceProps extends Omit<DaySelection, "selectedDay"> {
   selected: boolean;
 }
 
-const DayFace = memo(function DayFace({
-  marking,
-  selected,
-  selectedWord,
-  onPick,
-}: DayFaceProps): ReactElement {
-  const { epochDay, locked, today, marked, accessibilityLabel } = marking;
+function DayFace({ marking, selected, selectedWord, onPick }: DayFaceProps): ReactElement {
+  const { epochDay, locked, lunarDay, today, marked, accessibilityLabel } = marking;
   const ground = selected ? "bg-brand" : locked ? "bg-divider/40" : "";
   return (
     <Pressable
       role="button"
       aria-label={selected ? `${accessibilityLabel}, ${selectedWord}` : accessibilityLabel}
       testID={`day-${civilDateOf(epochDay)}`}
-      className={`min-h-11.5 grow items-center justify-center self-stretch rounded-small border active:opacity-70 ${today ? "border-brand" : "border-panel"} ${ground}`}
+      className={`min-h-11.5 grow items-center justify-center self-stretch rounded-small border py-0.5 active:opacity-70 ${today ? "border-brand" : "border-panel"} ${ground}`}
       onPress={() => onPick(epochDay)}
     >
       <Label variant={locked ? "body" : "strong"} colour={selected ? "onBrand" : locked ? "inkSoft" : "ink"}>
         {datePartsOf(epochDay).day}
       </Label>
+      {lunarDay !== undefined && (
+        <Label
+          variant="caption"
+          colour={selected ? "onBrand" : locked ? "inkSoft" : "note"}
+          maxFontSizeMultiplier={1.15}
+        >
+          {lunarDay}
+        </Label>
+      )}
       {!locked && (
         <Label hanzi variant="caption" colour={selected ? "onBrand" : "inkSoft"} maxFontSizeMultiplier={1.4}>
           {pillarHanzi(dayPillar(epochDay))}
@@ -58,7 +63,7 @@ const DayFace = memo(function DayFace({
       )}
     </Pressable>
   );
-});
+}
 
 /** A day of the calendar with its pillar. A dot marks a solar term, and an outline today. */
 export function DayCell(props: DayProps): ReactElement {

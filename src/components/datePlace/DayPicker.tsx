@@ -2,7 +2,7 @@ import ChevronDown from "lucide-react-native/icons/chevron-down";
 import ChevronLeft from "lucide-react-native/icons/chevron-left";
 import ChevronRight from "lucide-react-native/icons/chevron-right";
 import ChevronUp from "lucide-react-native/icons/chevron-up";
-import { memo, useDeferredValue, useState, type ReactElement } from "react";
+import { useState, type ReactElement } from "react";
 import { View } from "react-native";
 import { Button } from "@/components/ui/Button";
 import { useFormat } from "@/lib/hooks/useFormat";
@@ -21,19 +21,12 @@ interface DayPickerProps {
 }
 
 /** The calendar. Its title opens the month and year jump, and it turns to a day that was typed. */
-export const DayPicker = memo(function DayPicker({
-  selectedDay,
-  today,
-  timeZone,
-  onPick,
-}: DayPickerProps): ReactElement {
+export function DayPicker({ selectedDay, today, timeZone, onPick }: DayPickerProps): ReactElement {
   const t = useT();
   const format = useFormat();
   const [month, setMonth] = useState(monthOf(selectedDay ?? today));
   const [isJumping, setJumping] = useState(false);
   const [followedDay, setFollowedDay] = useState(selectedDay);
-  // The title answers a tap at once, and quick taps skip the months between.
-  const drawnMonth = useDeferredValue(month);
 
   function show(chosen: number): void {
     setMonth(chosen);
@@ -81,9 +74,9 @@ export const DayPicker = memo(function DayPicker({
         <MonthJump month={month} onStep={setMonth} onPick={show} />
       ) : (
         <DaySelectionContext value={{ selectedDay, selectedWord: t("datePlace.selected"), onPick }}>
-          <MonthGrid month={drawnMonth} today={today} timeZone={timeZone} />
+          <MonthGrid month={month} today={today} timeZone={timeZone} />
         </DaySelectionContext>
       )}
     </View>
   );
-});
+}

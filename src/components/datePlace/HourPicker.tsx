@@ -1,10 +1,11 @@
-import { memo, useMemo, type ReactElement } from "react";
+import type { ReactElement } from "react";
 import { View } from "react-native";
 import { Label } from "@/components/ui/Label";
 import { BRANCHES } from "@/constants/tradition";
 import { clockTimeOf } from "@/lib/core/calendar/civil";
 import { hourChoices } from "@/lib/core/calendar/dayChoices";
 import { momentAt } from "@/lib/core/calendar/moment";
+import { useFormat } from "@/lib/hooks/useFormat";
 import { useT } from "@/lib/hooks/useT";
 import type { TimeBasis } from "@/types/calendar";
 import { whenTextAt, type WhenText } from "./draft";
@@ -19,53 +20,57 @@ interface HourTileProps extends PickedTime {
   onPick: (time: PickedTime) => void;
 }
 
-const HourTile = memo(function HourTile({
-  branch,
-  times,
-  selected,
-  onPick,
-  ...picked
-}: HourTileProps): ReactElement {
+function HourTile({ branch, times, selected, onPick, time, secondOccurrence }: HourTileProps): ReactElement {
+  const sound = useFormat().branchSound(branch);
   const { hanzi, pinyin } = BRANCHES[branch];
   const colour = selected ? "onBrand" : "ink";
   return (
     <GridChoice
       testID={`hour-${pinyin}`}
-      spoken={`${pinyin}, ${times}`}
+      spoken={`${sound || hanzi}, ${times}`}
       selected={selected}
-      onPress={() => onPick(picked)}
+      onPress={() => onPick({ time, secondOccurrence })}
     >
       <Label variant="strong" colour={colour}>
         <Label hanzi colour={colour}>
           {hanzi}
         </Label>
-        {` ${pinyin}`}
+        {sound && ` ${sound}`}
       </Label>
       <Label variant="caption" colour={selected ? "onBrand" : "inkSoft"} className="text-center">
         {times}
       </Label>
     </GridChoice>
   );
-});
+}
 
-interface HourPickerProps {
+/** The basis comes as plain values, so that the hours are worked out again only when one of them changes. */
+interface HourPickerProps extends TimeBasis {
   epochDay: number;
-  basis: TimeBasis;
   selectedBranch?: number;
   onPick: (time: PickedTime) => void;
 }
 
-/** The day's double hours with their times by the clock, also in solar mode. */
-export function HourPicker({ epochDay, basis, selectedBranch, onPick }: HourPickerProps): ReactElement {
-  const t = useT();
-  const tiles = useMemo(() => {
-    const byClock = (instantMs: number): string => clockTimeOf(momentAt(instantMs, basis).clock.msOfDay);
-    return hourChoices(epochDay, basis).map(({ branch, startMs, endMs, middleMs }) => {
-      const { time, secondOccurrence } = whenTextAt(middleMs, basis.timeZone);
-      return { branch, time, secondOccurrence, times: `${byClock(startMs)}–${byClock(endMs)}` };
-    });
-  }, [epochDay, basis]);
+function tilesOf(epochDay: number, basis: TimeBasis): Omit<HourTileProps, "selected" | "onPick">[] {
+  const byClock = (instantMs: number): string => clockTimeOf(momentAt(instantMs, basis).clock.msOfDay);
+  return hourChoices(epochDay, basis).map(({ branch, startMs, endMs, middleMs }) => {
+    const { time, secondOccurrence } = whenTextAt(middleMs, basis.timeZone);
+    return { branch, time, secondOccurrence, times: `${byClock(startMs)}–${byClock(endMs)}` };
+  });
+}
 
+/** The day's double hours with their times by the clock, also in solar mode. */
+export function HourPicker({
+  epochDay,
+  timeZone,
+  mode,
+  longitude,
+  standardTime,
+  selectedBranch,
+  onPick,
+}: HourPickerProps): ReactElement {
+  const t = useT();
+  const tiles = tilesOf(epochDay, { timeZone, mode, longitude, standardTime });
   return (
     <View role="radiogroup" aria-label={t("datePlace.doubleHour")} className="-mx-0.5 flex-row flex-wrap">
       {tiles.map((tile) => (

@@ -1,5 +1,5 @@
 import LocateFixed from "lucide-react-native/icons/locate-fixed";
-import { memo, type ReactElement } from "react";
+import type { ReactElement } from "react";
 import { ActivityIndicator } from "react-native";
 import { LockedRow } from "@/components/paywall/LockedRow";
 import { Button } from "@/components/ui/Button";
@@ -18,7 +18,7 @@ interface LocateButtonProps {
 }
 
 /** "Use my location", with the note that follows a refusal or a timeout. */
-export const LocateButton = memo(function LocateButton({ status, onPress }: LocateButtonProps): ReactElement {
+export function LocateButton({ status, onPress }: LocateButtonProps): ReactElement {
   const t = useT();
   const { brand } = usePalette();
   const title = t("datePlace.locate.action");
@@ -47,4 +47,4 @@ export const LocateButton = memo(function LocateButton({ status, onPress }: Loca
       )}
     </>
   );
-});
+}

@@ -1,16 +1,19 @@
-import { memo, type ReactElement } from "react";
+import type { ReactElement } from "react";
 import { View } from "react-native";
 import Calendar from "react-native-calendars/src/calendar";
 import { Footnote } from "@/components/ui/Footnote";
 import { Label } from "@/components/ui/Label";
+import { HAN_LANGUAGES } from "@/constants/choices";
 import { cyclic, mod, range } from "@/lib/core/arithmetic";
 import { civilDateOf, clockTimeOf, epochDayOf } from "@/lib/core/calendar/civil";
 import { termsBetween } from "@/lib/core/calendar/dayChoices";
+import { lunarDateOf } from "@/lib/core/calendar/lunar";
 import { dayPillar } from "@/lib/core/calendar/sexagenary";
 import { deviceWeekStart } from "@/lib/device/weekStart";
 import { dateWindow, isWithin } from "@/lib/edition";
 import { useFormat } from "@/lib/hooks/useFormat";
 import { useT } from "@/lib/hooks/useT";
+import { useSetting } from "@/lib/stores/settings.store";
 import { DayCell, type DayMarking } from "./DayCell";
 import { daysOf } from "./months";
 
@@ -48,9 +51,10 @@ function Weekdays({ firstDay }: { firstDay: number }): ReactElement {
 }
 
 /** One month's days, and under them its solar terms. It needs a `DaySelectionContext`. */
-export const MonthGrid = memo(function MonthGrid({ month, today, timeZone }: MonthGridProps): ReactElement {
+export function MonthGrid({ month, today, timeZone }: MonthGridProps): ReactElement {
   const t = useT();
   const format = useFormat();
+  const showsLunarDays = HAN_LANGUAGES.includes(useSetting("language"));
   const { firstDay, lastDay } = daysOf(month);
   const terms = termsBetween(firstDay, lastDay, timeZone);
 
@@ -58,8 +62,10 @@ export const MonthGrid = memo(function MonthGrid({ month, today, timeZone }: Mon
     const locked = !isWithin(dateWindow(today), epochDay);
     const term = terms.find(({ moment }) => moment.clock.epochDay === epochDay)?.term;
     const date = format.date(epochDay, "long");
+    const lunar = showsLunarDays ? lunarDateOf(civilDateOf(epochDay)) : null;
     const spoken = [
       locked ? t("common.lockedItem", { name: date }) : `${date}, ${format.pillar(dayPillar(epochDay))}`,
+      lunar && `${t("fields.date.lunar")} ${format.lunarDate(lunar)}`,
       term !== undefined && format.solarTerm(term),
       epochDay === today && t("datePlace.today"),
     ];
@@ -67,6 +73,7 @@ export const MonthGrid = memo(function MonthGrid({ month, today, timeZone }: Mon
     return {
       epochDay,
       locked,
+      lunarDay: lunar ? format.lunarDay(lunar) : undefined,
       today: epochDay === today,
       marked: term !== undefined,
       accessibilityLabel,
@@ -101,7 +108,10 @@ export const MonthGrid = memo(function MonthGrid({ month, today, timeZone }: Mon
             </Footnote>
           </View>
         ))}
+        {showsLunarDays && lunarDateOf(civilDateOf(firstDay)) && (
+          <Footnote colour="note">{t("datePlace.lunarDays")}</Footnote>
+        )}
       </View>
     </View>
   );
-});
+}

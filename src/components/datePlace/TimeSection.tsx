@@ -1,5 +1,5 @@
 import Clock from "lucide-react-native/icons/clock";
-import { useDeferredValue, type ReactElement } from "react";
+import type { ReactElement } from "react";
 import { View } from "react-native";
 import { AmbiguityNotice } from "@/components/fields/AmbiguityNotice";
 import { TimeField } from "@/components/fields/TimeField";
@@ -7,7 +7,9 @@ import { Button } from "@/components/ui/Button";
 import { Notice } from "@/components/ui/Notice";
 import { epochDayOf } from "@/lib/core/calendar/civil";
 import { dayPillar, doubleHourOf, epochDayOfHour, hourPillar } from "@/lib/core/calendar/sexagenary";
+import { townOf } from "@/lib/core/input/place";
 import { useFormat } from "@/lib/hooks/useFormat";
+import { useSchool } from "@/lib/hooks/useSchool";
 import { useT } from "@/lib/hooks/useT";
 import type { Moment } from "@/types/calendar";
 import { HourPicker } from "./HourPicker";
@@ -17,10 +19,12 @@ import type { SectionProps } from "./useSections";
 function DayTurnNotice({ moment }: { moment: Moment }): ReactElement | null {
   const t = useT();
   const format = useFormat();
-  const epochDay = epochDayOfHour(doubleHourOf(moment.effective));
+  const { daySchool } = useSchool();
+  const { effective } = moment;
+  const epochDay = daySchool === "midnight" ? effective.epochDay : epochDayOfHour(doubleHourOf(effective));
   if (epochDay === moment.clock.epochDay) return null;
   const day = { date: format.date(epochDay, "dayMonth"), pillar: format.pillar(dayPillar(epochDay)) };
-  return <Notice text={t("datePlace.dayTurn", day)} />;
+  return <Notice text={t(daySchool === "midnight" ? "datePlace.midnightTurn" : "datePlace.dayTurn", day)} />;
 }
 
 /** The time by the clock, typed or as a double hour. */
@@ -28,13 +32,10 @@ export function TimeSection({ form, sections }: SectionProps): ReactElement {
   const t = useT();
   const format = useFormat();
   const { when, date, time, basis, moment, changeWhen } = form;
-  // The twelve tiles follow a moment later, so that they do not hold up a tap or a keystroke.
-  const hoursDay = useDeferredValue(date === undefined ? form.today : epochDayOf(date));
-  const hoursBasis = useDeferredValue(basis);
   return (
     <View ref={sections.mark("time")} className="gap-3">
       <TimeField
-        label={t("datePlace.clockTime", { zone: form.place.placeName ?? format.zone(basis.timeZone) })}
+        label={t("datePlace.clockTime", { zone: townOf(form.place)?.name ?? format.zone(basis.timeZone) })}
         text={when.time}
         submitted={form.submitted}
         onFocus={sections.enter.time}
@@ -45,13 +46,13 @@ export function TimeSection({ form, sections }: SectionProps): ReactElement {
             variant="outline"
             icon={Clock}
             label={t("common.now")}
-            disabled={form.followsNow}
             onPress={form.followNow}
           />
         }
       />
       {date !== undefined && time !== undefined && (
         <AmbiguityNotice
+          frame={sections.inView.ambiguity}
           date={date}
           time={time}
           timeZone={basis.timeZone}
@@ -59,12 +60,14 @@ export function TimeSection({ form, sections }: SectionProps): ReactElement {
           onChange={(secondOccurrence) => changeWhen({ secondOccurrence })}
         />
       )}
-      <HourPicker
-        epochDay={hoursDay}
-        basis={hoursBasis}
-        selectedBranch={moment ? hourPillar(doubleHourOf(moment.effective)).branch : undefined}
-        onPick={changeWhen}
-      />
+      {date !== undefined && !form.isDateLocked && (
+        <HourPicker
+          {...basis}
+          epochDay={epochDayOf(date)}
+          selectedBranch={moment ? hourPillar(doubleHourOf(moment.effective)).branch : undefined}
+          onPick={changeWhen}
+        />
+      )}
       {moment && <DayTurnNotice moment={moment} />}
     </View>
   );

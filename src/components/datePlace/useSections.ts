@@ -2,14 +2,20 @@ import type { BottomSheetScrollViewMethods } from "@gorhom/bottom-sheet";
 import { useState } from "react";
 import type { LayoutChangeEvent, View } from "react-native";
 import type { SheetProps } from "@/components/ui/Sheet";
-import type { DatePlaceForm, FormField } from "./useDatePlaceForm";
+import { GUTTER } from "@/constants/scales";
+import type { DatePlaceForm } from "./useDatePlaceForm";
 
-type Section = FormField | "search";
+export type Section = "date" | "time" | "search" | "longitude";
+type Question = "ambiguity" | "zone";
+type Marked = Section | Question | "content" | "saveBar";
+type ViewRef = (view: View | null) => void;
 
 export interface Sections {
   readonly scroller: SheetProps["scroller"];
-  /** The `ref` of a section's view, or of the view around them all. */
-  readonly mark: (name: Section | "content") => (view: View | null) => void;
+  /** The `ref` of a section's view, of the view around them all, or of the Save bar. */
+  readonly mark: (name: Marked) => ViewRef;
+  /** For the view of a question, which then scrolls out from behind the Save bar when it appears. */
+  readonly inView: Readonly<Record<Question, { ref: ViewRef; onLayout: () => void }>>;
   /** Scrolls a section to the top. */
   readonly reveal: (name: Section) => void;
   /** Reveals a section on the first call only: the sheet also reports as opened when the keyboard goes. */
@@ -23,10 +29,14 @@ export interface SectionProps {
   sections: Sections;
 }
 
+/** Less room than this is lost when the Save bar gains a line. */
+const MIN_KEYBOARD_HEIGHT = 100;
+
 function createSections(): Sections {
-  const views: Partial<Record<Section | "content", View | null>> = {};
+  const views: Partial<Record<Marked, View | null>> = {};
   let scrollView: BottomSheetScrollViewMethods | null = null;
   let height = 0;
+  let fullHeight = 0;
   let typingIn: Section | undefined;
   let hasStarted = false;
 
@@ -35,8 +45,22 @@ function createSections(): Sections {
     views[name]?.measureLayout(views.content, (_, y) => scrollView?.scrollTo({ y, animated: false }));
   }
 
+  const mark: Sections["mark"] = (name) => (view) => void (views[name] = view);
+
+  function uncover(name: Question): void {
+    const { [name]: view, content, saveBar } = views;
+    saveBar?.measureInWindow((_, barTop) =>
+      view?.measureInWindow((_left, top, _width, viewHeight) => {
+        if (!content || top + viewHeight <= barTop - GUTTER) return;
+        const roomAbove = Math.max(0, height - viewHeight - 2 * GUTTER);
+        view.measureLayout(content, (_x, y) => scrollView?.scrollTo({ y: y - roomAbove, animated: false }));
+      }),
+    );
+  }
+
   function onLayout({ nativeEvent: { layout } }: LayoutChangeEvent): void {
-    if (typingIn && layout.height < height) reveal(typingIn);
+    fullHeight = Math.max(fullHeight, layout.height);
+    if (typingIn && layout.height < Math.min(height, fullHeight - MIN_KEYBOARD_HEIGHT)) reveal(typingIn);
     height = layout.height;
   }
 
@@ -48,7 +72,11 @@ function createSections(): Sections {
 
   return {
     scroller: { ref: (view) => void (scrollView = view), onLayout },
-    mark: (name) => (view) => void (views[name] = view),
+    mark,
+    inView: {
+      ambiguity: { ref: mark("ambiguity"), onLayout: () => uncover("ambiguity") },
+      zone: { ref: mark("zone"), onLayout: () => uncover("zone") },
+    },
     reveal,
     startAt(name) {
       if (!hasStarted) reveal(name);

@@ -1,4 +1,5 @@
-import type { ReactElement } from "react";
+import type { ComponentProps, ReactElement } from "react";
+import { View } from "react-native";
 import { Chip } from "@/components/ui/Chip";
 import { ChipGroup } from "@/components/ui/ChipGroup";
 import { Notice } from "@/components/ui/Notice";
@@ -15,12 +16,15 @@ interface AmbiguityNoticeProps {
   timeZone: string;
   secondOccurrence: boolean;
   onChange: (secondOccurrence: boolean) => void;
+  /** For the view around the notice, which exists only while there is one. */
+  frame?: ComponentProps<typeof View>;
 }
 
 /** Explains a time that the clocks skipped, or offers both readings of one they repeated. Otherwise empty. */
 export function AmbiguityNotice({
   secondOccurrence,
   onChange,
+  frame,
   ...wallClock
 }: AmbiguityNoticeProps): ReactElement | null {
   const t = useT();
@@ -31,24 +35,28 @@ export function AmbiguityNotice({
   const { time } = wallClock;
   if (ambiguity === null) return null;
 
-  if (ambiguity === "skipped") {
-    return <Notice testID="ambiguity" colour="caution" text={skippedWording(t, format, wallClock, clock)} />;
-  }
-
+  const isSkipped = ambiguity === "skipped";
+  const text = isSkipped
+    ? skippedWording(t, format, wallClock, clock)
+    : t("fields.ambiguity.repeated", { time });
   return (
-    <Notice testID="ambiguity" colour="caution" text={t("fields.ambiguity.repeated", { time })}>
-      <ChipGroup label={time}>
-        {[false, true].map((second) => (
-          <Chip
-            key={String(second)}
-            label={t(second ? "fields.ambiguity.second" : "fields.ambiguity.first", {
-              offset: offsetName(occurrence(second).offsetMs),
-            })}
-            selected={second === secondOccurrence}
-            onPress={() => onChange(second)}
-          />
-        ))}
-      </ChipGroup>
-    </Notice>
+    <View {...frame}>
+      <Notice testID="ambiguity" colour="caution" text={text}>
+        {!isSkipped && (
+          <ChipGroup label={time}>
+            {[false, true].map((second) => (
+              <Chip
+                key={String(second)}
+                label={t(second ? "fields.ambiguity.second" : "fields.ambiguity.first", {
+                  offset: offsetName(occurrence(second).offsetMs),
+                })}
+                selected={second === secondOccurrence}
+                onPress={() => onChange(second)}
+              />
+            ))}
+          </ChipGroup>
+        )}
+      </Notice>
+    </View>
   );
 }

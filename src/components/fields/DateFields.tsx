@@ -1,9 +1,9 @@
 import type { ReactElement } from "react";
 import { View } from "react-native";
 import { Chip } from "@/components/ui/Chip";
-import { ChipGroup } from "@/components/ui/ChipGroup";
 import { Label } from "@/components/ui/Label";
 import { LabelledInput } from "@/components/ui/LabelledInput";
+import { Segments } from "@/components/ui/Segments";
 import { HAN_LANGUAGES } from "@/constants/choices";
 import { epochDayOf } from "@/lib/core/calendar/civil";
 import { leapMonthOf } from "@/lib/core/calendar/lunar";
@@ -31,6 +31,8 @@ interface DateFieldsProps {
   onFocus?: () => void;
 }
 
+const CALENDARS = ["civil", "lunar"] as const;
+
 /** A civil or Chinese lunar date, in the language's order. `parseDate` gives the form the civil date. */
 export function DateFields({ text, onChange, range, submitted, onFocus }: DateFieldsProps): ReactElement {
   const t = useT();
@@ -44,18 +46,17 @@ export function DateFields({ text, onChange, range, submitted, onFocus }: DateFi
 
   return (
     <View className="gap-1">
-      <ChipGroup label={t("fields.date.calendar")}>
-        {(["civil", "lunar"] as const).map((calendar) => (
-          <Chip
-            key={calendar}
-            testID={`date-${calendar}`}
-            label={t(`fields.date.${calendar}`)}
-            selected={isLunar === (calendar === "lunar")}
-            onPress={() => onChange(inCalendar(text, calendar === "lunar"))}
-          />
-        ))}
-      </ChipGroup>
-      <View className="flex-row gap-2">
+      <Segments
+        label={t("fields.date.calendar")}
+        options={CALENDARS.map((value) => ({
+          value,
+          label: t(`fields.date.${value}`),
+          testID: `date-${value}`,
+        }))}
+        selected={isLunar ? "lunar" : "civil"}
+        onSelect={(calendar) => onChange(inCalendar(text, calendar === "lunar"))}
+      />
+      <View className="mt-1.5 flex-row gap-2">
         {(t("fields.date.order").split("|") as DatePart[]).map((part) => (
           <LabelledInput
             key={part}

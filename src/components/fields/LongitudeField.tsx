@@ -1,5 +1,5 @@
 import ArrowLeftRight from "lucide-react-native/icons/arrow-left-right";
-import { memo, type ReactElement } from "react";
+import type { ReactElement } from "react";
 import { Button } from "@/components/ui/Button";
 import { LabelledInput } from "@/components/ui/LabelledInput";
 import { longitudeText, parseLongitude } from "@/lib/core/input/longitude";
@@ -17,7 +17,7 @@ interface LongitudeFieldProps {
 }
 
 /** May stay empty. The form reads it with `parseLongitude`, and starts it with `longitudeText`. */
-export const LongitudeField = memo(function LongitudeField({
+export function LongitudeField({
   text,
   onChange,
   submitted,
@@ -53,4 +53,4 @@ export const LongitudeField = memo(function LongitudeField({
       }
     />
   );
-});
+}

@@ -1,4 +1,4 @@
-import { useEffect, useMemo, useState, type ReactElement } from "react";
+import { useEffect, useState, type ReactElement } from "react";
 import { ActivityIndicator } from "react-native";
 import { Label } from "@/components/ui/Label";
 import { LabelledInput } from "@/components/ui/LabelledInput";
@@ -8,7 +8,8 @@ import { useFormat } from "@/lib/hooks/useFormat";
 import { usePalette } from "@/lib/hooks/usePalette";
 import { usePlaceQuery } from "@/lib/hooks/usePlaceQuery";
 import { useT } from "@/lib/hooks/useT";
-import { bundledZoneSearch } from "@/lib/places/placeSearch";
+import { MAX_QUERY_LENGTH } from "@/lib/places/address";
+import { bundledZoneSearch, prepareCities } from "@/lib/places/placeSearch";
 import { useSetting } from "@/lib/stores/settings.store";
 
 /** A field, and the zones that its text can mean. In both editions: a match gives a zone, never a longitude. */
@@ -17,16 +18,11 @@ export function ZoneSearch({ onPick }: { onPick: (timeZone: string) => void }): 
   const format = useFormat();
   const { brand } = usePalette();
   const language = useSetting("language");
-  const zones = useMemo(() => bundledZoneSearch(language), [language]);
   const [query, setQuery] = useState("");
   const offset = parseOffset(query);
-  const { status, places } = usePlaceQuery(zones, offset ? "" : query);
+  const { status, places } = usePlaceQuery(bundledZoneSearch(language), offset ? "" : query);
 
-  useEffect(() => {
-    // Opens the list while the keyboard slides in. A failure shows with the first real query.
-    const afterPaint = setTimeout(() => zones.search("").catch(() => undefined), 50);
-    return () => clearTimeout(afterPaint);
-  }, [zones]);
+  useEffect(() => prepareCities(), []);
 
   function explain(): string | undefined {
     if (offset?.cause) return t(`records.zone.error.${offset.cause}`);
@@ -50,7 +46,7 @@ export function ZoneSearch({ onPick }: { onPick: (timeZone: string) => void }): 
         label={t("records.zone.search")}
         hint={t("records.zone.examples")}
         value={query}
-        maxLength={80}
+        maxLength={MAX_QUERY_LENGTH}
         enterKeyHint="search"
         onChangeText={setQuery}
         trailing={

@@ -11,19 +11,20 @@ export interface PlaceAnswer<Place> {
 
 const IDLE: PlaceAnswer<never> = { status: "idle", places: [] };
 
-/** The answer to the latest query. The one before it stays up for a moment, and a late one is dropped. */
+/** The answer to this very query, in the same frame if the source can give it, and never that to another. */
 export function usePlaceQuery<Place>(source: PlaceSearch<Place>, query: string): PlaceAnswer<Place> {
-  const [answer, setAnswer] = useState<PlaceAnswer<Place>>(IDLE);
+  const [awaited, setAwaited] = useState<PlaceAnswer<Place> & { readonly query: string }>();
   const isBlank = query.trim() === "";
-  if (isBlank && answer !== IDLE) setAnswer(IDLE);
+  const atOnce = isBlank ? undefined : source.searchAtOnce?.(query);
+  const mustWait = !isBlank && atOnce === undefined;
 
   useEffect(() => {
-    if (isBlank) return;
+    if (!mustWait) return;
     let isLatest = true;
-    const slow = setTimeout(() => setAnswer({ status: "slow", places: [] }), SLOW_MS);
+    const slow = setTimeout(() => setAwaited({ query, status: "slow", places: [] }), SLOW_MS);
     function settle(settled: PlaceAnswer<Place>): void {
       clearTimeout(slow);
-      if (isLatest) setAnswer(settled);
+      if (isLatest) setAwaited({ query, ...settled });
     }
     source.search(query).then(
       (places) => settle({ status: "found", places }),
@@ -33,7 +34,8 @@ export function usePlaceQuery<Place>(source: PlaceSearch<Place>, query: string):
       isLatest = false;
       clearTimeout(slow);
     };
-  }, [source, query, isBlank]);
+  }, [source, query, mustWait]);
 
-  return answer;
+  if (atOnce) return { status: "found", places: atOnce };
+  return awaited?.query === query ? awaited : IDLE;
 }

@@ -1,40 +1,48 @@
 /**
- * The layout of cities.json, shared with the script that writes it. The list is a few long strings with
- * one line or row per place, largest first, so that it is searched as it is, without being parsed.
+ * The layout of towns.bin, shared with the script that writes it: each column's length, then the columns.
+ * They are read where they lie, so opening the list parses nothing.
  */
-export interface CityData {
-  /** [time zone, country code, region code, region name]; the last two may be empty. */
-  readonly areas: readonly (readonly string[])[];
-  /** Rows of `COLUMNS`, in base 36. */
-  readonly figures: string;
-  /** Empty where the name is just its first key with capitals. */
-  readonly names: string;
-  /** Folded names in ASCII, which Hermes stores in one byte a letter: "^munich|munchen|". */
-  readonly latin: string;
-  /** Names in Cyrillic, kana and Han, as they are written: "|Мюнхен|ミュンヘン|". */
-  readonly others: string;
-}
 
-/** Stands before a place's own name. */
-export const LEAD = "^";
-/** Stands before every other name, and after the last. */
-export const BAR = "|";
+/** Widest first, which keeps each column aligned. The 32-bit columns point to lines of `text`. */
+export const COLUMNS = {
+  name: Uint32Array,
+  japaneseName: Uint32Array,
+  chineseName: Uint32Array,
+  zoneOfArea: Uint32Array,
+  /** These two lines hold a name for each of `LANGUAGES`, between bars. */
+  countryOfArea: Uint32Array,
+  regionOfArea: Uint32Array,
+  townNames: Uint32Array,
+  areaNames: Uint32Array,
+  zoneNames: Uint32Array,
+  /** In hundredths of a degree. Towns run from the largest to the smallest. */
+  lat: Int16Array,
+  lng: Int16Array,
+  /** The population's natural logarithm, times `SIZE_SCALE`. */
+  size: Uint16Array,
+  /** The towns of an area share their zone, country, region and, in China and Italy, prefecture. */
+  area: Uint16Array,
+  townTargets: Uint16Array,
+  areaTargets: Uint16Array,
+  zoneTargets: Uint16Array,
+  townKinds: Uint8Array,
+  areaKinds: Uint8Array,
+  zoneKinds: Uint8Array,
+  /** Lines of UTF-8. */
+  text: Uint8Array,
+} as const;
 
-/** Each column's offset and width. Angles are in hundredths of a degree from 90° S and 180° W. */
-export const COLUMNS = { lat: [0, 3], lng: [3, 3], area: [6, 2], size: [8, 2] } as const;
-export const ROW_WIDTH = 10;
-/** `size` is the population's natural logarithm times this. */
+export type Column = keyof typeof COLUMNS;
+export type CityTable = { readonly [Name in Column]: InstanceType<(typeof COLUMNS)[Name]> };
+
+/**
+ * An index is three columns, sorted by the folded name. A town's name leads to its row, an area's to each
+ * area that lies in it, and a zone's to the area of the largest town in each zone that it can mean.
+ */
+export type Index = "town" | "area" | "zone";
+
+/** A code or a reading finds a place but is never shown. A later word is the tail of a name. */
+export const NAME_KIND = { own: 0, other: 1, unshown: 2, laterWord: 3 } as const;
+
 export const SIZE_SCALE = 50;
-
-export function withCapitals(key: string): string {
-  return key.replace(/\b[a-z]/g, (letter) => letter.toUpperCase());
-}
-
-/** What `fold` does to the names in `others`, but quick, and with every letter staying in its place. */
-export function foldInPlace(text: string): string {
-  return text
-    .toLowerCase()
-    .replaceAll("й", "и")
-    .replaceAll("ё", "е")
-    .replace(/[-・·]/g, " ");
-}
+export const BAR = "|";

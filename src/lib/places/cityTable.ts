@@ -1,67 +1,51 @@
-/** Reads single places out of the bundled list, by their row. */
-import packed from "@/constants/data/cities.json";
-import { countAtMost } from "@/lib/core/arithmetic";
+/** Opens the bundled list, and reads single places out of it. */
+import { LANGUAGES } from "@/constants/choices";
 import type { PlaceResult } from "@/types/place";
 import type { Language } from "@/types/settings";
-import { BAR, COLUMNS, foldInPlace, ROW_WIDTH, withCapitals, type CityData } from "./cityFormat";
-import { countryName } from "./countries";
+import { BAR, COLUMNS, type CityTable } from "./cityFormat";
 
-/** A string with one line for each place. */
-export interface Lines {
-  readonly text: string;
-  /** Where each line starts, and then where the text ends. */
-  readonly starts: readonly number[];
+const LINE_END = 10;
+
+export function openCityTable(bytes: Uint8Array): CityTable {
+  const buffer = (bytes.byteOffset === 0 ? bytes : new Uint8Array(bytes)).buffer as ArrayBuffer;
+  const lengths = new Uint32Array(buffer, 0, Object.keys(COLUMNS).length);
+  let offset = lengths.byteLength;
+  const columns = Object.entries(COLUMNS).map(([name, Type], place) => {
+    const column = new Type(buffer, offset, lengths[place]);
+    offset += column.byteLength;
+    return [name, column];
+  });
+  if (offset !== bytes.length) throw new RangeError("This is not the town list");
+  return Object.fromEntries(columns);
 }
 
-export interface CityTable {
-  readonly data: CityData;
-  readonly names: Lines;
-  readonly latin: Lines;
-  /** Folded; `data.others` has the spelling at the same offset. */
-  readonly others: Lines;
+export function lineAt({ text }: CityTable, start: number): string {
+  let bytes = "";
+  for (let at = start; text[at] !== LINE_END; at++) bytes += String.fromCharCode(text[at]);
+  // Hermes has no TextDecoder of its own.
+  return decodeURIComponent(escape(bytes));
 }
 
-function linesOf(text: string): Lines {
-  const starts = [0];
-  for (let end = text.indexOf("\n"); end >= 0; end = text.indexOf("\n", end + 1)) starts.push(end + 1);
-  return { text, starts };
-}
-
-let table: CityTable | undefined;
-
-/** The first call finds the lines; until then the list is untouched. */
-export function cityTable(): CityTable {
-  table ??= {
-    data: packed,
-    names: linesOf(packed.names),
-    latin: linesOf(packed.latin),
-    others: linesOf(foldInPlace(packed.others)),
-  };
-  return table;
-}
-
-export function rowAt({ starts }: Lines, offset: number): number {
-  return countAtMost(starts, offset) - 1;
-}
-
-export function figureOf(data: CityData, row: number, column: keyof typeof COLUMNS): number {
-  const start = row * ROW_WIDTH + COLUMNS[column][0];
-  return parseInt(data.figures.slice(start, start + COLUMNS[column][1]), 36);
-}
-
-export const latOf = (data: CityData, row: number): number => (figureOf(data, row, "lat") - 9000) / 100;
-export const lngOf = (data: CityData, row: number): number => (figureOf(data, row, "lng") - 18000) / 100;
-
-export function placeAt(row: number, language: Language): PlaceResult {
-  const { data, names, latin } = cityTable();
-  const [timezone, country, , region] = data.areas[figureOf(data, row, "area")];
-  const key = latin.text.slice(latin.starts[row] + 1, latin.text.indexOf(BAR, latin.starts[row]));
+export function areaAt(
+  table: CityTable,
+  area: number,
+  language: Language,
+): Pick<PlaceResult, "country" | "region" | "timezone"> {
+  const inLanguage = (start: number): string => lineAt(table, start).split(BAR)[LANGUAGES.indexOf(language)];
   return {
-    name: names.text.slice(names.starts[row], names.starts[row + 1] - 1) || withCapitals(key),
-    country: countryName(country, language),
-    region: region || undefined,
-    lat: latOf(data, row),
-    lng: lngOf(data, row),
-    timezone,
+    country: inLanguage(table.countryOfArea[area]),
+    region: inLanguage(table.regionOfArea[area]) || undefined,
+    timezone: lineAt(table, table.zoneOfArea[area]),
+  };
+}
+
+export function placeAt(table: CityTable, row: number, language: Language): PlaceResult {
+  const names =
+    language === "ja" ? table.japaneseName : language === "zh-Hans" ? table.chineseName : table.name;
+  return {
+    name: lineAt(table, names[row]),
+    lat: table.lat[row] / 100,
+    lng: table.lng[row] / 100,
+    ...areaAt(table, table.area[row], language),
   };
 }

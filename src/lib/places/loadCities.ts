@@ -1,4 +1,7 @@
-/** The town list and its queries, which the web build keeps in a chunk of their own. */
-export function loadCities(): Promise<typeof import("./cityQueries")> {
-  return import("./cityQueries");
+import towns from "@assets/data/towns.bin";
+import { readAsset } from "@/lib/device/readAsset";
+
+/** The town list is an asset, which keeps its megabytes out of the bundle. */
+export function loadCities(): Promise<Uint8Array> {
+  return readAsset(towns);
 }

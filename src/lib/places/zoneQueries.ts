@@ -1,94 +1,59 @@
-/** Time zones by town, country or IANA name. Part of `cityQueries`, which gives it the town search. */
-import { LANGUAGES } from "@/constants/choices";
+/** Time zones by their own names and abbreviations, or by country, region or town. */
+import { range } from "@/lib/core/arithmetic";
 import { fold } from "@/lib/core/input/fold";
 import type { PlaceResult, ZoneMatch } from "@/types/place";
 import type { Language } from "@/types/settings";
-import { ROW_WIDTH } from "./cityFormat";
-import { cityTable, figureOf, placeAt } from "./cityTable";
-import { COUNTRY_ALIASES, countryName, ZONE_COUNTRIES } from "./countries";
+import { MAX_QUERY_LENGTH } from "./address";
+import { NAME_KIND, type CityTable } from "./cityFormat";
+import { findCities } from "./cityQueries";
+import { areaAt, lineAt, placeAt } from "./cityTable";
+import { rangeOf } from "./nameIndex";
+import { townWording } from "./townWording";
 
 const MAX_TOWNS = 6;
-/** Enough for every zone of Russia, Canada or the United States. */
-const MAX_MATCHES = 32;
+const MAX_BEGUN = 6;
 /** As in "Beijing time" or "北京时间". */
-const WORD_FOR_TIME = /(?: time| zeit|标准时间|时间|時間|標準時)$/;
+const WORD_FOR_TIME = /(?: time(?: ?zone)?| zeit|标准时间|时间|時間|標準時)$/;
 /** So few letters start too many names, whereas two Han characters are a whole one. */
-const TOO_SHORT = /^[a-zа-я]{1,3}$/;
+const TOO_SHORT = /^(?:.|[a-zа-я]{1,3})$/;
 
-interface Country {
-  readonly code: string;
-  /** Folded, in every language: a patient may name it in their own. */
-  readonly names: readonly string[];
-  /** The row of the largest town in each of its zones, largest first. */
-  readonly rowByZone: Map<string, number>;
+function townMatch(place: PlaceResult): ZoneMatch {
+  return { timeZone: place.timezone, name: townWording(place), country: place.country };
 }
 
-let countries: readonly Country[] | undefined;
-
-function listCountries(): Country[] {
-  const { data } = cityTable();
-  const byCode = new Map<string, Country>();
-  for (let row = 0; row < data.figures.length / ROW_WIDTH; row++) {
-    const [timeZone, code] = data.areas[figureOf(data, row, "area")];
-    let country = byCode.get(code);
-    if (!country) {
-      const names = [
-        ...LANGUAGES.map((language) => countryName(code, language)),
-        ...(COUNTRY_ALIASES[code] ?? []),
-      ];
-      country = { code, names: names.map(fold), rowByZone: new Map() };
-      byCode.set(code, country);
-    }
-    if (!country.rowByZone.has(timeZone)) country.rowByZone.set(timeZone, row);
-  }
-  return [...byCode.values()];
+/** Under the name that matched; a country or region with several zones is listed by their largest towns. */
+function entryMatch(table: CityTable, entry: number, language: Language): ZoneMatch {
+  const { zoneNames, zoneTargets } = table;
+  const hasSeveral = [zoneNames[entry - 1], zoneNames[entry + 1]].includes(zoneNames[entry]);
+  const row = hasSeveral ? table.area.indexOf(zoneTargets[entry]) : -1;
+  if (row >= 0) return townMatch(placeAt(table, row, language));
+  const { timezone, country } = areaAt(table, zoneTargets[entry], language);
+  const name = lineAt(table, zoneNames[entry]);
+  return name === country ? { timeZone: timezone, name } : { timeZone: timezone, name, country };
 }
 
-function townMatch({ name, region, country, timezone }: PlaceResult): ZoneMatch {
-  return { timeZone: timezone, name: region && region !== name ? `${name}, ${region}` : name, country };
-}
-
-/** A country with several zones is listed by their largest towns. */
-function zonesOf({ code, rowByZone }: Country, language: Language): ZoneMatch[] {
-  return [...rowByZone].map(([timeZone, row]) =>
-    rowByZone.size === 1
-      ? { timeZone, name: countryName(code, language) }
-      : townMatch(placeAt(row, language)),
-  );
-}
-
-const hasWordStarting = (text: string, key: string): boolean => ` ${text}`.includes(` ${key}`);
-
-/** A country named in full, then towns, then countries and zones named in part. */
-export function matchZones(
-  query: string,
-  language: Language,
-  findTowns: (query: string, language: Language) => PlaceResult[],
-): ZoneMatch[] {
-  // Also for an empty query, which thus prepares the next one.
-  countries ??= listCountries();
-  const key = fold(query).replace(WORD_FOR_TIME, "");
+/**
+ * A zone or country named in full, a region named in full, towns, then any of the first three named in part.
+ * Washington is sooner the town than the state, so a region gives way where a large town has its name.
+ */
+export function findZones(table: CityTable, query: string, language: Language): ZoneMatch[] {
+  const typed = query.length > MAX_QUERY_LENGTH ? "" : fold(query);
+  const asTyped = rangeOf(table, "zone", typed);
+  const key = asTyped.start < asTyped.end ? typed : typed.replace(WORD_FOR_TIME, "");
   if (key === "") return [];
-  const named = countries.filter(({ names }) => names.includes(key));
-  const takesPart = named.length === 0 && !TOO_SHORT.test(key);
-  const begun = countries.filter(
-    ({ code }) => takesPart && hasWordStarting(fold(countryName(code, language)), key),
-  );
+  const { start, wholeEnd, end } = key === typed ? asTyped : rangeOf(table, "zone", key);
+  const entries = range((TOO_SHORT.test(key) ? wholeEnd : end) - start).map((place) => start + place);
+  const leads = (entry: number): boolean => entry < wholeEnd && table.zoneKinds[entry] <= NAME_KIND.other;
+  const begun = entries
+    .filter((entry) => !leads(entry))
+    .sort((one, other) => table.zoneTargets[one] - table.zoneTargets[other] || one - other)
+    .filter((entry, place, sorted) => table.zoneTargets[entry] !== table.zoneTargets[sorted[place - 1]]);
   const matches = [
-    ...named.flatMap((country) => zonesOf(country, language)),
-    ...findTowns(key, language).slice(0, MAX_TOWNS).map(townMatch),
-    ...begun.flatMap((country) => zonesOf(country, language)),
+    ...entries.filter(leads).map((entry) => entryMatch(table, entry, language)),
+    ...findCities(table, key === typed ? query : key, language)
+      .slice(0, MAX_TOWNS)
+      .map(townMatch),
+    ...begun.slice(0, MAX_BEGUN).map((entry) => entryMatch(table, entry, language)),
   ];
-  const byName = ZONE_COUNTRIES.filter(
-    ([timeZone]) =>
-      takesPart &&
-      hasWordStarting(fold(timeZone), key) &&
-      !matches.some((match) => match.timeZone === timeZone),
-  ).map(([timeZone, code]) => ({
-    timeZone,
-    name: timeZone.slice(timeZone.lastIndexOf("/") + 1).replaceAll("_", " "),
-    country: countryName(code, language),
-  }));
-  const distinct = new Map([...matches, ...byName].map((match) => [match.name + match.timeZone, match]));
-  return [...distinct.values()].slice(0, MAX_MATCHES);
+  return [...new Map(matches.map((match) => [fold(match.name) + match.timeZone, match])).values()];
 }

@@ -59,3 +59,12 @@ test("the free edition has the lock in place of the field", () => {
   expect(screen.getByLabelText("Town search, in the paid edition")).toBeTruthy();
   expect(screen.queryByTestId("place-search")).toBeNull();
 });
+
+test("the matches of an earlier query go with the key that changes it", async () => {
+  show({ delayMs: 100 });
+  type("ber");
+  await wait(100);
+  expect(screen.getByText("Berlin")).toBeTruthy();
+  type("tok");
+  expect(screen.queryByText("Berlin")).toBeNull();
+});

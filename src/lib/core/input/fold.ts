@@ -1,3 +1,5 @@
+import { INVISIBLE } from "./invisible";
+
 /** Letters that carry no separable accent. */
 const PLAIN_LETTERS: Readonly<Record<string, string>> = {
   ß: "ss",
@@ -24,6 +26,7 @@ const SEPARATORS = /[\s\-\u2010-\u2015_.,/()・·、]+/g;
 
 function foldLetters(text: string): string {
   return text
+    .replace(INVISIBLE, "")
     .normalize("NFKD")
     .toLowerCase()
     .replace(ACCENTS, "")

@@ -12,6 +12,8 @@ export interface PlaceText {
   readonly town: Town | null;
 }
 
+type Spot = Omit<PlaceText, "timeZone">;
+
 /** Four minutes of solar time. A longitude within this refines the town's. */
 const SAME_TOWN_DEG = 1;
 /** Beyond this the town says little about the clock. */
@@ -26,23 +28,23 @@ export function placeOfTown({ name, lat, lng, timezone }: Town, decimalMark?: st
 }
 
 /** NaN without a town or a readable longitude. */
-function degreesFromTown({ town, longitude }: PlaceText): number {
+function degreesFromTown({ town, longitude }: Spot): number {
   const apartDeg = (parseLongitude(longitude).value ?? NaN) - (town?.lng ?? NaN);
   return Math.abs(mod(apartDeg + 180, 360) - 180);
 }
 
 /** The town, for as long as the longitude lies in it. */
-export function townOf(place: PlaceText): Town | null {
+export function townOf(place: Spot): Town | null {
   return degreesFromTown(place) <= SAME_TOWN_DEG ? place.town : null;
 }
 
 /** The zone came with a town, and the longitude has since been moved far from it. */
-export function isZoneInDoubt(place: PlaceText): boolean {
+export function isZoneInDoubt(place: Spot): boolean {
   return degreesFromTown(place) > SAME_CLOCK_DEG;
 }
 
 /** A town and its longitude go when its zone does. A longitude that is not the town's stays. */
-export function withZone(place: PlaceText, timeZone: string): PlaceText {
+export function withZone(place: Spot, timeZone: string): PlaceText {
   const { longitude, town } = place;
   if (town === null || isZoneInDoubt(place)) return { timeZone, longitude, town: null };
   if (isSameZone(town.timezone, timeZone)) return { timeZone, longitude, town };

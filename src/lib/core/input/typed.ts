@@ -1,4 +1,5 @@
 /** What the readers of typed text share. */
+import { INVISIBLE } from "./invisible";
 
 /** Either the value or the reason why there is none. */
 export type Parsed<Value, Cause extends string> =
@@ -10,7 +11,6 @@ export const MAX_TYPED_LENGTH = 60;
 
 const FULL_WIDTH = /[\uff01-\uff5e]/g;
 const FULL_WIDTH_SHIFT = 0xfee0;
-const INVISIBLE = /[\u200b-\u200f\u202a-\u202e\u2066-\u2069]/g;
 /** With the long-vowel mark, which a Japanese keyboard gives for the minus key. */
 const DASHES = /[\u2010-\u2015\u2212ー]/g;
 

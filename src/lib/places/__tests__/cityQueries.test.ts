@@ -1,10 +1,14 @@
 import * as fc from "fast-check";
 import { LANGUAGES } from "@/constants/choices";
 import { isTimeZone } from "@/lib/core/calendar/zones";
-import { findCities, findNearestCity } from "../cityQueries";
-import { cityTable, placeAt } from "../cityTable";
-import { countryName } from "../countries";
+import { fold } from "@/lib/core/input/fold";
+import { readTownList } from "@test/townList";
+import { findCities as search } from "../cityQueries";
+import { areaAt, lineAt, openCityTable, placeAt } from "../cityTable";
+import { townWording } from "../townWording";
 
+const table = openCityTable(readTownList());
+const findCities = (query, language) => search(table, query, language);
 const best = (query: string) => findCities(query, "en")[0];
 
 test.each([
@@ -25,6 +29,39 @@ test.each([
   ["paris texas", -95.6, "America/Chicago"],
   ["Springfield, IL", -89.6, "America/Chicago"],
   ["London, Canada", -81.2, "America/Toronto"],
+  ["Sedona", -111.8, "America/Phoenix"],
+  ["Byron Bay", 153.6, "Australia/Sydney"],
+  ["Glastonbury in England", -2.7, "Europe/London"],
+  ["Glastonbury, Somerset, UK", -2.7, "Europe/London"],
+  ["Austin, Texas, USA", -97.7, "America/Chicago"],
+  ["Victoria BC", -123.4, "America/Vancouver"],
+  ["Perth WA", 115.9, "Australia/Perth"],
+  ["广东省深圳市", 114.1, "Asia/Shanghai"],
+  ["四川成都", 104.1, "Asia/Shanghai"],
+  ["海淀区", 116.3, "Asia/Shanghai"],
+  ["北京朝阳", 116.4, "Asia/Shanghai"],
+  ["深圳南山区科技园", 113.9, "Asia/Shanghai"],
+  ["上海市南京路", 121.5, "Asia/Shanghai"],
+  ["天河区", 113.3, "Asia/Shanghai"],
+  ["吉林省长春市", 125.3, "Asia/Shanghai"],
+  ["神奈川県横浜市", 139.6, "Asia/Tokyo"],
+  ["〒231-0023 神奈川県横浜市中区山下町1", 139.6, "Asia/Tokyo"],
+  ["福島県郡山市", 140.4, "Asia/Tokyo"],
+  ["大阪府", 135.5, "Asia/Tokyo"],
+  ["さいたま", 139.6, "Asia/Tokyo"],
+  ["つくば", 140.1, "Asia/Tokyo"],
+  ["こうべ", 135.2, "Asia/Tokyo"],
+  ["г. Москва", 37.6, "Europe/Moscow"],
+  ["Россия, Московская обл., г. Подольск", 37.5, "Europe/Moscow"],
+  ["10115 Berlin", 13.4, "Europe/Berlin"],
+  ["20121 Milano (MI)", 9.2, "Europe/Rome"],
+  ["12 Washington Street, Boston, MA 02108", -71.1, "America/New_York"],
+  ["Ft Worth", -97.3, "America/Chicago"],
+  ["Saint Louis MO", -90.2, "America/Chicago"],
+  ["Frankfurt a. M.", 8.7, "Europe/Berlin"],
+  ["Hanoi", 105.8, "Asia/Hanoi"],
+  ["Haiphong", 106.7, "Asia/Hanoi"],
+  ["Huế", 107.6, "Asia/Ho_Chi_Minh"],
 ])("%j is at %p° in %s", (query, longitude, timezone) => {
   expect(best(query)).toMatchObject({ lng: expect.closeTo(longitude, 0), timezone });
 });
@@ -42,47 +79,82 @@ test("a match is named in the script of the query, and its country in the app's 
   expect(findCities("koln", "ja")[0]).toMatchObject({ name: "Köln", country: "ドイツ" });
 });
 
-test.each(["", " , ", "|", "^|", "qqqzzz", "Springfield, Japan", ".*"])("%j finds nothing", (query) => {
-  expect(findCities(query, "en")).toEqual([]);
+test.each(["", " , ", "|", "^|", "qqqzzz", "Springfield, Japan", ".*", "Smallville, Texas", "10115"])(
+  "%j finds nothing",
+  (query) => {
+    expect(findCities(query, "en")).toEqual([]);
+  },
+);
+
+test.each([
+  ["München", "de", "München, Bayern"],
+  ["münch", "de", "München, Bayern"],
+  ["Munich", "en", "Munich, Bavaria"],
+  ["Berlin", "en", "Berlin"],
+  ["NYC", "en", "New York City, New York"],
+  ["chengdu", "zh-Hans", "成都, 四川省"],
+  ["よこはま", "ja", "横浜, 神奈川県"],
+  ["guangzhou", "ja", "広州, 広東省"],
+])("%j in %s is worded %j", (query, language, wording) => {
+  expect(townWording(findCities(query, language)[0])).toBe(wording);
 });
 
 test("every area has a known zone and a country in every language", () => {
-  for (const [zone, country] of cityTable().data.areas) {
-    expect(isTimeZone(zone)).toBe(true);
-    for (const language of LANGUAGES) expect(countryName(country, language)).toMatch(/\p{L}{2}/u);
+  const areas = [...table.zoneOfArea.keys()].flatMap((area) =>
+    LANGUAGES.map((language) => areaAt(table, area, language)),
+  );
+  expect(
+    areas.filter(({ timezone, country }) => !isTimeZone(timezone) || !/\p{L}{2}/u.test(country)),
+  ).toEqual([]);
+});
+
+test("the indexes are sorted as names are folded now; if not, run `npm run data:cities`", () => {
+  for (const names of [table.townNames, table.areaNames, table.zoneNames]) {
+    const keys = [...new Set(names)].map((start) => fold(lineAt(table, start)));
+    expect(keys.filter((key, entry) => key < keys[entry - 1])).toEqual([]);
   }
 });
 
-test("any place is found by its name", () => {
-  const { names, latin, others } = cityTable();
-  const count = names.starts.length - 1;
-  expect(count).toBeGreaterThan(26_000);
-  expect([latin.starts.length, others.starts.length]).toEqual([count + 1, count + 1]);
+test("any place is found by its name, region and country, in any language", () => {
+  expect(table.name.length).toBeGreaterThan(52_000);
   fc.assert(
-    fc.property(fc.noBias(fc.nat(count - 1)), (row) => {
-      const place = placeAt(row, "en");
-      const query = `${place.name}, ${place.region ?? place.country}`;
-      const found = [...findCities(place.name, "en"), ...findCities(query, "en")];
-      expect(found).toContainEqual(expect.objectContaining({ lat: place.lat, lng: place.lng }));
+    fc.property(fc.noBias(fc.nat(table.name.length - 1)), fc.constantFrom(...LANGUAGES), (row, language) => {
+      const { name, region = "", country, lat, lng } = placeAt(table, row, language);
+      expect(findCities(`${name}, ${region}, ${country}`, language)).toContainEqual(
+        expect.objectContaining({ lat, lng }),
+      );
     }),
+    { numRuns: 300 },
   );
 });
 
-test("any text gives at most ten usable places", () => {
+test("text past the limit is not searched, and another file is not taken for the list", () => {
+  expect(findCities("Berlin ".repeat(100_000), "en")).toEqual([]);
+  expect(() => openCityTable(readTownList().subarray(0, 5000))).toThrow("not the town list");
+});
+
+test("any text gives at most eight usable places", () => {
+  const words = fc.constantFrom(
+    "St ",
+    "San ",
+    "WA",
+    ", ",
+    "York ",
+    "10115 ",
+    "г. ",
+    "省",
+    "市",
+    "南",
+    "山",
+    "郡",
+    "さ",
+  );
+  const address = fc.string({ unit: words, maxLength: 12 });
   fc.assert(
-    fc.property(fc.oneof(fc.string({ maxLength: 4 }), fc.string({ unit: "binary" })), (query) => {
+    fc.property(fc.oneof(address, fc.string({ maxLength: 4 }), fc.string({ unit: "binary" })), (query) => {
       const places = findCities(query, "de");
-      expect(places.length).toBeLessThanOrEqual(10);
+      expect(places.length).toBeLessThanOrEqual(8);
       for (const { name } of places) expect(name).toMatch(/^[^|^\n]+$/);
     }),
   );
-});
-
-test.each([
-  ["the Alps", 47.42, 10.98, "Europe/Berlin"],
-  ["Sedona", 34.87, -111.76, "America/Phoenix"],
-  ["Kiritimati", 1.87, -157.43, "Pacific/Kiritimati"],
-  ["Taveuni, across the 180th meridian", -16.8, -179.97, "Pacific/Fiji"],
-])("a position in %s takes the nearest town's zone", (_, lat, lng, timezone) => {
-  expect(findNearestCity({ lat, lng }, "en").place.timezone).toBe(timezone);
 });

@@ -1,10 +1,14 @@
 import * as fc from "fast-check";
 import { isTimeZone } from "@/lib/core/calendar/zones";
 import type { Language } from "@/types/settings";
-import { findZones } from "../cityQueries";
+import { readTownList } from "@test/townList";
+import { openCityTable } from "../cityTable";
+import { findZones } from "../zoneQueries";
+
+const table = openCityTable(readTownList());
 
 const zones = (query: string, language: Language) =>
-  findZones(query, language).map(({ timeZone }) => timeZone);
+  findZones(table, query, language).map(({ timeZone }) => timeZone);
 
 test.each<[string, Language, string]>([
   ["Beijing", "en", "Asia/Shanghai"],
@@ -34,6 +38,19 @@ test.each<[string, Language, string]>([
   ["Europe/Kyiv", "en", "Europe/Kyiv"],
   ["America/Los_Angeles", "en", "America/Los_Angeles"],
   ["Asia/Urumqi", "en", "Asia/Urumqi"],
+  ["EST", "en", "America/New_York"],
+  ["pst", "en", "America/Los_Angeles"],
+  ["Eastern", "en", "America/New_York"],
+  ["Pacific Standard Time", "en", "America/Los_Angeles"],
+  ["US/Central", "en", "America/Chicago"],
+  ["California", "en", "America/Los_Angeles"],
+  ["Queensland", "en", "Australia/Brisbane"],
+  ["Washington", "en", "America/New_York"],
+  ["MESZ", "en", "Europe/Berlin"],
+  ["Mitteleuropäische Zeit", "en", "Europe/Berlin"],
+  ["МСК", "en", "Europe/Moscow"],
+  ["日本標準時", "en", "Asia/Tokyo"],
+  ["Hanoi", "en", "Asia/Hanoi"],
 ])("%s in %s leads with %s", (query, language, zone) => {
   expect(zones(query, language)[0]).toBe(zone);
 });
@@ -47,12 +64,18 @@ test("a country with several zones lists each of them", () => {
   );
 });
 
+test("a name with several meanings lists each of them", () => {
+  expect(zones("CST", "en")).toEqual(expect.arrayContaining(["America/Chicago", "Asia/Shanghai"]));
+  expect(zones("Texas", "en").slice(0, 2)).toEqual(["America/Chicago", "America/Denver"]);
+  expect(zones("Washington", "en")).toContain("America/Los_Angeles");
+});
+
 test("the start of a country's name finds it", () => {
   expect(zones("Neusee", "de")).toContain("Pacific/Auckland");
 });
 
 test("a match carries no coordinates, since it is open to the free edition", () => {
-  expect(findZones("Chengdu", "de")[0]).toEqual({
+  expect(findZones(table, "Chengdu", "de")[0]).toEqual({
     name: "Chengdu, Sichuan",
     country: "China",
     timeZone: "Asia/Shanghai",
