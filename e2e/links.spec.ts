@@ -59,3 +59,8 @@ test("a link to an impossible date says so", async ({ page }) => {
   await openApp(page, { edition: "paid", path: "/?date=2027-02-30" });
   await expect(page.getByText("The link’s date or time is not valid.")).toBeVisible();
 });
+
+test("a link may give a time without a leading zero, and without a date", async ({ page }) => {
+  await openApp(page, { path: "/?time=9:30" });
+  await expect(page.getByTestId("not-now")).toContainText("Wed 10 Mar 2027 · 09:30");
+});

@@ -1,1 +1,1 @@
-export { DayTableScreen as default } from "@/components/daily/DayTableScreen";
+export { DayTableScreen as default } from "@/components/daily/table/DayTableScreen";

@@ -1,5 +1,5 @@
 import Check from "lucide-react-native/icons/check";
-import type { ReactElement } from "react";
+import type { ReactElement, ReactNode } from "react";
 import { Pressable, View } from "react-native";
 import { Glyph, type Icon } from "./Glyph";
 import { Label } from "./Label";
@@ -13,6 +13,8 @@ interface ChipProps {
   icon?: Icon;
   /** Spoken in place of the label. */
   spoken?: string;
+  /** More text, after the label. */
+  children?: ReactNode;
   testID?: string;
 }
 
@@ -23,6 +25,7 @@ export function Chip({
   role = "radio",
   icon,
   spoken,
+  children,
   ...props
 }: ChipProps): ReactElement {
   const colour = selected ? "onBrand" : "ink";
@@ -41,6 +44,7 @@ export function Chip({
         {shape && <Glyph icon={shape} colour={colour} size="small" />}
         <Label variant="captionStrong" colour={colour} className="shrink">
           {label}
+          {children}
         </Label>
       </View>
     </Pressable>

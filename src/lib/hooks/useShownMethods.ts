@@ -3,9 +3,7 @@ import { isMethodLocked } from "@/lib/edition";
 import { useHiddenGroups } from "@/lib/stores/groupOrder.store";
 
 /** The id under which a method's group on Daily is stored. */
-export type GroupOfMethod<Method> = Exclude<Method, "ebbFlow"> | "ziWuLiuZhu";
-
-export function groupOfMethod(method: SlotMethodId): GroupOfMethod<SlotMethodId> {
+function groupOfMethod(method: SlotMethodId): string {
   return method === "ebbFlow" ? "ziWuLiuZhu" : method;
 }
 

@@ -8,8 +8,8 @@ import { Glyph } from "@/components/ui/Glyph";
 import { Label } from "@/components/ui/Label";
 import { useT } from "@/lib/hooks/useT";
 import { showNow } from "@/lib/moment/selection.store";
-import type { Moment } from "@/types/calendar";
 import { stepDay, stepHour } from "@/lib/moment/stepping";
+import type { Moment } from "@/types/calendar";
 
 const STEPS = [
   { name: "previousDay", icon: ChevronsLeft, unit: "day", step: stepDay, direction: -1 },
@@ -21,12 +21,11 @@ const STEPS = [
 const KEY =
   "min-h-11 min-w-11 grow items-center justify-center rounded-control border border-onHero/25 px-1 active:opacity-70";
 
-/** Back and forward by day and by double hour, with Now between them. */
-export function TimeSteppers({ moment, isNow }: { moment: Moment; isNow: boolean }): ReactElement {
+function StepKey({ of, moment }: { of: (typeof STEPS)[number]; moment: Moment }): ReactElement {
   const t = useT();
-  const keys = STEPS.map(({ name, icon, unit, step, direction }) => (
+  const { name, icon, unit, step, direction } = of;
+  return (
     <Pressable
-      key={name}
       role="button"
       aria-label={t(`daily.steps.${name}`)}
       testID={name}
@@ -38,7 +37,13 @@ export function TimeSteppers({ moment, isNow }: { moment: Moment; isNow: boolean
         {t(`daily.steps.${unit}`)}
       </Label>
     </Pressable>
-  ));
+  );
+}
+
+/** Back and forward by day and by double hour, with Now between them. */
+export function TimeSteppers({ moment, isNow }: { moment: Moment; isNow: boolean }): ReactElement {
+  const t = useT();
+  const keys = STEPS.map((step) => <StepKey key={step.name} of={step} moment={moment} />);
   return (
     <View className="flex-row gap-1">
       {keys.slice(0, 2)}

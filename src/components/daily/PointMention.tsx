@@ -1,0 +1,71 @@
+import type { ReactElement } from "react";
+import { Label } from "@/components/ui/Label";
+import type { ColourName } from "@/constants/palette";
+import type { OpenPoint, PointUse } from "@/types/method";
+import { useReckoning } from "./Reckoning";
+import { purposeOf } from "./wording";
+
+export const USE_COLOURS: Partial<Record<PointUse, ColourName>> = {
+  reduce: "reduce",
+  tonify: "good",
+  fill: "caution",
+};
+
+export const POINT_MARKS = {
+  shared: { colour: "onBrand", className: "rounded-tag bg-note" },
+  booked: { colour: "onBrand", className: "rounded-tag bg-brand" },
+} as const;
+
+/** Nested text takes no padding on phones, so a marked point is set between spaces. */
+export const padded = (text: string): string => `\u00a0${text}\u00a0`;
+
+interface PointMentionProps {
+  point: OpenPoint;
+  large?: boolean;
+  /** Adds the name after a code. A name that leads is always followed by its code. */
+  named?: boolean;
+  mark?: keyof typeof POINT_MARKS;
+  className?: string;
+  codeTestID?: string;
+}
+
+/** A point and its purpose as one run of text. */
+export function PointMention({
+  point,
+  large,
+  named,
+  mark,
+  className,
+  codeTestID,
+}: PointMentionProps): ReactElement {
+  const { t, labels } = useReckoning();
+  const { lead, code, name, nameLeads } = labels.words(point.code);
+  const purpose = purposeOf(t, point);
+  const colour = USE_COLOURS[point.use];
+  const variant = large ? "heading" : "strong";
+  const leadTestID = nameLeads ? undefined : codeTestID;
+  return (
+    <Label variant={variant} className={className}>
+      {mark || leadTestID ? (
+        <Label variant={variant} testID={leadTestID} {...(mark && POINT_MARKS[mark])}>
+          {mark ? padded(lead) : lead}
+        </Label>
+      ) : (
+        lead
+      )}
+      {(nameLeads || named) && " "}
+      {nameLeads ? (
+        <Label variant="caption" testID={codeTestID}>
+          {code}
+        </Label>
+      ) : (
+        named && <Label>{name}</Label>
+      )}
+      {purpose && (
+        <Label variant={colour ? "captionStrong" : "caption"} colour={colour ?? "inkSoft"}>
+          {` ${purpose}`}
+        </Label>
+      )}
+    </Label>
+  );
+}

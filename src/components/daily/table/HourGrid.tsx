@@ -1,0 +1,126 @@
+import { useState, type ReactElement, type ReactNode } from "react";
+import { Animated, Platform, Pressable, useWindowDimensions, View } from "react-native";
+import { PaidLock } from "@/components/paywall/PaidLock";
+import { Label } from "@/components/ui/Label";
+import type { DayHour } from "@/lib/core/calendar/dayHours";
+import { holds } from "@/lib/core/calendar/steps";
+import { usePalette } from "@/lib/hooks/usePalette";
+import { useClock } from "@/lib/moment/clock.store";
+import { useReckoning } from "../Reckoning";
+import { columnWidth, MAX_SCALE } from "./columnWidth";
+import { useGrid } from "./useGrid";
+
+const ROW = "flex-row items-center justify-between gap-0.5 pr-1.5";
+const PINNED = { zIndex: 1, alignSelf: "stretch", justifyContent: "center", paddingLeft: 8 } as const;
+const GROWING = { flexGrow: 1 };
+
+interface HourGridProps {
+  hours: readonly DayHour[];
+  onPick: (hour: DayHour) => void;
+}
+
+/**
+ * The table itself. It scrolls sideways under its first column where it must. The present hour is
+ * filled, and another that Daily shows is tinted.
+ */
+export function HourGrid({ hours, onPick }: HourGridProps): ReactElement {
+  const { t, moment } = useReckoning();
+  const palette = usePalette();
+  const { fontScale } = useWindowDimensions();
+  const present = useClock(({ nowMs }) => hours.find((hour) => holds(hour, nowMs)));
+  const { headings, rows } = useGrid(hours);
+  const [scrolled] = useState(() => new Animated.Value(0));
+  const onScroll = Animated.event([{ nativeEvent: { contentOffset: { x: scrolled } } }], {
+    useNativeDriver: Platform.OS !== "web",
+  });
+
+  const from = t("daily.table.from");
+  const [timeCell, ...pointCells] = [
+    [from, "00:00"],
+    ...headings.map((heading, column) => [heading, ...rows.map(({ cells }) => cells?.[column].text ?? "")]),
+  ].map((texts) => ({
+    style: { minWidth: columnWidth(texts, fontScale) },
+    maxFontSizeMultiplier: MAX_SCALE,
+  }));
+
+  const pinned = (backgroundColor: string, content: ReactNode): ReactElement => (
+    <Animated.View style={[PINNED, { backgroundColor, transform: [{ translateX: scrolled }] }]}>
+      {content}
+    </Animated.View>
+  );
+
+  return (
+    <Animated.ScrollView
+      horizontal
+      testID="table-scroller"
+      scrollEventThrottle={16}
+      contentContainerStyle={GROWING}
+      onScroll={onScroll}
+    >
+      <View className="grow">
+        <View aria-hidden className={`${ROW} py-1.5`}>
+          {pinned(
+            palette.panel,
+            <Label variant="caption" colour="inkSoft" {...timeCell}>
+              {from}
+            </Label>,
+          )}
+          {headings.map((heading, column) => (
+            <Label
+              key={column}
+              variant="caption"
+              colour="inkSoft"
+              className="text-center"
+              {...pointCells[column]}
+            >
+              {heading}
+            </Label>
+          ))}
+        </View>
+        {rows.map(({ hour, time, pillar, spoken, cells }, index) => {
+          const isPresent = hour === present;
+          const ground = palette[isPresent ? "brand" : holds(hour, moment.instantMs) ? "wash" : "panel"];
+          return (
+            <Pressable
+              key={index}
+              role="button"
+              aria-current={isPresent ? "time" : undefined}
+              aria-label={spoken}
+              testID="day-row"
+              className={`${ROW} min-h-11 border-t border-divider py-1 active:opacity-70`}
+              style={{ backgroundColor: ground }}
+              onPress={() => onPick(hour)}
+            >
+              {pinned(
+                ground,
+                <Label variant="captionStrong" colour={isPresent ? "onBrand" : "brand"} {...timeCell}>
+                  {`${time}\n`}
+                  <Label
+                    variant="caption"
+                    hanzi
+                    colour={isPresent ? "onBrand" : "inkSoft"}
+                    maxFontSizeMultiplier={MAX_SCALE}
+                  >
+                    {pillar}
+                  </Label>
+                </Label>,
+              )}
+              {cells?.map(({ text, isOpen }, column) => (
+                <Label
+                  key={column}
+                  variant={isOpen ? "captionStrong" : "caption"}
+                  colour={isPresent ? "onBrand" : "ink"}
+                  className="text-center"
+                  testID="day-cell"
+                  {...pointCells[column]}
+                >
+                  {text}
+                </Label>
+              )) ?? <PaidLock />}
+            </Pressable>
+          );
+        })}
+      </View>
+    </Animated.ScrollView>
+  );
+}

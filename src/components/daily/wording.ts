@@ -1,0 +1,48 @@
+import type { TFunction } from "i18next";
+import { mainPoints } from "@/lib/core/methods/glance";
+import { useChannelLabel, type ChannelLabels } from "@/lib/hooks/useChannelLabel";
+import { useFormat } from "@/lib/hooks/useFormat";
+import { useT } from "@/lib/hooks/useT";
+import type { ClockText } from "@/lib/i18n/clockText";
+import type { Format } from "@/lib/i18n/format";
+import type { Offer, OpenPoint } from "@/types/method";
+
+export interface Wording {
+  readonly t: TFunction;
+  readonly format: Format;
+  readonly labels: ChannelLabels;
+}
+
+export function useWording(): Wording {
+  return { t: useT(), format: useFormat(), labels: useChannelLabel() };
+}
+
+/** What a point is for, and for whom: "Paired, for women". Nothing for one that is simply open. */
+export function purposeOf(t: TFunction, { use, sex }: OpenPoint): string | undefined {
+  const parts = [use !== "open" && t(`daily.use.${use}`), sex && t(`daily.sex.${sex}`)];
+  return parts.filter(Boolean).join(", ") || undefined;
+}
+
+/** The text, with the point's purpose in brackets if it has one. */
+export function withPurpose(t: TFunction, text: string, point: OpenPoint): string {
+  const remark = purposeOf(t, point);
+  return remark ? t("daily.remark", { text, remark }) : text;
+}
+
+/** What a method offers next and, if that is only a fill, its `next` opening too. */
+export function nextText(
+  { t, labels }: Wording,
+  clock: ClockText,
+  { upcoming, next }: { upcoming: Offer; next?: Offer },
+): string {
+  const parts = ({ points, window }: Offer): { what: string; time: string } => ({
+    what: mainPoints(points)
+      .map((point) => withPurpose(t, labels.point(point.code), point))
+      .join(" / "),
+    time: clock.at(window.startMs),
+  });
+  const first = t("daily.next", parts(upcoming));
+  return next && upcoming.window.startMs < next.window.startMs
+    ? `${first}\n${t("daily.later", parts(next))}`
+    : first;
+}
