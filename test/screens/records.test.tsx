@@ -11,9 +11,9 @@ const [WANG] = SAMPLE_DATA.birthRecords;
 const settle = () => act(() => jest.advanceTimersByTimeAsync(1000));
 const search = () => screen.getByTestId("list-search");
 
-async function open(path) {
+async function open(path, birthRecords = STORED.birthRecords) {
   device.edition = "paid";
-  await storeTexts({ birthRecords: STORED.birthRecords });
+  await storeTexts({ birthRecords });
   await renderApp(path);
   await settle();
 }
@@ -51,4 +51,9 @@ test("a failed save is told again after its warning was closed", async () => {
     fireEvent.press(screen.getByLabelText("Close"));
     expect(screen.queryByTestId("storage-notice")).toBeNull();
   }
+});
+
+test("an export of damaged records says that it holds only a part of them", async () => {
+  await open("/backup", STORED.birthRecords.slice(0, -40));
+  expect(screen.getByTestId("export-partial")).toHaveTextContent(/^Birth records.*could be read/);
 });

@@ -9,7 +9,7 @@ import { civilDateOf } from "@/lib/core/calendar/civil";
 import { useKindNames } from "@/lib/hooks/useKindNames";
 import { useT } from "@/lib/hooks/useT";
 import { useToday } from "@/lib/moment/useMoment";
-import { readableUserData } from "@/lib/stores/userData";
+import { readableUserData, STORED_STORES } from "@/lib/stores/userData";
 import type { FileKind } from "@/types/backup";
 import { SaveFile } from "./SaveFile";
 
@@ -20,6 +20,7 @@ export function ExportCard({ kind }: { kind: FileKind }): ReactElement {
   const today = useToday();
   const readable = readableUserData();
   const leftOut = PARTS_OF[kind].filter((part) => !readable[part]);
+  const partial = PARTS_OF[kind].filter((part) => readable[part] && STORED_STORES[part].getState().trouble);
   return (
     <Card>
       <GroupHeading title={t(`backup.export.${kind}.title`)} />
@@ -31,6 +32,14 @@ export function ExportCard({ kind }: { kind: FileKind }): ReactElement {
           testID="export-left-out"
           title={namesOf(leftOut)}
           text={t("backup.export.leftOut")}
+        />
+      )}
+      {partial.length > 0 && (
+        <Notice
+          colour="caution"
+          testID="export-partial"
+          title={namesOf(partial)}
+          text={t("backup.export.partial")}
         />
       )}
       {leftOut.length < PARTS_OF[kind].length && (

@@ -37,6 +37,7 @@ export function readBackup(bytes: Uint8Array, deviceZone: string, nowMs: number)
   }
 
   const kind = file.kind === "handover" ? "handover" : "backup";
+  if (kind === "backup" && "kind" in file && !file.settings) return { reason: "badField", field: "kind" };
   const isDue = (part: DataKind): boolean =>
     part in file || !(Array.isArray(leftOut) && leftOut.includes(part));
   const parts = readParts(file, PARTS_OF[kind].filter(isDue));

@@ -189,6 +189,13 @@ describe("refuses", () => {
     });
   });
 
+  test("a handover whose kind is misspelt, by naming that", () => {
+    expect(read(fileWith("kind", "Handover", fullText("handover")))).toEqual({
+      reason: "badField",
+      field: "kind",
+    });
+  });
+
   test("a record that is none", () => {
     expect(read(fileWith("birthRecords.1", null))).toMatchObject({ position: 2, label: null });
   });

@@ -14,9 +14,8 @@ export interface DateWord {
   readonly year?: string;
 }
 
-const PARTS = ["day", "month", "year"] as const;
-
-type Part = (typeof PARTS)[number];
+/** A set of parts is a sum of these bits. */
+const [DAY, MONTH, YEAR] = [1, 2, 4];
 
 const ENGLISH_MONTHS =
   "january february march april may june july august september october november december";
@@ -46,28 +45,27 @@ export function dateWordsOf(folded: string, months: readonly MonthNames[]): Date
     .map((text) => readWord(text, names, hasNumber));
 }
 
-function fits({ day, month, year }: DateWord, part: Part, date: CivilDate): boolean {
-  if (part === "day") return day !== undefined && day === Number(date.slice(8));
-  if (part === "month") return month !== undefined && month === Number(date.slice(5, 7));
-  return year !== undefined && year.length >= 2 && (date.startsWith(year) || date.slice(2, 4) === year);
+function partsFitting({ day, month, year }: DateWord, date: CivilDate): number {
+  const isYear = year && year.length >= 2 && (date.startsWith(year) || date.slice(2, 4) === year);
+  return (
+    (day && day === +date.slice(8) ? DAY : 0) +
+    (month && month === +date.slice(5, 7) ? MONTH : 0) +
+    (isYear ? YEAR : 0)
+  );
 }
 
 /** Each word stands for another part of the date. */
 export function describesDate(
   words: readonly DateWord[],
   date: CivilDate,
-  parts: readonly Part[] = PARTS,
+  free = DAY + MONTH + YEAR,
 ): boolean {
+  if (words.length === 0) return true;
+  const fitting = partsFitting(words[0], date) & free;
   return (
-    words.length === 0 ||
-    parts.some(
-      (part) =>
-        fits(words[0], part, date) &&
-        describesDate(
-          words.slice(1),
-          date,
-          parts.filter((other) => other !== part),
-        ),
+    fitting > 0 &&
+    [DAY, MONTH, YEAR].some(
+      (part) => (fitting & part) > 0 && describesDate(words.slice(1), date, free - part),
     )
   );
 }

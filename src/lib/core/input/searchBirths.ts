@@ -37,9 +37,18 @@ export function prepareSearch(records: readonly BirthRecord[]): void {
   records.forEach(spellingsOf);
 }
 
-function notInLabel(record: BirthRecord, words: readonly DateWord[]): DateWord[] {
-  const { spaced, joined } = spellingsOf(record);
+function notInLabel({ spaced, joined }: Spellings, words: readonly DateWord[]): DateWord[] {
   return words.filter(({ text }) => !spaced.includes(text) && !joined.includes(` ${text}`));
+}
+
+function foundBy(record: BirthRecord, readings: readonly DateWord[][]): "label" | "date" | null {
+  let byDate = false;
+  for (let index = 0; index < readings.length; index++) {
+    const rest = notInLabel(spellingsOf(record), readings[index]);
+    if (rest.length === 0) return "label";
+    byDate ||= describesDate(rest, record.date);
+  }
+  return byDate ? "date" : null;
 }
 
 /**
@@ -53,12 +62,10 @@ export function searchBirths(
 ): BirthRecord[] {
   const readings = foldings(query).map((folded) => dateWordsOf(folded, months));
   if (readings[0].length === 0) return [...records].reverse();
-  const byLabel: BirthRecord[] = [];
-  const byDate: BirthRecord[] = [];
-  for (const record of records) {
-    const rests = readings.map((words) => notInLabel(record, words));
-    if (rests.some((rest) => rest.length === 0)) byLabel.push(record);
-    else if (rests.some((rest) => describesDate(rest, record.date))) byDate.push(record);
-  }
-  return byDate.concat(byLabel).reverse();
+  const found: Record<"label" | "date", BirthRecord[]> = { label: [], date: [] };
+  records.forEach((record) => {
+    const way = foundBy(record, readings);
+    if (way) found[way].push(record);
+  });
+  return found.date.concat(found.label).reverse();
 }
