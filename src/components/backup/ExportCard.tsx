@@ -7,6 +7,7 @@ import { Notice } from "@/components/ui/Notice";
 import { BACKUP_MIME_TYPE, backupText, PARTS_OF } from "@/lib/backup/format";
 import { civilDateOf } from "@/lib/core/calendar/civil";
 import { useKindNames } from "@/lib/hooks/useKindNames";
+import { useKindsWhere } from "@/lib/hooks/useKindsWhere";
 import { useT } from "@/lib/hooks/useT";
 import { useToday } from "@/lib/moment/useMoment";
 import { readableUserData, STORED_STORES } from "@/lib/stores/userData";
@@ -18,9 +19,12 @@ export function ExportCard({ kind }: { kind: FileKind }): ReactElement {
   const t = useT();
   const namesOf = useKindNames();
   const today = useToday();
-  const readable = readableUserData();
-  const leftOut = PARTS_OF[kind].filter((part) => !readable[part]);
-  const partial = PARTS_OF[kind].filter((part) => readable[part] && STORED_STORES[part].getState().trouble);
+  const parts = PARTS_OF[kind];
+  const leftOut = useKindsWhere((part) => parts.includes(part) && !readableUserData()[part]);
+  const troubled = useKindsWhere(
+    (part) => parts.includes(part) && STORED_STORES[part].getState().trouble !== null,
+  );
+  const partial = troubled.filter((part) => !leftOut.includes(part));
   return (
     <Card>
       <GroupHeading title={t(`backup.export.${kind}.title`)} />
@@ -42,7 +46,7 @@ export function ExportCard({ kind }: { kind: FileKind }): ReactElement {
           text={t("backup.export.partial")}
         />
       )}
-      {leftOut.length < PARTS_OF[kind].length && (
+      {leftOut.length < parts.length && (
         <SaveFile
           testID={`export-${kind}`}
           label={t(`backup.export.${kind}.action`)}

@@ -2,8 +2,8 @@ import type { ComponentProps, ReactElement } from "react";
 import { Button } from "@/components/ui/Button";
 import { Notice } from "@/components/ui/Notice";
 import { useKindNames } from "@/lib/hooks/useKindNames";
+import { useKindsWhere } from "@/lib/hooks/useKindsWhere";
 import { useT } from "@/lib/hooks/useT";
-import { DATA_KINDS } from "@/lib/persistence/recordTypes";
 import { isUnread } from "@/lib/stores/userData";
 import type { UserData } from "@/types/backup";
 import { useFileTask } from "./useFileTask";
@@ -20,6 +20,7 @@ export function ImportAction({ data, write, onDone, ...button }: ImportActionPro
   const t = useT();
   const namesOf = useKindNames();
   const { busy, problem, run } = useFileTask();
+  const unread = useKindsWhere((kind) => data[kind] !== undefined && isUnread(kind));
   const failure = t("backup.import.failed");
 
   async function carryOut(): Promise<string | null> {
@@ -28,7 +29,6 @@ export function ImportAction({ data, write, onDone, ...button }: ImportActionPro
     return null;
   }
 
-  const unread = DATA_KINDS.filter((kind) => data[kind] && isUnread(kind));
   if (unread.length > 0) {
     return (
       <Notice

@@ -15,8 +15,7 @@ export function StorageNotices(): ReactElement | null {
   const namesOf = useKindNames();
   const troubles = useStorageTroubles();
   if (troubles.length === 0) return null;
-  const worst = troubles.find(({ trouble }) => trouble !== "damaged")?.trouble ?? "damaged";
-  const kinds = troubles.filter(({ trouble }) => trouble === worst).map(({ kind }) => kind);
+  const { trouble: worst, kinds } = troubles[0];
 
   function close(): void {
     guardSecondTap();
