@@ -5,7 +5,7 @@ import { EDITIONS } from "./support/editions";
 const HEAVY = {
   Reanimated: "[Reanimated]",
   "gesture-handler": "[react-native-gesture-handler]",
-  sortables: "react-native-sortables",
+  sortables: "useCommonValuesContext",
   "bottom-sheet": "cannot be used out of the BottomSheet",
   "toast-message": "Auto hiding",
   FlashList: "AverageWindow",

@@ -7,7 +7,7 @@ import { Scene } from "@/components/shell/Scene";
 import { TapGuard } from "@/components/shell/TapGuard";
 import { ThemeRoot } from "@/components/shell/ThemeRoot";
 import { FlashMessage } from "@/components/ui/FlashMessage";
-import { LOAD_SHEETS_AHEAD } from "@/components/ui/loadSheetsAhead";
+import { SheetRehearsal } from "@/components/ui/SheetRehearsal";
 import { useRunningClock } from "@/lib/moment/useRunningClock";
 import { useStartUp } from "@/lib/hooks/useStartUp";
 import { exposureOf, screenOptions } from "@/lib/navigation/stack";
@@ -21,7 +21,7 @@ export const unstable_settings = { anchor: "(tabs)" };
 void preventAutoHideAsync();
 
 export default function RootLayout(): ReactElement | null {
-  const ready = useStartUp(LOAD_SHEETS_AHEAD);
+  const ready = useStartUp();
   useRunningClock();
   // Closing the app on Android unmounts it, while its audio service keeps the process alive.
   useEffect(() => stopMetronome, []);
@@ -41,6 +41,7 @@ export default function RootLayout(): ReactElement | null {
           />
         </LanguageRoot>
         <FlashMessage />
+        <SheetRehearsal />
       </ThemeRoot>
     </TapGuard>
   );

@@ -52,6 +52,11 @@ test("on the metronome's screen the back swipe starts only at the edge", async (
   expect(topScreen().fullScreenSwipeEnabled).toBe(false);
 });
 
+test("a footer's colour runs on under the home bar", async () => {
+  await renderApp("/records/new");
+  expect(screen.getByTestId("home-bar-ground").props.className).toBe("bg-panel");
+});
+
 test("a toast lies over sheets, offers its action and leaves nothing mounted", async () => {
   await renderApp("/more");
   const onPress = jest.fn();

@@ -21,36 +21,44 @@ export const TABS = [
   { route: "more", label: "more", icon: Ellipsis },
 ] as const;
 
+interface TabProps extends Pick<BottomTabBarProps, "navigation"> {
+  tab: (typeof TABS)[number];
+  selected: boolean;
+}
+
+function Tab({ tab: { route, label, icon }, selected, navigation }: TabProps): ReactElement {
+  const t = useT();
+  const colour = selected ? "brand" : "inkSoft";
+  return (
+    <Pressable
+      key={route}
+      role="tab"
+      aria-selected={selected}
+      testID={`tab-${label}`}
+      className="min-h-15 min-w-11 grow items-center justify-center gap-0.5 px-px active:opacity-70"
+      onPress={() => navigation.navigate(route)}
+    >
+      <View
+        className={`h-7 w-10 items-center justify-center rounded-full ${selected ? "bg-wash" : "bg-transparent"}`}
+      >
+        <Glyph icon={icon} colour={colour} size="large" />
+      </View>
+      <Label variant="tab" colour={colour} allowFontScaling={false}>
+        {t(`common.tabs.${label}`)}
+      </Label>
+    </Pressable>
+  );
+}
+
 /** Tabs take the width that their labels need, so that six fit on a narrow phone in every language. */
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
-  const t = useT();
   const current = state.routes[state.index].name;
   return (
     <Frost role="navigation" className="border-t" style={{ paddingBottom: insets.bottom }}>
       <View role="tablist" className="w-full max-w-[720px] flex-row self-center px-0.5">
-        {TABS.map(({ route, label, icon }) => {
-          const selected = route === current;
-          const colour = selected ? "brand" : "inkSoft";
-          return (
-            <Pressable
-              key={route}
-              role="tab"
-              aria-selected={selected}
-              testID={`tab-${label}`}
-              className="min-h-15 min-w-11 grow items-center justify-center gap-0.5 px-px active:opacity-70"
-              onPress={() => navigation.navigate(route)}
-            >
-              <View
-                className={`h-7 w-10 items-center justify-center rounded-full ${selected ? "bg-wash" : "bg-transparent"}`}
-              >
-                <Glyph icon={icon} colour={colour} size="large" />
-              </View>
-              <Label variant="tab" colour={colour} allowFontScaling={false}>
-                {t(`common.tabs.${label}`)}
-              </Label>
-            </Pressable>
-          );
-        })}
+        {TABS.map((tab) => (
+          <Tab key={tab.route} tab={tab} selected={tab.route === current} navigation={navigation} />
+        ))}
       </View>
     </Frost>
   );

@@ -14,7 +14,7 @@ interface SheetPanelProps {
   dragsByContent: boolean;
   onOpened?: () => void;
   onClose: () => void;
-  children: ReactNode;
+  children?: ReactNode;
 }
 
 /** Of the height below the status bar. */

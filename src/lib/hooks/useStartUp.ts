@@ -8,26 +8,7 @@ import { useBirths } from "@/lib/stores/births.store";
 import { useSettings } from "@/lib/stores/settings.store";
 import { loadPreferences } from "@/lib/stores/userData";
 
-type Chore = () => unknown;
-
-/** Leaves room for a frame, and for any touch, before each chore. */
-const PAUSE_MS = 50;
-
-/** Birth records may be many, and the first screen needs none. */
-const OWN_CHORES: readonly Chore[] = [
-  () => useBirths.load().then(removeCachedBackups),
-  () => isLocked("places") || fetchCitiesAhead(),
-];
-
-/** Gives the function that calls the rest off. */
-function doInTurn(chores: readonly Chore[]): () => void {
-  let timer = setTimeout(doFrom, PAUSE_MS, 0);
-  function doFrom(index: number): void {
-    chores[index]();
-    if (index + 1 < chores.length) timer = setTimeout(doFrom, PAUSE_MS, index + 1);
-  }
-  return () => clearTimeout(timer);
-}
+const AFTER_FIRST_PAINT_MS = 50;
 
 const applyLanguage = (): void => switchLanguage(useSettings.getState().value.language);
 
@@ -36,10 +17,20 @@ function prepare(onReady: () => void): () => void {
   return useSettings.subscribe(applyLanguage);
 }
 
-/** True once the first screen can be painted as the user left it. The chores are done after that. */
-export function useStartUp(chores: readonly Chore[]): boolean {
+/** Birth records may be many, and the first screen needs none. */
+function loadTheRest(): void {
+  void useBirths.load().then(removeCachedBackups);
+  if (!isLocked("places")) fetchCitiesAhead();
+}
+
+/** True once the first screen can be painted as the user left it. */
+export function useStartUp(): boolean {
   const [ready, setReady] = useState(false);
   useLayoutEffect(() => prepare(() => setReady(true)), []);
-  useEffect(() => (ready ? doInTurn([...OWN_CHORES, ...chores]) : undefined), [ready, chores]);
+  useEffect(() => {
+    if (!ready) return;
+    const timer = setTimeout(loadTheRest, AFTER_FIRST_PAINT_MS);
+    return () => clearTimeout(timer);
+  }, [ready]);
   return ready;
 }
