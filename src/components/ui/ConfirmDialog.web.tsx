@@ -19,7 +19,7 @@ export function ConfirmDialog({
   return (
     <Overlay title={title} onClose={onCancel}>
       <View className="flex-1 items-center justify-center bg-scrim/45 px-5 py-14">
-        <View className="max-h-full w-full max-w-[420px] gap-3 rounded-sheet bg-panel p-5">
+        <View className="max-h-full w-full max-w-[420px] gap-3 rounded-sheet border border-divider bg-panel p-5">
           <Label variant="heading" level={2}>
             {title}
           </Label>
