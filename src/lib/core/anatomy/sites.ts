@@ -1,0 +1,43 @@
+import type { Placing, Plate, Site } from "../../../types/anatomy";
+import type { PointCode } from "../../../types/channel";
+import { locationOf } from "./locations";
+import { ARM_DORSAL, ELBOW_BENT } from "./plates/armDorsal";
+import { ARM_PALMAR, UPPER_ARM } from "./plates/armPalmar";
+import { FOOT_DORSAL, SOLE } from "./plates/foot";
+import { FACE, HEAD_SIDE } from "./plates/head";
+import { LEG_ANTERIOR, LEG_POSTERIOR } from "./plates/legFrontAndBack";
+import { LEG_LATERAL, LEG_MEDIAL } from "./plates/legSides";
+import { CHEST, CHEST_SIDE } from "./plates/trunk";
+
+const PLATES = [
+  ARM_PALMAR,
+  UPPER_ARM,
+  ARM_DORSAL,
+  ELBOW_BENT,
+  FOOT_DORSAL,
+  SOLE,
+  LEG_ANTERIOR,
+  LEG_POSTERIOR,
+  LEG_MEDIAL,
+  LEG_LATERAL,
+  FACE,
+  HEAD_SIDE,
+  CHEST,
+  CHEST_SIDE,
+];
+
+/** The plate that shows a point, and how. */
+export function siteOf(code: PointCode): Site & { readonly plate: Plate } {
+  for (const plate of PLATES) {
+    const site = plate.sites[code];
+    if (site) return { ...site, plate };
+  }
+  throw new RangeError(`No plate shows ${code}`);
+}
+
+/** Where a point lies on a plate. Distances come from the table of locations. */
+export function placeOn(plate: Plate, code: PointCode): Placing {
+  const place = plate.sites[code]?.place ?? plate.visitors?.[code];
+  if (!place) throw new RangeError(`${code} is not on the plate ${plate.view}`);
+  return typeof place === "function" ? place(locationOf(code).measure?.cun ?? 0) : { at: place };
+}
