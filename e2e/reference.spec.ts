@@ -18,9 +18,20 @@ test("Biorhythm draws the chosen record's three curves, each in its own line sty
   expect(new Set(dashes).size).toBe(3);
 });
 
+test("a typed name leads to the point's drawing, and going back keeps the search", async ({ page }) => {
+  await openApp(page, { path: "/channels" });
+  await page.getByTestId("point-search").pressSequentially("lie que");
+  await page.keyboard.press("Enter");
+  await expect(page).toHaveURL(/\/point\/LU7$/);
+  await expect(page.getByRole("img", { name: /^Schematic of LU7/ }).getByText("1.5 cun")).toBeVisible();
+  await page.getByTestId("back").tap();
+  await expect(page.getByTestId(/^found-/)).toHaveText([/^LU7Lièquē/]);
+});
+
 for (const [path, lastShown] of [
   ["/channels", "channel-LR"],
   ["/channel/PC", "arrange-channel"],
+  ["/point/HT7", "point-channel"],
   ["/biorhythm", "arrange-biorhythm"],
 ]) {
   test(`${path} has no serious accessibility fault`, async ({ page }) => {

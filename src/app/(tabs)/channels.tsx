@@ -1,1 +1,1 @@
-export { ChannelList as default } from "@/components/channels/ChannelList";
+export { ChannelsScreen as default } from "@/components/channels/ChannelsScreen";

@@ -1,35 +1,106 @@
-import { router } from "expo-router";
-import type { ReactElement } from "react";
-import { COLUMN, ScreenFrame } from "@/components/shell/ScreenFrame";
-import { MenuRow } from "@/components/ui/MenuRow";
+import SearchX from "lucide-react-native/icons/search-x";
+import X from "lucide-react-native/icons/x";
+import { useState, type ReactElement } from "react";
+import { View } from "react-native";
+import { ChannelRow } from "@/components/points/ChannelRow";
+import { PointRow } from "@/components/points/PointRow";
+import { COLUMN } from "@/components/shell/ScreenFrame";
+import { BlankSlate } from "@/components/ui/BlankSlate";
+import { Button } from "@/components/ui/Button";
+import { Card } from "@/components/ui/Card";
+import { LabelledInput } from "@/components/ui/LabelledInput";
 import { RowList } from "@/components/ui/RowList";
 import { CHANNELS } from "@/constants/tradition";
+import { POINTS } from "@/lib/core/channels/points";
+import { POINT_QUERY_LIMIT, searchPoints } from "@/lib/core/channels/searchPoints";
 import { useChannelLabel } from "@/lib/hooks/useChannelLabel";
 import { useT } from "@/lib/hooks/useT";
-import type { ChannelId } from "@/types/channel";
-import { ChannelBadge } from "./ChannelBadge";
-import { useChannelFacts } from "./useChannelFacts";
+import { openPoint } from "@/lib/navigation/openPoint";
+import type { ChannelId, PointCode } from "@/types/channel";
 
-function ChannelRow({ channel }: { channel: ChannelId }): ReactElement {
+const UNDER_FIELD = {
+  keyExtractor: String,
+  contentContainerStyle: { ...COLUMN, paddingTop: 0 },
+  keyboardShouldPersistTaps: "handled",
+  maintainVisibleContentPosition: { disabled: true },
+} as const;
+
+function FoundPoints({ codes }: { codes: readonly PointCode[] }): ReactElement {
+  const t = useT();
   return (
-    <MenuRow
-      testID={`channel-${channel}`}
-      leading={<ChannelBadge channel={channel} />}
-      title={useChannelLabel().name(channel)}
-      subtitle={useChannelFacts()(channel)}
-      onPress={() => router.navigate({ pathname: "/channel/[id]", params: { id: channel } })}
+    <RowList
+      {...UNDER_FIELD}
+      data={codes}
+      renderItem={({ item }) => (
+        <Card flush testID={`found-${item}`} className="px-3.5 py-1.5">
+          <PointRow code={item} />
+        </Card>
+      )}
+      ListEmptyComponent={
+        <BlankSlate
+          icon={SearchX}
+          title={t("reference.search.none")}
+          text={t("reference.search.scope", { total: POINTS.length })}
+        />
+      }
     />
   );
 }
 
-const renderRow = ({ item }: { item: ChannelId }): ReactElement => <ChannelRow channel={item} />;
+interface ChannelListProps {
+  current: ChannelId | null;
+  onOpen: (channel: ChannelId) => void;
+}
 
-/** The twelve channels in their order of flow. */
-export function ChannelList(): ReactElement {
+/** The twelve channels in their order of flow, or the points that the search above them finds. */
+export function ChannelList({ current, onOpen }: ChannelListProps): ReactElement {
   const t = useT();
+  const labels = useChannelLabel();
+  const [query, setQuery] = useState("");
+  const found = searchPoints(query, labels);
+  const likeliest = found?.value?.at(0);
   return (
-    <ScreenFrame scroll={false} title={t("common.tabs.channels")} subtitle={t("reference.inFlowOrder")}>
-      <RowList data={CHANNELS} keyExtractor={String} renderItem={renderRow} contentContainerStyle={COLUMN} />
-    </ScreenFrame>
+    <>
+      <View style={COLUMN}>
+        <LabelledInput
+          testID="point-search"
+          label={t("reference.search.label")}
+          placeholder={t("reference.search.example", { code: labels.words("LU7").code })}
+          error={found?.cause && t("reference.search.tooLong", { limit: POINT_QUERY_LIMIT })}
+          value={query}
+          onChangeText={setQuery}
+          onSubmitEditing={() => likeliest && openPoint(likeliest)}
+          autoCapitalize="none"
+          enterKeyHint="search"
+          trailing={
+            query !== "" && (
+              <Button
+                variant="outline"
+                icon={X}
+                iconOnly
+                label={t("reference.search.clear")}
+                testID="clear-point-search"
+                onPress={() => setQuery("")}
+              />
+            )
+          }
+        />
+      </View>
+      {found?.value && <FoundPoints key={likeliest} codes={found.value} />}
+      {!found && (
+        <RowList
+          {...UNDER_FIELD}
+          data={CHANNELS}
+          renderItem={({ item }) => (
+            <ChannelRow
+              channel={item}
+              current={item === current}
+              testID={`channel-${item}`}
+              onPress={onOpen}
+            />
+          )}
+        />
+      )}
+    </>
   );
 }

@@ -1,7 +1,10 @@
+import ChevronRight from "lucide-react-native/icons/chevron-right";
 import type { ReactElement } from "react";
-import { View } from "react-native";
+import { Pressable, View } from "react-native";
+import { ChannelBadge } from "@/components/points/ChannelBadge";
 import { Card } from "@/components/ui/Card";
 import { Footnote } from "@/components/ui/Footnote";
+import { Glyph } from "@/components/ui/Glyph";
 import { Label } from "@/components/ui/Label";
 import { Tag } from "@/components/ui/Tag";
 import type { ColourName } from "@/constants/palette";
@@ -11,18 +14,28 @@ import { divisionRole, organPair } from "@/lib/core/channels/sixChannels";
 import { useChannelLabel } from "@/lib/hooks/useChannelLabel";
 import { useT } from "@/lib/hooks/useT";
 import type { ChannelId } from "@/types/channel";
-import { ChannelBadge } from "./ChannelBadge";
 
-interface PartnerRowProps {
+export interface ChannelProps {
+  channel: ChannelId;
+  /** Shows a partner channel's page. */
+  onOpen: (partner: ChannelId) => void;
+}
+
+interface PartnerRowProps extends Pick<ChannelProps, "onOpen"> {
   partner: ChannelId;
   relation: string;
   tag?: { label: string; colour: ColourName };
   testID: string;
 }
 
-function PartnerRow({ partner, relation, tag, testID }: PartnerRowProps): ReactElement {
+function PartnerRow({ partner, relation, tag, testID, onOpen }: PartnerRowProps): ReactElement {
   return (
-    <View accessible testID={testID} className="flex-row items-center gap-2.5">
+    <Pressable
+      role="button"
+      testID={testID}
+      className="min-h-11 flex-row items-center gap-2.5 active:opacity-70"
+      onPress={() => onOpen(partner)}
+    >
       <ChannelBadge channel={partner} />
       <View className="flex-1">
         <View className="flex-row flex-wrap items-center justify-between gap-x-2">
@@ -33,11 +46,12 @@ function PartnerRow({ partner, relation, tag, testID }: PartnerRowProps): ReactE
         </View>
         <Footnote>{relation}</Footnote>
       </View>
-    </View>
+      <Glyph icon={ChevronRight} colour="inkSoft" />
+    </Pressable>
   );
 }
 
-export function FiveSystemsCard({ channel }: { channel: ChannelId }): ReactElement {
+export function FiveSystemsCard({ channel, onOpen }: ChannelProps): ReactElement {
   const t = useT();
   return (
     <Card>
@@ -48,6 +62,7 @@ export function FiveSystemsCard({ channel }: { channel: ChannelId }): ReactEleme
             key={relation}
             testID={`system-${index + 1}`}
             partner={partner}
+            onOpen={onOpen}
             relation={t("reference.systems.line", {
               number: index + 1,
               relation: t(`reference.systems.relation.${relation}`),
@@ -64,7 +79,7 @@ export function FiveSystemsCard({ channel }: { channel: ChannelId }): ReactEleme
   );
 }
 
-export function OrganPairCard({ channel }: { channel: ChannelId }): ReactElement {
+export function OrganPairCard({ channel, onOpen }: ChannelProps): ReactElement {
   const t = useT();
   const partner = organPair(channel);
   const [own, other] = [channel, partner].map((id) => t(`terms.division.${channelOf(id).division}`));
@@ -73,6 +88,7 @@ export function OrganPairCard({ channel }: { channel: ChannelId }): ReactElement
       <PartnerRow
         testID="organ-pair"
         partner={partner}
+        onOpen={onOpen}
         relation={t(`reference.pairs.${divisionRole(channel)}`, { own, other })}
       />
       <Footnote>{t("reference.pairs.rule")}</Footnote>

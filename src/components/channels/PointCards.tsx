@@ -32,7 +32,7 @@ export function TransportingCard({ channel }: { channel: ChannelId }): ReactElem
   const t = useT();
   const marks = new Map([
     [motherPoint(channel), { tag: t("reference.mother"), tagColour: "good" as const }],
-    [childPoint(channel), { tag: t("reference.child"), tagColour: "alarm" as const }],
+    [childPoint(channel), { tag: t("reference.child"), tagColour: "reduce" as const }],
     [horaryPoint(channel), { tag: t("reference.own"), tagColour: "inkSoft" as const }],
   ]);
   return (

@@ -26,7 +26,7 @@ function FormulaCard({ channel, condition }: { channel: ChannelId; condition: Sa
         <PointRow key={code} code={code} tag={t("reference.tonify")} tagColour="good" />
       ))}
       {sedate.map((code) => (
-        <PointRow key={code} code={code} tag={t("reference.sedate")} tagColour="alarm" />
+        <PointRow key={code} code={code} tag={t("reference.sedate")} tagColour="reduce" />
       ))}
     </Card>
   );

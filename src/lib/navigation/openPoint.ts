@@ -2,5 +2,5 @@ import { router } from "expo-router";
 import type { PointCode } from "@/types/channel";
 
 export function openPoint(code: PointCode): void {
-  router.push({ pathname: "/finder", params: { point: code } });
+  router.push({ pathname: "/point/[code]", params: { code } });
 }

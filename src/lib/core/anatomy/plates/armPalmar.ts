@@ -10,7 +10,6 @@ import {
   FOREARM,
   HAND,
   HUMERUS,
-  INDEX,
   LITTLE,
   MIDDLE,
   RING,

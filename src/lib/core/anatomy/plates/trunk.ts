@@ -1,7 +1,7 @@
 import type { Frame, Landmark, Plate, Shape, Spot } from "../../../../types/anatomy";
 import { range } from "../../arithmetic";
 import { between, crossing } from "../geometry";
-import { artery, band, dashed, measured, oval, paired, pin, pinsAlong, symmetric, trace } from "../shapes";
+import { artery, band, measured, oval, paired, pin, pinsAlong, symmetric, trace } from "../shapes";
 
 const RIB_HALF_WIDTH = 3;
 

@@ -1,0 +1,42 @@
+import { spanOfDays } from "@/lib/core/booking/fits";
+import { pointTimes, type PointTimes } from "@/lib/core/methods/pointTimes";
+import type { SlotMethodId } from "@/lib/core/methods/slotMethods";
+import { isLocked, isMethodLocked, lastFinderDay } from "@/lib/edition";
+import { useSchool } from "@/lib/hooks/useSchool";
+import { useShownMethods } from "@/lib/hooks/useShownMethods";
+import { useDateWindow, useMoment, type ShownMoment } from "@/lib/moment/useMoment";
+import type { PointCode } from "@/types/channel";
+
+export const OPENINGS_SHOWN = 3;
+
+export interface ShownTimes extends PointTimes, ShownMoment {
+  readonly methods: readonly SlotMethodId[];
+  /** The last day searched. */
+  readonly lastDay: number;
+}
+
+/** A point's openings from the selected moment, by the methods that Daily shows. */
+export function usePointTimes(point: PointCode): ShownTimes {
+  const { moment, isNow } = useMoment();
+  const school = useSchool();
+  const methods = useShownMethods();
+  const lastDay = lastFinderDay(moment.clock.epochDay, useDateWindow());
+  const { endMs } = spanOfDays(lastDay, lastDay, moment.basis.timeZone);
+  const times = pointTimes({
+    point,
+    moment,
+    school,
+    methods,
+    withPaired: !isLocked("methods"),
+    endMs,
+    count: OPENINGS_SHOWN,
+  });
+  return {
+    ...times,
+    inSeason: times.inSeason && !isMethodLocked("seasonal"),
+    moment,
+    isNow,
+    methods,
+    lastDay,
+  };
+}
