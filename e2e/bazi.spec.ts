@@ -161,9 +161,19 @@ test("the paid charts compare A with B, and leave out what an unknown time leave
   await expect(page.getByTestId("pillar-B-hour")).toHaveText("Time unknown: no hour pillar");
   await expect(page.getByTestId("doubt-B")).toContainText("Start of Spring falls on this day, at 16:27");
 
+  await expect(page.getByTestId("extra-qi")).toHaveText("Five movements and six qi");
   await reach(page, "balance");
   await expect(page.getByLabel("A: Earth 3.6 · 45%")).toBeVisible();
   await expect(page.getByLabel("B: Earth 1.6 · 80%")).toBeVisible();
+  // Read before the next frame, in which the chart must already have changed sides.
+  const swapped = await page.getByTestId("swap").evaluate(async (swap: HTMLElement) => {
+    swap.click();
+    await new Promise(requestAnimationFrame);
+    const label = document.querySelector('[aria-label^="A: Earth"]')?.ariaLabel;
+    swap.click();
+    return label;
+  });
+  expect(swapped).toBe("A: Earth 1.6 · 80%");
   await reach(page, "relations");
   const relations = page.getByTestId("extra-relations").getByRole("listitem");
   await expect(relations).toContainText([

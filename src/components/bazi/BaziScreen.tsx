@@ -3,7 +3,6 @@ import type { ReactElement } from "react";
 import { useWindowDimensions, View } from "react-native";
 import { ScreenFrame } from "@/components/shell/ScreenFrame";
 import { Button } from "@/components/ui/Button";
-import { Card } from "@/components/ui/Card";
 import { useT } from "@/lib/hooks/useT";
 import { swapSides } from "@/lib/stores/chartSides.store";
 import { ChartFootnotes } from "./ChartFootnotes";
@@ -43,12 +42,12 @@ export function BaziScreen(): ReactElement {
     >
       <WithExtras filled={filled}>
         <ChartPair a={a} b={b} />
-        {!isPinned && <Card flush>{stepBar}</Card>}
+        {!isPinned && <View className="-mx-3.5 border-y border-divider bg-panel">{stepBar}</View>}
         {a && <ChartNotices side={a} />}
         {b && <ChartNotices side={b} />}
         {filled.length > 0 && <ChartFootnotes />}
       </WithExtras>
-      {stepBar && isPinned && <View className="border-t border-divider bg-panel px-1.5">{stepBar}</View>}
+      {stepBar && isPinned && <View className="border-t border-divider bg-panel">{stepBar}</View>}
     </ScreenFrame>
   );
 }

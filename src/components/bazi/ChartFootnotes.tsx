@@ -1,13 +1,13 @@
 import { router } from "expo-router";
 import GraduationCap from "lucide-react-native/icons/graduation-cap";
 import type { ReactElement } from "react";
-import { useWindowDimensions, View } from "react-native";
+import { View } from "react-native";
 import { Footnote } from "@/components/ui/Footnote";
 import { MenuRow } from "@/components/ui/MenuRow";
 import { TEN_GODS } from "@/constants/bazi";
 import { useT } from "@/lib/hooks/useT";
 import { useSetting } from "@/lib/stores/settings.store";
-import { gridLayoutFor } from "./gridLayout";
+import { useGridLayout } from "./gridLayout";
 
 /** The abbreviations of the ten gods, in the languages that need any. */
 function GodKey(): ReactElement | null {
@@ -22,12 +22,12 @@ function GodKey(): ReactElement | null {
 /** How to read the charts, and the way to the school that they follow. */
 export function ChartFootnotes(): ReactElement {
   const t = useT();
-  const { width, height } = useWindowDimensions();
+  const { hiddenLine } = useGridLayout();
   const daySchool = useSetting("daySchool");
   return (
     <>
       <View className="gap-1.5">
-        {gridLayoutFor(width, height).hiddenLine === 0 && <GodKey />}
+        {hiddenLine === 0 && <GodKey />}
         <Footnote>{t("bazi.tapHint")}</Footnote>
       </View>
       <MenuRow

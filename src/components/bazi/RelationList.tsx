@@ -36,11 +36,11 @@ function RelationRow({
   const stops = members.map((party) => ({ ...party, x: centreOf(party, groups) })).sort((a, b) => a.x - b.x);
   return (
     <View role="listitem" className="gap-1 border-t border-divider py-2">
-      <View className="flex-row flex-wrap items-baseline justify-between gap-x-2">
-        <Label variant="strong" colour={colour} className="shrink">
+      <View>
+        <Label variant="strong" colour={colour}>
           {element ? `${title} · ${t(`terms.element.${element}`)}` : title}
         </Label>
-        <Footnote className="shrink">
+        <Footnote>
           {stops
             .map(({ name, pillar }) => `${name} ${format[layer](pillar[layer])}`.replaceAll(" ", "\u00a0"))
             .join(" – ")}

@@ -27,7 +27,7 @@ function UnitChoice(): ReactElement {
   }));
   return (
     <>
-      <Label aria-hidden variant="strong" colour="brand" className="pr-0.5">
+      <Label aria-hidden variant="strong" colour="brand">
         {t("bazi.step.side")}
       </Label>
       <View className="flex-1">
@@ -50,7 +50,7 @@ export function StepBar({ a, b }: { a: FilledSide | null; b: FilledSide }): Reac
   }
 
   return (
-    <View className="w-full max-w-[720px] gap-1.5 self-center px-2 py-1.5">
+    <View className="w-full max-w-[720px] gap-1.5 self-center p-1.5">
       {a && !isLocked("baziExtras") && (
         <RelationCounts
           testID="relation-summary"

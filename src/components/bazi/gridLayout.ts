@@ -1,4 +1,5 @@
 /** The measures of a drawn pillar, in the units of its view box. */
+import { useWindowDimensions } from "react-native";
 import { CONTENT_MAX_WIDTH, GUTTER, TEXT_SIZES } from "@/constants/scales";
 import type { ChartPillar, ChartPillars, PillarUnit } from "@/types/bazi";
 
@@ -46,11 +47,16 @@ const MAX_ZOOM = 1.3;
 /** The card's two edges and the line between the charts. */
 const RULES_WIDTH = 3;
 
-export function gridLayoutFor(windowWidth: number, windowHeight: number): GridLayout {
+function gridLayoutFor(windowWidth: number, windowHeight: number): GridLayout {
   const cellWidth = (Math.min(windowWidth, CONTENT_MAX_WIDTH) - 2 * GUTTER - RULES_WIDTH) / 2;
   const design = cellWidth >= FULL.minWidth && windowHeight >= FULL_MIN_HEIGHT ? FULL : COMPACT;
   const zoom = Math.min(cellWidth / design.minWidth, MAX_ZOOM);
   return { ...design, width: cellWidth / zoom, zoom };
+}
+
+export function useGridLayout(): GridLayout {
+  const { width, height } = useWindowDimensions();
+  return gridLayoutFor(width, height);
 }
 
 export function pillarHeight(

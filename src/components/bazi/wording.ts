@@ -88,8 +88,10 @@ export function spokenPillar(t: TFunction, format: Format, pillar: ChartPillar):
 /** A stepped time goes by its weekday, which is what a visit is planned by. */
 export function sideName(t: TFunction, format: Format, { record, source, chart }: FilledSide): string {
   if (record) return record.label;
-  if (source.kind === "instant" && chart.timed)
-    return format.weekdays[weekdayOf(chart.moment.clock.epochDay)];
+  if (source.kind === "instant" && chart.timed) {
+    const weekday = format.weekdays[weekdayOf(chart.moment.clock.epochDay)];
+    return weekday[0].toUpperCase() + weekday.slice(1);
+  }
   if (source.kind === "now") return t("common.now");
   return t(source.kind === "daily" ? "bazi.side.daily" : "bazi.side.entered");
 }

@@ -1,5 +1,5 @@
-import { create } from "zustand";
 import type { BirthText } from "@/lib/core/input/birth";
+import { createScreenStore } from "@/lib/exposure/createScreenStore";
 import type { PillarUnit, RelationScope, SideId, SideSource } from "@/types/bazi";
 import type { TimeMode } from "@/types/calendar";
 
@@ -24,7 +24,7 @@ interface SidesState extends Readonly<Record<SideId, Side>> {
 const fresh = (key: number, source: SideSource | null = null): Side => ({ key, source, mode: null });
 
 /** BaZi's two sides. Never stored, so the next launch shows nobody's birth. */
-export const useSides = create<SidesState>(() => ({
+export const useSides = createScreenStore<SidesState>(() => ({
   A: fresh(0),
   B: fresh(1),
   againstA: false,

@@ -3,14 +3,15 @@ import CloudSun from "lucide-react-native/icons/cloud-sun";
 import Milestone from "lucide-react-native/icons/milestone";
 import Spline from "lucide-react-native/icons/spline";
 import Waypoints from "lucide-react-native/icons/waypoints";
-import { useState, type ReactElement, type ReactNode } from "react";
-import { ScrollView, useWindowDimensions, View, type LayoutChangeEvent } from "react-native";
+import { useLayoutEffect, useRef, useState, type ReactElement, type ReactNode } from "react";
+import { ScrollView, View } from "react-native";
 import { LockedRow } from "@/components/paywall/LockedRow";
+import { useReadsOutOfView } from "@/components/reorder/useReadsOutOfView";
+import { createViewport, NOTHING_DRAWN, type Viewport } from "@/components/reorder/viewport";
 import { SPACED_COLUMN } from "@/components/shell/ScreenFrame";
 import { Card } from "@/components/ui/Card";
 import { GroupHeading } from "@/components/ui/GroupHeading";
 import { Label } from "@/components/ui/Label";
-import { CARD_GAP } from "@/constants/scales";
 import { isLocked } from "@/lib/edition";
 import { useT } from "@/lib/hooks/useT";
 import { LuckChart } from "../luck/LuckChart";
@@ -28,10 +29,8 @@ const EXTRAS = [
   { id: "qi", icon: CloudSun, Chart: SeasonalQiChart },
 ] as const;
 
-/** Of a part of the page, until it has been measured. */
-const LIKELY_HEIGHT = 1000;
-/** The scroll position is followed in steps of this. */
-const SCROLL_STEP = 300;
+/** Of a card, until it has been drawn. */
+const LIKELY_HEIGHT = 800;
 
 function LockedExtras(): ReactElement[] {
   const t = useT();
@@ -46,76 +45,68 @@ function LockedExtras(): ReactElement[] {
   ));
 }
 
+interface ExtraCardProps {
+  id: (typeof EXTRAS)[number]["id"];
+  viewport: Viewport;
+  lastHeight?: number;
+  /** False far out of view. */
+  children: ReactElement | false;
+}
+
+function ExtraCard({ id, viewport, lastHeight = LIKELY_HEIGHT, children }: ExtraCardProps): ReactElement {
+  const t = useT();
+  return (
+    <View
+      ref={(view) => viewport.attachGroup(id, view)}
+      testID={`extra-${id}`}
+      style={{ height: children ? undefined : lastHeight }}
+    >
+      <Card className="grow">
+        <Label variant="title" level={3}>
+          {t(`bazi.${id}.title`)}
+        </Label>
+        {children}
+      </Card>
+    </View>
+  );
+}
+
 /**
  * Scrolls the charts with the paid ones, or their locks, below. A paid chart far out of view is only its
  * heading and its height, so that a step redraws what can be seen and leaves nothing old anywhere.
  */
 export function WithExtras({ filled, children }: ExtraProps & { children: ReactNode }): ReactElement {
   const t = useT();
-  const windowHeight = useWindowDimensions().height;
-  const [scrolled, setScrolled] = useState(0);
-  // The children's, then each card's. A browser reports no change of place, so places are summed from these.
-  const [heights, setHeights] = useState<readonly number[]>(() =>
-    Array(EXTRAS.length + 1).fill(LIKELY_HEIGHT),
-  );
+  const scroller = useRef<ScrollView>(null);
+  const [drawing, setDrawing] = useState(NOTHING_DRAWN);
+  const [viewport] = useState(() => createViewport(setDrawing));
+  const drawsAll = useReadsOutOfView();
+  useLayoutEffect(() => viewport.rendered(scroller.current, drawing));
   const isOpen = !isLocked("baziExtras");
-
-  function measure(part: number, { nativeEvent }: LayoutChangeEvent): void {
-    const { height } = nativeEvent.layout;
-    // A hidden tab measures nothing.
-    if (height > 0) setHeights((known) => known.map((old, at) => (at === part ? height : old)));
-  }
-
-  function isNear(part: number): boolean {
-    const top = heights.slice(0, part).reduce((sum, height) => sum + height + CARD_GAP, 0);
-    return top < scrolled + windowHeight && top + heights[part] > scrolled - 2 * SCROLL_STEP;
-  }
 
   return (
     <ScrollView
+      ref={scroller}
       testID="bazi-page"
       tabIndex={0}
       contentContainerStyle={SPACED_COLUMN}
       scrollEventThrottle={16}
-      onScroll={({ nativeEvent }) =>
-        setScrolled(Math.ceil(nativeEvent.contentOffset.y / SCROLL_STEP) * SCROLL_STEP)
-      }
+      maintainVisibleContentPosition={{ minIndexForVisible: 0 }}
+      onScroll={({ nativeEvent }) => viewport.scrolled(nativeEvent.contentOffset.y)}
+      onLayout={viewport.review}
+      onContentSizeChange={viewport.review}
     >
-      <View className="gap-3" onLayout={(event) => measure(0, event)}>
-        {children}
-        <GroupHeading title={t("bazi.extras.title")} />
-      </View>
+      {children}
+      <GroupHeading title={t("bazi.extras.title")} />
       {!isOpen && <LockedExtras />}
       {isOpen && filled.length === 0 && <Label colour="inkSoft">{t("bazi.extras.waiting")}</Label>}
       {isOpen &&
         filled.length > 0 &&
-        EXTRAS.map(({ id, Chart }, index) => (
-          <View
-            key={id}
-            style={isNear(index + 1) ? undefined : { height: heights[index + 1] }}
-            onLayout={(event) => measure(index + 1, event)}
-          >
-            <ExtraCard id={id}>{isNear(index + 1) && <Chart filled={filled} />}</ExtraCard>
-          </View>
+        EXTRAS.map(({ id, Chart }) => (
+          <ExtraCard key={id} id={id} viewport={viewport} lastHeight={drawing.heights[id]}>
+            {(drawsAll || drawing.drawnIds.includes(id)) && <Chart filled={filled} />}
+          </ExtraCard>
         ))}
     </ScrollView>
-  );
-}
-
-function ExtraCard({
-  id,
-  children,
-}: {
-  id: (typeof EXTRAS)[number]["id"];
-  children: ReactNode;
-}): ReactElement {
-  const t = useT();
-  return (
-    <Card testID={`extra-${id}`} className="grow">
-      <Label variant="title" level={3}>
-        {t(`bazi.${id}.title`)}
-      </Label>
-      {children}
-    </Card>
   );
 }

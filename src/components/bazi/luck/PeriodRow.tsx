@@ -41,10 +41,10 @@ export function PeriodRow({
     <Pressable
       role="button"
       aria-expanded={expanded}
-      className={`-mx-3.5 min-h-11 flex-row items-center gap-2.5 border-t border-divider py-2 pl-3.5 pr-2.5 active:opacity-70 ${presence ? "bg-wash" : "bg-transparent"}`}
+      className={`-mx-3.5 min-h-11 flex-row items-center gap-2 border-t border-divider py-2 pl-3 pr-2.5 active:opacity-70 ${presence ? "bg-wash" : "bg-transparent"}`}
       {...props}
     >
-      <View className="flex-row gap-0.5 rounded-tag bg-panel">
+      <View className="flex-row gap-0.5 rounded-small bg-panel p-0.5">
         <PillarTiles pillar={pillar} />
       </View>
       <View className="flex-1">
