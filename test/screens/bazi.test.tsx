@@ -205,3 +205,11 @@ describe("the paid charts", () => {
     );
   });
 });
+
+test("a date typed over a patient's does not inherit their sex", async () => {
+  fillSide("A", { kind: "record", id: await save("Li", { ...LI, sex: "male" }) });
+  await renderApp("/bazi-slot?slot=A&view=date");
+  expect(await screen.findByTestId("sex-male")).toBeChecked();
+  fireEvent.changeText(part("date-year"), "1990");
+  expect(part("sex-unstated")).toBeChecked();
+});

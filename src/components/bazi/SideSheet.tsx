@@ -35,7 +35,9 @@ function useSideDraft(id: SideId, birth?: BirthData | null): BirthDraft {
   const draft = useBirthDraft(birth ?? {}, CHART_DATES, typed);
   return {
     ...draft,
-    change(changes) {
+    change(typedNow) {
+      // Another date may be another person, who must not inherit a sex from the end of the form.
+      const changes = typedNow.date && draft.text.sex === birth?.sex ? { ...typedNow, sex: null } : typedNow;
       draft.change(changes);
       keepTyped(id, { ...draft.text, ...changes });
     },
