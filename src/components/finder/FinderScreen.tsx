@@ -14,7 +14,7 @@ import { useT } from "@/lib/hooks/useT";
 import { useClock } from "@/lib/moment/clock.store";
 import { useMoment } from "@/lib/moment/useMoment";
 import { CourseView } from "./course/CourseView";
-import { discardPlan, usePlan } from "./course/plan.store";
+import { discardPlan, holdPlan, usePlan } from "./course/plan.store";
 import { OpeningList } from "./OpeningList";
 import { FilterChoice } from "./search/FilterChoice";
 import { SearchPeriod, StartChoice } from "./search/SearchPeriod";
@@ -50,13 +50,13 @@ export function FinderScreen({ link }: { link?: string }): ReactElement {
     setFromSelected(selected);
   }
 
+  function sendCourse(): void {
+    if (plan) holdPlan(plan);
+    openSending(visits);
+  }
+
   const footer = visits.length > 0 && unfolded === null && (
-    <Button
-      icon={Share2}
-      label={t("booking.send.course")}
-      testID="send-course"
-      onPress={() => openSending(visits)}
-    />
+    <Button icon={Share2} label={t("booking.send.course")} testID="send-course" onPress={sendCourse} />
   );
   return (
     <ScreenFrame stacked title={t("finder.title")} footer={footer}>

@@ -8,6 +8,7 @@ import { fitsOnDays } from "@/lib/core/booking/fits";
 import { firstOf } from "@/lib/core/methods/finder";
 import { useFormat } from "@/lib/hooks/useFormat";
 import { useT } from "@/lib/hooks/useT";
+import { guardSecondTap } from "@/lib/navigation/tapGuard";
 import { useToday } from "@/lib/moment/useMoment";
 import { NothingFits, type SearchedDays } from "./NothingFits";
 import { OpeningRow } from "./OpeningRow";
@@ -27,6 +28,12 @@ export function OpeningList({
   const words = useFinderWords();
   const today = useToday();
   const [count, setCount] = useState(firstPage);
+
+  function showMore(): void {
+    setCount(count + LATER_PAGE);
+    guardSecondTap();
+  }
+
   // One beyond the page tells whether there is more.
   const found = firstOf(fitsOnDays(search, firstDay, lastDay), count + 1);
   if (found.length === 0) return <NothingFits search={search} firstDay={firstDay} lastDay={lastDay} />;
@@ -55,12 +62,7 @@ export function OpeningList({
         </Card>
       ))}
       {found.length > count && (
-        <Button
-          variant="outline"
-          label={t("finder.more")}
-          testID="more-openings"
-          onPress={() => setCount(count + LATER_PAGE)}
-        />
+        <Button variant="outline" label={t("finder.more")} testID="more-openings" onPress={showMore} />
       )}
     </>
   );

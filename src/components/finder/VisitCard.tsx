@@ -23,7 +23,7 @@ export function VisitCard({ visit, onMove }: { visit: Visit; onMove: (visit: Vis
             {words.span(visit)}
           </Label>
           <Label variant="caption" colour="onHero">
-            {`${words.sources(visit.fit)} · ${words.window(visit.fit)}`}
+            {`${words.sources(visit.fit)}\n${words.window(visit.fit)}`}
           </Label>
         </View>
       </Spotlight>

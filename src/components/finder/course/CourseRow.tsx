@@ -10,6 +10,7 @@ import { Label } from "@/components/ui/Label";
 import { gapBefore, keptVisits, withVisit, type Plan } from "@/lib/core/booking/course";
 import { useFormat } from "@/lib/hooks/useFormat";
 import { useT } from "@/lib/hooks/useT";
+import { guardSecondTap } from "@/lib/navigation/tapGuard";
 import type { FinderWords } from "../useFinderWords";
 import { unlockedMethods } from "../useVisitSearch";
 import { holdPlan, useHeldPlan } from "./plan.store";
@@ -23,6 +24,11 @@ interface CourseRowProps {
 function openVisit(plan: Plan, shown: number): void {
   useHeldPlan.setState({ plan, shown });
   router.navigate("/course-visit");
+}
+
+function restoreVisit(plan: Plan, index: number): void {
+  holdPlan(withVisit(plan, index, { ...plan.course[index], dropped: false }));
+  guardSecondTap();
 }
 
 /** One visit of a course, with the gap before it and, if that is longer than asked, why. */
@@ -41,7 +47,7 @@ export function CourseRow({ plan, index, words }: CourseRowProps): ReactElement 
           icon={Undo2}
           label={t("booking.course.restore")}
           testID="restore-visit"
-          onPress={() => holdPlan(withVisit(plan, index, { ...visit, dropped: false }))}
+          onPress={() => restoreVisit(plan, index)}
         />
       </View>
     );
@@ -58,7 +64,12 @@ export function CourseRow({ plan, index, words }: CourseRowProps): ReactElement 
         {keptVisits(plan.course.slice(0, index)).length + 1}
       </Label>
       <View className="flex-1 border-l border-divider pl-2.5">
-        <Label variant="title">{`${date} · ${words.span(visit)}`}</Label>
+        <View className="flex-row flex-wrap justify-between gap-x-2">
+          <Label variant="title">{date}</Label>
+          <Label variant="title" colour="brand" className="shrink">
+            {words.span(visit)}
+          </Label>
+        </View>
         <Footnote>
           {words.sources(visit.fit)}
           {gap?.cause === null && ` · ${t("booking.course.after", { count: gap.days })}`}

@@ -42,7 +42,7 @@ export function StageCard({ stage: { atMs, turns }, minutesIn, words }: StageCar
             {closing.length > 0 && (
               <Footnote>
                 {t("booking.during.closes", {
-                  points: closing.map(({ code }) => labels.point(code)).join(", "),
+                  points: closing.map(labels.point).join(", "),
                 })}
               </Footnote>
             )}

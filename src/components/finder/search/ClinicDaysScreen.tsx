@@ -8,7 +8,7 @@ import { Segments } from "@/components/ui/Segments";
 import { useFormat } from "@/lib/hooks/useFormat";
 import { useT } from "@/lib/hooks/useT";
 import { changeSettings, useSettings } from "@/lib/stores/settings.store";
-import { dayText, useClinicWeek, USUAL_HOURS, WORK_WEEK, type DayHours } from "./clinicWeek";
+import { dayTexts, useClinicWeek, USUAL_HOURS, WORK_WEEK, type DayHours } from "./clinicWeek";
 import { Disclosure } from "./Disclosure";
 import { HoursEditor } from "./HoursEditor";
 
@@ -47,7 +47,7 @@ export function ClinicDaysScreen(): ReactElement {
         {WORK_WEEK.map((weekday, place) => {
           const own = hours && days.find((day) => day.weekday === weekday);
           const kind = !weekdays.includes(weekday) ? "closed" : own ? "own" : "usual";
-          const times = hours ? dayText(own ?? usual, t) : t("finder.allDay");
+          const times = hours ? dayTexts(own ?? usual, t).join("\n") : t("finder.allDay");
           return (
             <Disclosure
               key={weekday}

@@ -55,7 +55,7 @@ export function Disclosure({
         </Pressable>
         {action}
       </View>
-      {open && <View className="gap-1.5 px-3.5 pb-3.5">{children}</View>}
+      {open && <View className="gap-2.5 px-3.5 pb-3.5 pt-1">{children}</View>}
     </>
   );
 }

@@ -12,6 +12,7 @@ import { pointOf } from "@/lib/core/channels/points";
 import type { Target } from "@/lib/core/methods/finder";
 import { useChannelLabel } from "@/lib/hooks/useChannelLabel";
 import { useT } from "@/lib/hooks/useT";
+import { guardSecondTap } from "@/lib/navigation/tapGuard";
 import type { ChoiceProps } from "../useChoices";
 import { useFinderWords } from "../useFinderWords";
 import { Disclosure, type Folding } from "./Disclosure";
@@ -44,6 +45,7 @@ export function TargetChoice({
   function pick(target: Target): void {
     choose({ targets: adding ? [...without(target), target] : [target] });
     onUnfold(false);
+    guardSecondTap();
   }
 
   function summary(): string | undefined {

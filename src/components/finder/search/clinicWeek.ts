@@ -30,8 +30,9 @@ export const endText = (hours: ClinicHours, end: keyof ClinicHours): string =>
 
 const rangeText = (hours: ClinicHours): string => `${hours.from}–${endText(hours, "to")}`;
 
-export function dayText({ hours, break: pause }: DayHours, t: TFunction): string {
-  return pause ? `${rangeText(hours)} · ${t("finder.break")}\u00a0${rangeText(pause)}` : rangeText(hours);
+/** The hours, then any break. */
+export function dayTexts({ hours, break: pause }: DayHours, t: TFunction): string[] {
+  return pause ? [rangeText(hours), `${t("finder.break")}\u00a0${rangeText(pause)}`] : [rangeText(hours)];
 }
 
 function weekdaysText(weekdays: readonly number[], t: TFunction, format: Format): string {
@@ -50,5 +51,5 @@ export function weekText(
   const open = weekdaysText(weekdays, t, format);
   if (!hours) return `${open} · ${t("finder.allDay")}`;
   const differ = days.some(({ weekday }) => weekdays.includes(weekday));
-  return `${open} · ${differ ? t("finder.byWeekday") : dayText({ hours, break: pause }, t)}`;
+  return `${open} · ${differ ? t("finder.byWeekday") : dayTexts({ hours, break: pause }, t).join(" · ")}`;
 }

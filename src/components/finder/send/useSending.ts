@@ -1,5 +1,4 @@
 import { useState } from "react";
-import { codesOf } from "@/lib/core/booking/fits";
 import { calendarIdOf, type Visit } from "@/lib/core/booking/visit";
 import { civilDateOf } from "@/lib/core/calendar/civil";
 import { CALENDAR_MIME_TYPE, calendarFileOf } from "@/lib/device/calendarFile";
@@ -32,10 +31,12 @@ export function useSending(visits: readonly Visit[], title: string, reminderMinu
   const timeZone = useTimeZone();
   const [outcome, setOutcome] = useState<Outcome | null>(null);
 
-  const pointsOf = ({ fit }: Visit): string =>
-    codesOf(fit)
-      .map((code) => labels.words(code).both)
-      .join(", ");
+  function pointsOf({ fit }: Visit): string {
+    const names = fit.openings
+      .flatMap(({ points }) => points)
+      .map(({ code, sex }) => labels.words(code).both + (sex ? ` (${t(`daily.sex.${sex}`)})` : ""));
+    return [...new Set(names)].join(", ");
+  }
 
   const entryOf = (visit: Visit): CalendarEntry => ({
     id: calendarIdOf(visit, title),

@@ -5,7 +5,7 @@ import { MS_PER_DAY } from "../calendar/units";
 import { zonePeriodAt } from "../calendar/zones";
 import { ALWAYS_OPEN, overlapOf, shiftsWithin } from "../methods/clinicHours";
 import type { VisitSearch } from "../methods/finder";
-import { findFits, fitsOnDays, isBrief, lengthOf, spanOfDays, type Fit } from "./fits";
+import { covers, findFits, fitsOnDays, isBrief, lengthOf, spanOfDays, type Fit } from "./fits";
 
 export const WEEK_DAYS = 7;
 
@@ -28,7 +28,7 @@ export interface Bar extends Stretch {
 export interface ChartDay {
   readonly day: number;
   readonly shifts: readonly Stretch[];
-  /** Every opening, and after them the parts that can be used. */
+  /** The openings that cannot be used whole, then the parts that can be used. */
   readonly bars: readonly Bar[];
 }
 
@@ -57,10 +57,13 @@ export function chartDays(search: VisitSearch, firstDay: number, lastDay: number
         const part = inDay && overlapOf(inDay, fit.window);
         return part ? { ...stretchOf(part, timeZone), fit, part, usable, crowded: isCrowded(fit) } : [];
       });
+    const usable = barsOf(fitting, true);
+    const isHidden = ({ fit, part }: Bar): boolean =>
+      usable.some((bar) => covers(bar.part, part) && isBrief(bar.fit) === isBrief(fit));
     return {
       day,
       shifts: Array.from(shiftsWithin(span, search.clinic, timeZone), (shift) => stretchOf(shift, timeZone)),
-      bars: [...barsOf(open, false), ...barsOf(fitting, true)],
+      bars: [...barsOf(open, false).filter((bar) => !isHidden(bar)), ...usable],
     };
   });
 }
