@@ -23,7 +23,7 @@ test("the finder shows LU7 in clinic hours on Daily, and keeps those hours", asy
   await expect(shown(page, "opening")).toContainText(/Start 09:30–10:15\s*open 09:00–11:00/);
   await tapInTurn(page, "opening");
   await expect(page.getByTestId("not-now")).toContainText("Thu 11 Mar 2027 · 09:30");
-  await expect(page.getByTestId("glance-feiTeng")).toContainText("LU7");
+  await expect(page.getByTestId("booked-feiTeng")).toContainText("LU7");
   await page.reload();
   await tapInTurn(page, "open-finder", "target-LU9");
   await expect(page.getByTestId("finder-filters")).toContainText(

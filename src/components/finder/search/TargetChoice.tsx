@@ -56,6 +56,7 @@ export function TargetChoice({
     return [labels.words(id).gloss, labels.name(pointOf(id).channelId)].filter(Boolean).join(" · ");
   }
 
+  const names = targets.map(several ? shortName : words.target).join(together ? " + " : " / ");
   const add = !open && targets.length > 0 && (
     <Button
       variant="outline"
@@ -72,10 +73,7 @@ export function TargetChoice({
     <>
       <Disclosure
         icon={Crosshair}
-        title={
-          targets.map(several ? shortName : words.target).join(together ? " + " : " / ") ||
-          t("finder.lookFor")
-        }
+        title={targets.length > 0 ? names : t("finder.lookFor")}
         summary={summary()}
         action={add}
         open={open}
