@@ -3,7 +3,6 @@ import { StartStop } from "@/components/metronome/StartStop";
 import { TempoControls } from "@/components/metronome/TempoControls";
 import { TempoPresets } from "@/components/metronome/TempoPresets";
 import { ScreenFrame } from "@/components/shell/ScreenFrame";
-import { SecondPass } from "@/components/ui/SecondPass";
 import { useT } from "@/lib/hooks/useT";
 
 export default function MetronomeRoute(): ReactElement {
@@ -11,9 +10,8 @@ export default function MetronomeRoute(): ReactElement {
   return (
     <ScreenFrame stacked metronomeBar={false} title={t("metronome.title")} footer={<StartStop />}>
       <TempoControls />
-      <SecondPass>
-        <TempoPresets />
-      </SecondPass>
+
+      <TempoPresets />
     </ScreenFrame>
   );
 }

@@ -1,4 +1,4 @@
-import { memo, useCallback, type ReactElement } from "react";
+import type { ReactElement } from "react";
 import { View } from "react-native";
 import Animated, {
   ReduceMotion,
@@ -16,19 +16,17 @@ const RISE = { duration: 20, reduceMotion: ReduceMotion.Never };
 const FALL = { duration: 200, reduceMotion: ReduceMotion.Never };
 
 /** A disc that swells, with a tap for the hand, on every click. With reduced motion it only brightens. */
-export const BeatPulse = memo(function BeatPulse(): ReactElement {
+export function BeatPulse(): ReactElement {
   const strength = useSharedValue(0);
   const swell = useReducedMotion() ? 0 : 0.6;
   const style = useAnimatedStyle(() => ({
     opacity: 0.3 + 0.7 * strength.get(),
     transform: [{ scale: 1 + swell * strength.get() }],
   }));
-  useBeat(
-    useCallback(() => {
-      strength.set(withSequence(ReduceMotion.Never, withTiming(1, RISE), withTiming(0, FALL)));
-      nudge("light");
-    }, [strength]),
-  );
+  useBeat(() => {
+    strength.set(withSequence(ReduceMotion.Never, withTiming(1, RISE), withTiming(0, FALL)));
+    nudge("light");
+  });
   return (
     <View aria-hidden className="h-20 w-20 items-center justify-center rounded-full bg-onHero/10">
       <Animated.View testID="beat-pulse" style={style}>
@@ -36,4 +34,4 @@ export const BeatPulse = memo(function BeatPulse(): ReactElement {
       </Animated.View>
     </View>
   );
-});
+}

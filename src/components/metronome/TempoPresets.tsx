@@ -1,4 +1,4 @@
-import { memo, type ReactElement } from "react";
+import type { ReactElement } from "react";
 import { View } from "react-native";
 import { LockedRow } from "@/components/paywall/LockedRow";
 import { ChoiceRow } from "@/components/ui/ChoiceRow";
@@ -10,8 +10,7 @@ import { useT } from "@/lib/hooks/useT";
 import { useTempoName } from "@/lib/hooks/useTempoName";
 import { chooseTempo, useChosenTempo } from "@/lib/stores/tempo.store";
 
-const PresetRow = memo(function PresetRow(props: { preset: Preset; selected: boolean }): ReactElement {
-  const { preset, selected } = props;
+function PresetRow({ preset, selected }: { preset: Preset; selected: boolean }): ReactElement {
   const t = useT();
   const row = { title: useTempoName()(preset), testID: `preset-${preset.presetId}` };
   if (isChannelLocked("metronome", preset.presetId)) return <LockedRow feature="metronome" {...row} />;
@@ -23,7 +22,7 @@ const PresetRow = memo(function PresetRow(props: { preset: Preset; selected: boo
       onPress={() => chooseTempo(preset)}
     />
   );
-});
+}
 
 export function TempoPresets(): ReactElement {
   const t = useT();

@@ -19,9 +19,10 @@ interface HexagramFigureProps {
 export function HexagramFigure({
   lines,
   width,
-  lineHeight = width / LINE_COUNT,
+  lineHeight: givenHeight,
   colour = "ink",
 }: HexagramFigureProps): ReactElement {
+  const lineHeight = givenHeight ?? width / LINE_COUNT;
   const half = width * 0.41;
   const path = lines
     .map((yang, index) => {

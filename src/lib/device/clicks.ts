@@ -1,7 +1,8 @@
 import clickAsset from "@assets/sounds/click.wav";
 import { clickLoop } from "@/lib/core/metronome/clickLoop";
 import type { PlaybackEnd } from "@/types/audio";
-import { openLoopPlayer, readSound } from "./loopPlayer";
+import { openLoopPlayer } from "./loopPlayer";
+import { readAsset } from "./readAsset";
 
 export interface Sounding {
   readonly bpm: number;
@@ -31,7 +32,7 @@ export function startClicks(bpm: number, title: string, onEnd: (end: PlaybackEnd
   let stopped = false;
 
   async function playWanted(): Promise<void> {
-    click ??= await readSound(clickAsset);
+    click ??= await readAsset(clickAsset);
     const nextBpm = wantedBpm;
     if (stopped || nextBpm === playingBpm) return;
     await player.play(clickLoop(click, nextBpm));

@@ -1,5 +1,4 @@
 /** Looped sound on phones, which goes on while the screen is locked. */
-import { Asset } from "expo-asset";
 import { createAudioPlayer, setAudioModeAsync, type AudioPlayer, type AudioStatus } from "expo-audio";
 import { Directory, File, Paths } from "expo-file-system";
 import type { LoopPlayer, PlaybackEnd } from "@/types/audio";
@@ -13,11 +12,6 @@ const AUDIO_MODE = {
 
 /** A player also reports silence for a moment while it changes files. */
 const HALTED_AFTER_MS = 2000;
-
-export async function readSound(asset: number): Promise<Uint8Array> {
-  const { localUri, uri } = await Asset.fromModule(asset).downloadAsync();
-  return new File(localUri ?? uri).bytes();
-}
 
 /** `title` names the sound on the lock screen. */
 export function openLoopPlayer(title: string, onEnd: (end: PlaybackEnd) => void): LoopPlayer {

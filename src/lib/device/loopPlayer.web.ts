@@ -1,13 +1,6 @@
 /** Looped sound in the browser, through Web Audio: expo-audio's media element pauses at every seam. */
-import { Asset } from "expo-asset";
 import { SAMPLE_RATE } from "@/lib/core/metronome/wav";
 import type { LoopPlayer } from "@/types/audio";
-
-export async function readSound(asset: number): Promise<Uint8Array> {
-  const response = await fetch(Asset.fromModule(asset).uri);
-  if (!response.ok) throw new Error(`The sound could not be loaded: ${response.status}`);
-  return new Uint8Array(await response.arrayBuffer());
-}
 
 /** Call it during a tap, or the browser keeps it silent. */
 export function openLoopPlayer(): LoopPlayer {

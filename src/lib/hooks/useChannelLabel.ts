@@ -1,4 +1,3 @@
-import { useMemo } from "react";
 import { textsIn } from "@/lib/i18n";
 import { wordPoint, type PointWords } from "@/lib/i18n/pointWords";
 import { useChannelNames } from "@/lib/stores/channelNames.store";
@@ -17,13 +16,10 @@ export interface ChannelLabels {
 export function useChannelLabel(): ChannelLabels {
   const language = useSetting("language");
   const custom = useChannelNames(({ value }) => value);
-  return useMemo(() => {
-    const t = textsIn(language);
-    const wording = (field: "name" | "abbr") => (channel: ChannelId) =>
-      custom.find(({ channelId }) => channelId === channel)?.[field] ??
-      t(`terms.channel.${field}.${channel}`);
-    const abbr = wording("abbr");
-    const words = (code: PointCode): PointWords => wordPoint(code, language, abbr);
-    return { name: wording("name"), abbr, words, point: (code) => words(code).lead };
-  }, [custom, language]);
+  const t = textsIn(language);
+  const wording = (field: "name" | "abbr") => (channel: ChannelId) =>
+    custom.find(({ channelId }) => channelId === channel)?.[field] ?? t(`terms.channel.${field}.${channel}`);
+  const abbr = wording("abbr");
+  const words = (code: PointCode): PointWords => wordPoint(code, language, abbr);
+  return { name: wording("name"), abbr, words, point: (code) => words(code).lead };
 }
