@@ -1,11 +1,8 @@
-module.exports = {
-  preset: "jest-expo",
+const shared = {
   resolver: "react-native-worklets/jest/resolver.js",
   roots: ["<rootDir>/src", "<rootDir>/test"],
-  testMatch: ["**/*.test.ts?(x)"],
   setupFiles: ["react-native-gesture-handler/jestSetup"],
   setupFilesAfterEnv: ["<rootDir>/test/setup.ts"],
-  testTimeout: 60_000,
   // Globals are slow to reach from Jest's sandbox, and the core calls Math millions of times.
   sandboxInjectedGlobals: ["Math"],
   moduleNameMapper: {
@@ -15,4 +12,28 @@ module.exports = {
     "^@assets/(.*)$": "<rootDir>/assets/$1",
     "^@test/(.*)$": "<rootDir>/test/$1",
   },
+};
+
+/** The app's source goes through React Compiler, as it does in a build. */
+const compiledFor = (platform) => ({
+  "^(?!.*(node_modules|__tests__)).*/src/(app|components|lib)/.*\\.tsx?$": [
+    "babel-jest",
+    { caller: { name: "metro", bundler: "metro", platform, supportsReactCompiler: true } },
+  ],
+});
+
+const project = (displayName, preset, platform, testMatch) => ({
+  ...shared,
+  displayName,
+  preset,
+  testMatch,
+  transform: compiledFor(platform),
+});
+
+module.exports = {
+  testTimeout: 60_000,
+  projects: [
+    project("app", "jest-expo", "ios", ["**/*.test.ts?(x)", "!**/test/native/**"]),
+    ...["ios", "android"].map((os) => project(os, `jest-expo/${os}`, os, ["**/test/native/*.test.tsx"])),
+  ],
 };
