@@ -18,7 +18,7 @@ const shared = {
 const compiledFor = (platform) => ({
   "^(?!.*(node_modules|__tests__)).*/src/(app|components|lib)/.*\\.tsx?$": [
     "babel-jest",
-    { caller: { name: "metro", bundler: "metro", platform, supportsReactCompiler: true } },
+    { caller: { name: "metro", bundler: "jest", platform, supportsReactCompiler: true } },
   ],
 });
 
