@@ -1,12 +1,13 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { act, fireEvent, render, screen } from "expo-router/testing-library";
-import { Platform, Pressable, Text, View } from "react-native";
+import { Dimensions, Platform, Pressable, Text, View } from "react-native";
 import { COLOUR_NAMES } from "@/constants/palette";
 import stored from "@test/fixtures/stored-v1.json";
 import { renderApp } from "@test/screens/renderApp";
 import { device } from "@test/stand-ins/device";
 import { faultsOf } from "./faults";
 import { ROUTES, SCENES } from "./scenes";
+import { NARROWEST_PHONE } from "./sizes";
 import { stylesheet } from "./styles";
 
 // Every scene starts a fresh app, whichever stores it has.
@@ -16,6 +17,9 @@ jest.mock("zustand/vanilla", () => {
   const tracked = (initial) => stores[stores.push(createStore(initial)) - 1];
   return { stores, createStore: (initial) => (initial ? tracked(initial) : tracked) };
 });
+
+// So tall that nothing waits to be scrolled into view.
+Dimensions.set({ window: { width: NARROWEST_PHONE, height: 10_000, scale: 2, fontScale: 1 } });
 
 beforeEach(() => {
   for (const store of jest.requireMock("zustand/vanilla").stores) store.setState(store.getInitialState(), true);

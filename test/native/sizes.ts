@@ -19,7 +19,7 @@ const AXES = {
   width: { least: "minWidth", both: "Horizontal", sides: ["Left", "Right"] },
 };
 
-const NARROWEST_PHONE = 320;
+export const NARROWEST_PHONE = 320;
 
 const points = (value) => (typeof value === "number" ? value : 0);
 const sum = (values) => values.reduce((total, value) => total + value, 0);
