@@ -21,9 +21,18 @@ build({
   loader: { ".bin": "binary" },
   target: "es2022",
   plugins: [tablesAsText],
-  alias: { "@react-native-async-storage/async-storage": PHONE, "expo-constants": PHONE, "expo-localization": PHONE },
+  alias: {
+    "@react-native-async-storage/async-storage": PHONE,
+    "expo-constants": PHONE,
+    "expo-localization": PHONE,
+  },
 }).then(({ outputFiles: [{ text }] }) => {
-  const preset = { unstable_transformProfile: "hermes-v0", enableBabelRuntime: false, worklets: false, reanimated: false };
+  const preset = {
+    unstable_transformProfile: "hermes-v0",
+    enableBabelRuntime: false,
+    worklets: false,
+    reanimated: false,
+  };
   const options = { filename: "probes.js", configFile: false, envName: "production", compact: false };
   console.log(transformSync(text, { ...options, presets: [["babel-preset-expo", preset]] }).code);
 });

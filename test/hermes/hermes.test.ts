@@ -4,10 +4,27 @@ import { mkdtempSync, rmSync, writeFileSync } from "node:fs";
 import { tmpdir } from "node:os";
 import { join } from "node:path";
 
-const PROBES = ["clocks", "solarTerms", "schools", "lunarDates", "charts", "booking", "typing", "storage", "backups"];
+const PROBES = [
+  "clocks",
+  "solarTerms",
+  "schools",
+  "lunarDates",
+  "charts",
+  "booking",
+  "typing",
+  "towns",
+  "fixes",
+  "storage",
+  "backups",
+];
 
 const HOST = `${process.platform}-${process.arch}`;
-const BINARY = { "linux-x64": "linux64-bin/hermes", "darwin-x64": "osx-bin/hermes", "darwin-arm64": "osx-bin/hermes", "win32-x64": "win64-bin/hermes.exe" }[HOST];
+const BINARY = {
+  "linux-x64": "linux64-bin/hermes",
+  "darwin-x64": "osx-bin/hermes",
+  "darwin-arm64": "osx-bin/hermes",
+  "win32-x64": "win64-bin/hermes.exe",
+}[HOST];
 
 const run = (program, ...args) => execFileSync(program, args, { encoding: "utf8", maxBuffer: 2 ** 28 });
 
@@ -16,9 +33,15 @@ const coarsely = (_, value) =>
   typeof value === "number" && !Number.isInteger(value) ? Number(value.toPrecision(12)) : value;
 
 const resultsOf = (output) =>
-  Object.fromEntries(output.trim().split("\n").map((line) => JSON.parse(line, coarsely)));
+  Object.fromEntries(
+    output
+      .trim()
+      .split("\n")
+      .map((line) => JSON.parse(line, coarsely)),
+  );
 
-if (!BINARY) console.warn(`The comparison with Hermes is skipped: hermes-engine-cli has no binary for ${HOST}.`);
+if (!BINARY)
+  console.warn(`The comparison with Hermes is skipped: hermes-engine-cli has no binary for ${HOST}.`);
 
 (BINARY ? describe : describe.skip)("Hermes gives Node's results", () => {
   let onNode, onHermes;

@@ -21,7 +21,7 @@ const inherited = ({ style, parent }, key) =>
 
 function* textFaults(element, systemFont) {
   const { type, words, props } = element;
-  if (props.font?.fontFamily && !FAMILIES.includes(props.font.fontFamily))
+  if (props.font?.fontFamily && !systemFont && !FAMILIES.includes(props.font.fontFamily))
     yield `is drawn in ${props.font.fontFamily}, which is not bundled`;
   if (words && type !== "Text") yield "has text outside a label, which is an error";
   if (type !== "TextInput" && !(type === "Text" && words.trim())) return;
@@ -29,7 +29,8 @@ function* textFaults(element, systemFont) {
     inherited(element, key),
   );
   // What is typed may be in any script.
-  if (family ? !FAMILIES.includes(family) : !systemFont && type === "Text") yield `is set in ${family ?? "the system's font"}`;
+  if (family ? !FAMILIES.includes(family) : !systemFont && type === "Text")
+    yield `is set in ${family ?? "the system's font"}`;
   if (FAMILIES.includes(family) && !/^(400|normal)$/.test(String(weight ?? 400)))
     yield `asks for ${family} at weight ${weight}, for which Android takes its own font`;
   if (!(size >= 11)) yield `has the text size ${size}`;

@@ -1,5 +1,5 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
-import { act, fireEvent, render, screen } from "expo-router/testing-library";
+import { act, fireEvent, render, screen, within } from "expo-router/testing-library";
 import { Dimensions, Platform, Pressable, Text, View } from "react-native";
 import { COLOUR_NAMES } from "@/constants/palette";
 import stored from "@test/fixtures/stored-v1.json";
@@ -22,7 +22,8 @@ jest.mock("zustand/vanilla", () => {
 Dimensions.set({ window: { width: NARROWEST_PHONE, height: 10_000, scale: 2, fontScale: 1 } });
 
 beforeEach(() => {
-  for (const store of jest.requireMock("zustand/vanilla").stores) store.setState(store.getInitialState(), true);
+  for (const store of jest.requireMock("zustand/vanilla").stores)
+    store.setState(store.getInitialState(), true);
 });
 
 test("a colour's class sets nothing but a colour", () => {
@@ -35,7 +36,12 @@ test("a colour's class sets nothing but a colour", () => {
 test("the checks find a boxed divider, a small target, a lost font and bare text", () => {
   const view = render(
     <View>
-      <Pressable testID="row" className="h-px border border-t" style={{ borderColor: "grey" }} onPress={jest.fn()} />
+      <Pressable
+        testID="row"
+        className="h-px border border-t"
+        style={{ borderColor: "grey" }}
+        onPress={jest.fn()}
+      />
       <Text style={{ fontFamily: "Inter-Bold", fontWeight: "700", fontSize: 14, color: "red" }}>bold</Text>
       <View>bare</View>
     </View>,
@@ -54,8 +60,14 @@ test("every scene belongs to a route", () => {
 
 // Between them, the two platforms show each edition in our own fonts and in the system's.
 const RUNS = Platform.select({
-  ios: [["paid", "en"], ["free", "ja"]],
-  android: [["paid", "ja"], ["free", "en"]],
+  ios: [
+    ["paid", "en"],
+    ["free", "ja"],
+  ],
+  android: [
+    ["paid", "ja"],
+    ["free", "en"],
+  ],
 });
 
 describe.each(RUNS)("the %s edition in %s", (edition, language) => {
@@ -76,7 +88,8 @@ describe.each(RUNS)("the %s edition in %s", (edition, language) => {
     const app = await renderApp(path);
     const faults = await shownFaults();
     for (const testID of taps) {
-      await act(async () => fireEvent.press(screen.getAllByTestId(testID)[0]));
+      const [part] = screen.getAllByTestId(testID);
+      await act(async () => fireEvent.press(within(part).queryAllByRole("button")[0] ?? part));
       faults.push(...(await shownFaults()));
     }
     expect(app.getSegments().join("/")).toBe(route);

@@ -36,7 +36,9 @@ function insets(style, axis) {
 function contentSize(element, axis) {
   const { type, style } = element;
   if (type === "Text") {
-    return axis === "height" ? points(style.lineHeight) : (textOf(element).length * points(style.fontSize)) / 2;
+    return axis === "height"
+      ? points(style.lineHeight)
+      : (textOf(element).length * points(style.fontSize)) / 2;
   }
   const sizes = inFlow(element).map((child) => ownSize(child, axis));
   if (!runsAlong(element, axis)) return Math.max(0, ...sizes);
@@ -46,7 +48,8 @@ function contentSize(element, axis) {
 
 function ownSize(element, axis) {
   const { style } = element;
-  const size = typeof style[axis] === "number" ? style[axis] : insets(style, axis) + contentSize(element, axis);
+  const size =
+    typeof style[axis] === "number" ? style[axis] : insets(style, axis) + contentSize(element, axis);
   return Math.max(size, points(style[AXES[axis].least]));
 }
 
@@ -54,8 +57,10 @@ function ownSize(element, axis) {
 function shareOfParent({ style, parent }, axis) {
   if (typeof style[axis] === "string") return parseFloat(style[axis]) / 100 || 0;
   if (style[axis] !== undefined) return 0;
-  if (style.position === "absolute") return AXES[axis].sides.every((side) => style[side.toLowerCase()] <= 0) ? 1 : 0;
-  if (!runsAlong(parent, axis)) return (style.alignSelf ?? parent.style.alignItems ?? "stretch") === "stretch" ? 1 : 0;
+  if (style.position === "absolute")
+    return AXES[axis].sides.every((side) => style[side.toLowerCase()] <= 0) ? 1 : 0;
+  if (!runsAlong(parent, axis))
+    return (style.alignSelf ?? parent.style.alignItems ?? "stretch") === "stretch" ? 1 : 0;
   const growth = (of) => of.flexGrow ?? of.flex ?? 0;
   return growth(style) && growth(style) / sum(inFlow(parent).map((sibling) => growth(sibling.style)));
 }

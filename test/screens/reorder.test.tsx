@@ -8,7 +8,9 @@ import { renderApp } from "./renderApp";
 const CHANNEL = ["command", "transporting", "entryExit", "saAm", "fiveSystems", "organPair"];
 
 const idsOf = (prefix, options?) =>
-  screen.getAllByTestId(new RegExp(`^${prefix}`), options).map(({ props }) => props.testID.slice(prefix.length));
+  screen
+    .getAllByTestId(new RegExp(`^${prefix}`), options)
+    .map(({ props }) => props.testID.slice(prefix.length));
 const isDrawn = (id) => screen.getByTestId(`group-${id}`).props.style.height === undefined;
 const scroller = () => screen.getByTestId("groups-channel");
 const wait = (ms) => act(() => jest.advanceTimersByTimeAsync(ms));
@@ -121,7 +123,11 @@ describe("with a layout", () => {
 
 describe("in Arrange", () => {
   const dailys = () => idsOf("group-", { includeHiddenElements: true });
-  const press = (testID) => act(async () => fireEvent.press(screen.getByTestId(testID)));
+
+  async function press(testID) {
+    fireEvent.press(screen.getByTestId(testID));
+    await wait(200);
+  }
 
   beforeEach(async () => {
     await renderApp("/");
