@@ -36,6 +36,7 @@ export const SCENES: Record<string, Scene[]> = {
   "clinic-days": [{ path: "/clinic-days", taps: ["clinic-day-3", "day-own"] }],
   finder: [{ path: "/finder" }, { path: FINDER, taps: ["finder-filters", "clinic-hours", "view-week"] }],
   handover: [{ path: "/handover", only: "free" }],
+  "point/[code]": [{ path: "/point/LU7" }],
   "records/[id]": [{ path: `/records/${backup.birthRecords[0].id}` }],
   "records/new": [{ path: "/records/new", taps: ["save-record", "zone"] }],
   "settings/channel-name/[id]": [{ path: "/settings/channel-name/SJ" }],

@@ -1,6 +1,8 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { act, fireEvent, render, screen, within } from "expo-router/testing-library";
 import { Dimensions, Platform, Pressable, Text, View } from "react-native";
+import { GroupFrame } from "@/components/reorder/GroupFrame";
+import { createViewport } from "@/components/reorder/viewport";
 import { COLOUR_NAMES } from "@/constants/palette";
 import stored from "@test/fixtures/stored-v1.json";
 import { renderApp } from "@test/screens/renderApp";
@@ -52,6 +54,14 @@ test("the checks find a boxed divider, a small target, a lost font and bare text
     'Text "bold" asks for Inter-Bold at weight 700, for which Android takes its own font',
     'View "bare" has text outside a label, which is an error',
   ]);
+});
+
+test("a drag's shift reaches a group's view, and leaves it with the drop", () => {
+  const group = { id: "a", title: "A", content: null, viewport: createViewport(jest.fn()), drawn: true };
+  const view = render(<GroupFrame {...group} shift={-70} />);
+  expect(view.toJSON().props.style.transform).toEqual([{ translateY: -70 }]);
+  view.rerender(<GroupFrame {...group} />);
+  expect(view.toJSON().props.style?.transform).toBeUndefined();
 });
 
 test("every scene belongs to a route", () => {

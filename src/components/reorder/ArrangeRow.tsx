@@ -4,7 +4,7 @@ import Eye from "lucide-react-native/icons/eye";
 import EyeOff from "lucide-react-native/icons/eye-off";
 import GripVertical from "lucide-react-native/icons/grip-vertical";
 import type { ReactElement } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 import Sortable from "react-native-sortables";
 import { Button } from "@/components/ui/Button";
 import { Card } from "@/components/ui/Card";
@@ -30,8 +30,19 @@ const MOVES = [
   { name: "moveDown", by: 1, icon: ArrowDown },
 ] as const;
 
+/** In a narrower window, a long word would not fit beside three buttons. */
+const ROOMY_WIDTH = 350;
+
 const styles = StyleSheet.create({
-  handle: { width: 44, alignSelf: "stretch", alignItems: "center", justifyContent: "center" },
+  // It lies over the start of the title, which needs the room.
+  handle: {
+    width: 44,
+    marginRight: -8,
+    zIndex: 1,
+    alignSelf: "stretch",
+    alignItems: "center",
+    justifyContent: "center",
+  },
 });
 
 /** A group's title, moved by its handle, by its buttons or by a screen reader's actions. */
@@ -46,6 +57,7 @@ export function ArrangeRow({
   onToggle,
 }: ArrangeRowProps): ReactElement {
   const t = useT();
+  const isTight = useWindowDimensions().width < ROOMY_WIDTH && onToggle !== undefined;
   const possible = MOVES.filter(({ by }) => index + by >= 0 && index + by < total);
   return (
     <>
@@ -66,7 +78,11 @@ export function ArrangeRow({
             if (move) onMove(index + move.by);
           }}
         >
-          <Label variant={hidden ? "body" : "strong"} colour={hidden ? "inkSoft" : "ink"}>
+          <Label
+            variant={isTight ? "captionStrong" : "strong"}
+            colour={hidden ? "inkSoft" : "ink"}
+            className={hidden ? "line-through" : "no-underline"}
+          >
             {title}
           </Label>
         </View>

@@ -17,8 +17,8 @@ interface GroupFrameProps extends Group {
 }
 
 const USUAL_HEIGHT = 240;
-/** A card's heading row lifts it although that row is made of buttons. */
-const HEADING_HEIGHT = 56;
+/** A card's heading row lifts it although it is a button. The icon at its end stays only a button. */
+const HEADING = { height: 56, iconWidth: 44 };
 /** A browser must not scroll after a group that the drop moves. */
 const IN_DRAG = "web:[overflow-anchor:none] web:cursor-grabbing web:motion-safe:transition-transform";
 
@@ -50,9 +50,9 @@ export function GroupFrame({
 
   function gripHeading(event: GestureResponderEvent): false {
     if (titled || !view.current) return false;
-    return (
-      event.nativeEvent.pageY - view.current.getBoundingClientRect().top <= HEADING_HEIGHT && grip(event)
-    );
+    const { top, right } = view.current.getBoundingClientRect();
+    const { pageX, pageY } = event.nativeEvent;
+    return pageY <= top + HEADING.height && pageX < right - HEADING.iconWidth && grip(event);
   }
 
   const heading = <GroupHeading title={title} />;
@@ -76,7 +76,7 @@ export function GroupFrame({
         </Card>
       )}
       {held && (
-        <View className="absolute -inset-1 rounded-feature border-2 border-dashed border-brand bg-canvas/60" />
+        <View className="absolute -inset-1.5 rounded-feature border-2 border-dashed border-brand bg-canvas/60" />
       )}
     </View>
   );
