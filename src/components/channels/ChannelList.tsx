@@ -58,7 +58,6 @@ export function ChannelList({ current, onOpen }: ChannelListProps): ReactElement
   const labels = useChannelLabel();
   const [query, setQuery] = useState("");
   const found = searchPoints(query, labels);
-  const likeliest = found?.value?.at(0);
   return (
     <>
       <View style={COLUMN}>
@@ -69,7 +68,7 @@ export function ChannelList({ current, onOpen }: ChannelListProps): ReactElement
           error={found?.cause && t("reference.search.tooLong", { limit: POINT_QUERY_LIMIT })}
           value={query}
           onChangeText={setQuery}
-          onSubmitEditing={() => likeliest && openPoint(likeliest)}
+          onSubmitEditing={() => found?.value?.length === 1 && openPoint(found.value[0])}
           autoCapitalize="none"
           enterKeyHint="search"
           trailing={
@@ -86,7 +85,7 @@ export function ChannelList({ current, onOpen }: ChannelListProps): ReactElement
           }
         />
       </View>
-      {found?.value && <FoundPoints key={likeliest} codes={found.value} />}
+      {found?.value && <FoundPoints key={found.value[0]} codes={found.value} />}
       {!found && (
         <RowList
           {...UNDER_FIELD}

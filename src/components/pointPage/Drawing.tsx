@@ -58,12 +58,15 @@ export function Drawing({ code, figure, distance, nameOf }: DrawingProps): React
   const palette = usePalette();
   const inks = inksOf(palette);
   const { layers, point, guides, landmarks, ruler } = figure;
-  const leaders = [...guides, ...landmarks].map(({ pin, at }) => straightPath([pin, at])).join("");
   // A span without a distance in cun is divided in equal parts, of which the point marks the first.
   const measure = distance ?? (ruler?.end ? `1/${ruler.end.span}` : null);
   // Without a ruler the label has two lines, of which the name is the nearer to the point.
   const toName: Spot = [0, point.at[1] < point.pin[1] - 1 ? 10 : -10];
   const nameAt = measure !== null && !ruler ? plus(point.at, toName) : point.at;
+  // The point's leader is as faint as the others, lest it be taken for a needle and its angle.
+  const leaders = [{ pin: point.pin, at: nameAt }, ...guides, ...landmarks].map(({ pin, at }) =>
+    straightPath([pin, at]),
+  );
   return (
     <Svg width="100%" height="100%" viewBox={`0 0 ${FIGURE_SIZE} ${FIGURE_SIZE}`}>
       <G fill="none" strokeLinecap="round" strokeLinejoin="round">
@@ -77,8 +80,7 @@ export function Drawing({ code, figure, distance, nameOf }: DrawingProps): React
             <Path d={ruler.measured} stroke={palette.fire} strokeWidth={2} />
           </>
         )}
-        {leaders !== "" && <Path d={leaders} stroke={palette.ink} strokeWidth={0.8} />}
-        <Path d={straightPath([point.pin, nameAt])} stroke={palette.fire} strokeWidth={1.3} />
+        <Path d={leaders.join("")} stroke={palette.ink} strokeWidth={0.8} />
       </G>
       {measure !== null && (
         <Lettering

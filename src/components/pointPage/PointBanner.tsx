@@ -28,7 +28,7 @@ function OpenState({ moment, isNow, current, everOpens, methods }: ShownTimes): 
       <View className="flex-row items-center gap-2">
         <Glyph icon={state === "open" ? CircleCheck : Clock} colour="onHero" />
         <Label variant={everOpens ? "title" : "body"} colour="onHero" className="flex-1">
-          {everOpens ? verdict : t("point.never")}
+          {everOpens ? verdict : t("finder.neverOpens")}
         </Label>
       </View>
       {current.map((opening) => (

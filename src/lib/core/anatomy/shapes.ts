@@ -65,7 +65,11 @@ export const pin = (text: string): Landmark => ({ pins: trace(text) });
 export const pinsAlong = (line: Shape): Shape =>
   line.slice(1).flatMap((spot, index) => [0.25, 0.75].map((share) => between(line[index], spot, share)));
 
-export const muscle = (text: string): Landmark => ({ muscle: band(text), pins: pinsAlong(trace(text)) });
+/** Unless given pins, it may be pointed at anywhere along its length. */
+export const muscle = (text: string, pins?: string): Landmark => ({
+  muscle: band(text),
+  pins: pins ? trace(pins) : pinsAlong(trace(text)),
+});
 
 export const artery = (text: string, halfWidth = 0.6): Landmark => ({
   artery: band(text, halfWidth),

@@ -77,7 +77,7 @@ export const ARM_BONES = [RADIUS, ...CARPALS, ...FINGERS.flatMap(digitBones)];
 export const WRIST_CREASE = trace("-13.5,-0.3 0,0.3 13.5,-0.3");
 
 export const ARM_LANDMARKS: Plate["landmarks"] = {
-  wristCrease: pin("-12.5,-0.3 12.5,-0.3"),
+  wristCrease: pin("-6,0.1 6,0.1"),
   radius: pin("-7.5,-32 -8.5,-48"),
   ulna: pin("8,-22 8,-38 7.5,-66"),
   radialStyloid: pin("-11.3,-3.5"),

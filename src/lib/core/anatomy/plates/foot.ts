@@ -109,10 +109,10 @@ export const FOOT_DORSAL: Plate = {
     cuneiform: pin("3,22"),
     dorsalisPedis: artery("0,-6 0.2,8.8 0.8,19.4 1.9,26.8 4.6,33.4", 0.5),
     extensorHallucisLongus: muscle("1.4,-40,1.4 2.8,-16,.9 3.4,-2,.9 6,17.6,.9 10,39.6,.9 12,61.6,.8"),
-    extensorDigitorumLongus: {
-      ...muscle("-5,-40,2.2 -3.8,-16,1.4 -3.8,-2,1.4 -4.4,12.3,1.3 -8.2,30.8,.6 -15,44,.6 -18,54.6,.5"),
-      pins: trace("-4.4,12.3"),
-    },
+    extensorDigitorumLongus: muscle(
+      "-5,-40,2.2 -3.8,-16,1.4 -3.8,-2,1.4 -4.4,12.3,1.3 -8.2,30.8,.6 -15,44,.6 -18,54.6,.5",
+      "-4.4,12.3",
+    ),
   },
   sites: {
     ST41: {

@@ -97,7 +97,7 @@ export const LEG_POSTERIOR: Plate = {
       ),
       pins: trace("-11,-104"),
     },
-    achillesTendon: { muscle: band("0,-72,8.6 0,-56,6.2 0,-35,3.6 0,-10,2.8 0,10,4"), pins: trace("0,-32") },
+    achillesTendon: muscle("0,-72,8.6 0,-56,6.2 0,-35,3.6 0,-10,2.8 0,10,4", "0,-32"),
   },
   visitors: { BL60 },
   sites: {

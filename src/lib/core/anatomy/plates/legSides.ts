@@ -16,7 +16,7 @@ const KNEE_BONES = [
 ].map(trace);
 
 const TALUS = trace("-9,0 -2,-3 6,1 8.4,7.6 3,11 -5,12.4 -12,13.4 -16.6,11.4 -17.5,6 -13,3.8");
-const ACHILLES = muscle("19.8,14,1.2 18.8,4,1.7 17,-10,1.7 17,-30,1.8 19,-52,2.6 22,-72,3.6");
+const ACHILLES = muscle("19.8,14,1.2 18.8,4,1.7 17,-10,1.7 17,-30,1.8 19,-52,2.6 22,-72,3.6", "17.4,-36");
 
 const LEG: Frame = { centre: [-8, -72], size: 220, rulerAt: 43 };
 const KNEE: Frame = { centre: [0, -140], size: 136 };
