@@ -1,12 +1,11 @@
 import { AxeBuilder } from "@axe-core/playwright";
 import { birthRow, expect, openApp, test } from "./support/app";
-import { tapAtRest } from "./support/finger";
 
 test("Biorhythm draws the chosen record's three curves, each in its own line style", async ({ page }) => {
   const birthRecords = [birthRow(1, { date: "1999-10-23" }), birthRow(2)];
   await openApp(page, { path: "/biorhythm", stored: { birthRecords } });
   await page.getByTestId("choose-record").tap();
-  await tapAtRest(page.getByTestId("record-row").filter({ hasText: "Patient 1" }));
+  await page.getByTestId("record-row").filter({ hasText: "Patient 1" }).tap();
   await expect(page.getByRole("dialog")).toHaveCount(0);
   // 10,000 days after birth.
   await expect(page.getByTestId(/^value-/)).toHaveText(["−98%", "+78%", "+19%"]);

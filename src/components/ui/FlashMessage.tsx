@@ -5,12 +5,12 @@ import { FlashToast, type Flash } from "./FlashToast";
 
 const flashes = createStore<{ shown: Flash | null; count: number }>(() => ({ shown: null, count: 0 }));
 
-const clear = (): void => flashes.setState({ shown: null });
+export const clearFlash = (): void => flashes.setState({ shown: null });
 
 /** Mounted once, above everything. It draws and loads nothing until there is a message. */
 export function FlashMessage(): ReactElement | null {
   const { shown, count } = useStore(flashes);
-  return shown && <FlashToast key={count} {...shown} onHide={clear} />;
+  return shown && <FlashToast key={count} {...shown} onHide={clearFlash} />;
 }
 
 /** A toast for a few seconds. What the user must act on belongs in a `Notice`. */

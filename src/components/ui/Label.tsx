@@ -3,7 +3,7 @@ import { Text, type TextProps } from "react-native";
 import type { ColourName } from "@/constants/palette";
 import { LookContext } from "@/lib/hooks/usePalette";
 import { Announcement } from "./Announcement";
-import { textStyle, type LabelVariant } from "./textStyles";
+import { layoutStyles, textStyle, type LabelVariant } from "./textStyles";
 
 export type { LabelVariant };
 
@@ -22,17 +22,19 @@ export const Label = memo(function Label({
   colour = "ink",
   hanzi = false,
   level,
+  className,
   style,
   ...props
 }: LabelProps): ReactElement {
   const own = textStyle(useContext(LookContext), variant, colour, hanzi);
+  const layout = layoutStyles(className);
   const heading = level && { role: "heading" as const, "aria-level": level };
   const text = (
     <Text
       maxFontSizeMultiplier={1.6}
       {...heading}
-      {...(props.className === undefined && { cssInterop: false })}
-      style={style ? [own, style] : own}
+      {...(layout ? { cssInterop: false } : { className })}
+      style={[own, ...(layout ?? []), style]}
       {...props}
     />
   );

@@ -55,3 +55,22 @@ export function textStyle(look: Look, variant: LabelVariant, colour: ColourName,
     },
   }).text);
 }
+
+/** The classes that most labels come with. */
+const LAYOUT: Partial<Record<string, TextStyle>> = StyleSheet.create({
+  shrink: { flexShrink: 1 },
+  "flex-1": { flexGrow: 1, flexShrink: 1, flexBasis: "0%" },
+  "w-full": { width: "100%" },
+  "max-w-full": { maxWidth: "100%" },
+  "text-center": { textAlign: "center" },
+  "text-right": { textAlign: "right" },
+});
+
+/** The styles that a label's classes stand for, or null if they need NativeWind. */
+export function layoutStyles(className = ""): TextStyle[] | null {
+  const styles = className
+    .split(" ")
+    .filter(Boolean)
+    .map((name) => LAYOUT[name]);
+  return styles.every((style) => style !== undefined) ? styles : null;
+}
