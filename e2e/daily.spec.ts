@@ -63,9 +63,13 @@ for (const [date, solarTime] of [
   test(`check 3: at 120° E, noon UTC on ${date} is ${solarTime} by the sun`, async ({ page }) => {
     await openApp(page, { now: `${date}T12:00:00Z`, settings: { timeMode: "solar", longitude: 120 } });
     await expect(page.getByTestId("solar-time")).toHaveText(solarTime);
-    await expect(page.getByTestId("suspect-longitude")).toBeVisible();
   });
 }
+
+test("New York at 74° E is asked about east and west", async ({ page }) => {
+  await openApp(page, { settings: { timeMode: "solar", longitude: 74, timeZone: "America/New_York" } });
+  await expect(page.getByTestId("suspect-longitude")).toBeVisible();
+});
 
 test("Now follows the clock over 23:00, and at once on return from the background", async ({ page }) => {
   await openApp(page, { now: "2027-03-10T21:58:30Z" });

@@ -1,6 +1,7 @@
 import type { Locator } from "@playwright/test";
 import { expect, openApp, test } from "./support/app";
-import { boxOf, tapInTurn } from "./support/finger";
+import { card } from "./support/daily";
+import { boxOf, shownOrder, tapInTurn } from "./support/finger";
 
 const COLUMNS = ["naZi", "ebbFlow", "sameClan", "husbandWife", "lingGui", "feiTeng"];
 const METHODS = [...COLUMNS, "interGeneration"];
@@ -86,6 +87,43 @@ test("a line leads to its card, and a row of the day table back to the lines", a
   await expect(page.getByTestId("moment-time")).toHaveText("19:00");
   await expect(page.getByTestId("glance-ebbFlow")).toBeInViewport();
   await expect(page.getByTestId("glance-ebbFlow")).toContainText(/BL65.*ST42/);
+});
+
+test("folding, hiding and order outlast a restart and a backup", async ({ page }) => {
+  async function expectLayout() {
+    await expect
+      .poll(() => shownOrder(page, "glance-"))
+      .toEqual(["ebbFlow", "naZi", "husbandWife", "interGeneration", "lingGui", "feiTeng"]);
+    expect((await shownOrder(page)).slice(0, 3)).toEqual(["ziWuLiuZhu", "naZi", "husbandWife"]);
+    await expect(await card(page, "naZi")).toHaveText(/until 11:00SP5 Reduce$/);
+  }
+  await openApp(page, { edition: "paid" });
+  await tapInTurn(page, "fold-naZi");
+  await card(page, "moon");
+  await tapInTurn(page, "arrange-daily", "hide-sameClan");
+  await page.getByTestId("row-ziWuLiuZhu").getByRole("button", { name: "Move up" }).tap();
+  await tapInTurn(page, "back");
+  await expectLayout();
+  await page.reload();
+  await expectLayout();
+
+  const download = page.waitForEvent("download");
+  await tapInTurn(page, "tab-more", "more-backup", "export-backup");
+  const file = await (await download).path();
+  await page.evaluate(() => localStorage.clear());
+  await page.reload();
+  const chooser = page.waitForEvent("filechooser");
+  await tapInTurn(page, "import-backup");
+  await (await chooser).setFiles(file);
+  await tapInTurn(page, "confirm", "back", "tab-daily");
+  await expectLayout();
+});
+
+test("the free edition keeps a folded card too", async ({ page }) => {
+  await openApp(page);
+  await tapInTurn(page, "fold-naZi");
+  await page.reload();
+  await expect(page.getByTestId("fold-naZi")).toHaveAttribute("aria-expanded", "false");
 });
 
 test("a long code is never split, and the table scrolls under its first column", async ({ page }) => {

@@ -1,10 +1,11 @@
 import { useFocusEffect } from "expo-router";
 import { useRef, type ReactElement } from "react";
-import { ScrollView, useWindowDimensions, View } from "react-native";
+import { ScrollView, View } from "react-native";
 import { ReorderableGroups, type GroupsHandle } from "@/components/reorder/ReorderableGroups";
 import { SPACED_COLUMN } from "@/components/shell/ScreenFrame";
 import { GroupHeading } from "@/components/ui/GroupHeading";
 import { useT } from "@/lib/hooks/useT";
+import { useTwoPanes } from "@/lib/hooks/useTwoPanes";
 import { useSelection } from "@/lib/moment/selection.store";
 import { useSetting } from "@/lib/stores/settings.store";
 import { DAILY_GROUP_IDS, DAILY_GROUPS, isGroupLocked } from "./cards/registry";
@@ -14,13 +15,10 @@ import { MomentNotices } from "./header/MomentNotices";
 import { FOLDED_HEIGHT, MethodCard } from "./MethodCard";
 import { DayTable } from "./table/DayTable";
 
-/** From this width on, each of two panes is as wide as a phone. */
-const TWO_PANES_WIDTH = 740;
-
 /** One scroller on a phone. On a tablet, "Open now" and the day table stand beside the cards. */
 export function DailyPanes(): ReactElement {
   const t = useT();
-  const isWide = useWindowDimensions().width >= TWO_PANES_WIDTH;
+  const isWide = useTwoPanes();
   const folded = useSetting("foldedGroups");
   const cards = useRef<GroupsHandle>(null);
   const side = useRef<ScrollView>(null);
@@ -41,11 +39,11 @@ export function DailyPanes(): ReactElement {
     estimatedHeight: isGroupLocked(id) || folded.includes(id) ? FOLDED_HEIGHT : DAILY_GROUPS[id].height,
   }));
   const header = (
-    <View className="gap-3">
+    <>
       <MomentBanner />
       <MomentNotices />
       <OpenNow onShowCard={(id) => cards.current?.scrollTo(id)} />
-    </View>
+    </>
   );
   if (!isWide) return <ReorderableGroups ref={cards} screen="daily" header={header} groups={groups} />;
   return (

@@ -1,7 +1,7 @@
 import { router } from "expo-router";
 import GraduationCap from "lucide-react-native/icons/graduation-cap";
 import { Fragment, type ReactElement } from "react";
-import { View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { RouteSheet } from "@/components/shell/RouteSheet";
 import { GroupHeading } from "@/components/ui/GroupHeading";
 import { Label } from "@/components/ui/Label";
@@ -13,6 +13,8 @@ import { DAILY_GROUPS, type DailyGroupId } from "./cards/registry";
 import { choiceText } from "./choices";
 import { useWording } from "./wording";
 
+const styles = StyleSheet.create({ key: { minWidth: 100, maxWidth: "45%" }, value: { flex: 1 } });
+
 function LookUpTable({ title, note, rows }: LookUp): ReactElement {
   return (
     <View className="rounded-card bg-canvas px-3 pb-1 pt-2.5" testID="look-up">
@@ -22,10 +24,10 @@ function LookUpTable({ title, note, rows }: LookUp): ReactElement {
       {note !== undefined && <Label className="pb-2">{note}</Label>}
       {rows.map(([key, value], index) => (
         <View key={index} accessible className="flex-row gap-2 border-t border-divider py-1.5">
-          <Label variant="captionStrong" className="w-[6.25rem] max-w-[45%]">
+          <Label variant="captionStrong" style={styles.key}>
             {key}
           </Label>
-          <Label variant="caption" className="flex-1">
+          <Label variant="caption" style={styles.value}>
             {value}
           </Label>
         </View>

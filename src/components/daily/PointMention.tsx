@@ -1,4 +1,5 @@
 import type { ReactElement } from "react";
+import { StyleSheet } from "react-native";
 import { Label } from "@/components/ui/Label";
 import type { ColourName } from "@/constants/palette";
 import type { OpenPoint, PointUse } from "@/types/method";
@@ -19,25 +20,19 @@ export const POINT_MARKS = {
 /** Nested text takes no padding on phones, so a marked point is set between spaces. */
 export const padded = (text: string): string => `\u00a0${text}\u00a0`;
 
+const styles = StyleSheet.create({ ownRow: { width: "100%" }, inRow: { maxWidth: "100%" } });
+
 interface PointMentionProps {
   point: OpenPoint;
   large?: boolean;
-  /** Adds the name after a code. A name that leads is always followed by its code. */
+  /** Takes a row of its own, with the name after a code. A name that leads is always followed by its code. */
   named?: boolean;
   mark?: keyof typeof POINT_MARKS;
-  className?: string;
   codeTestID?: string;
 }
 
 /** A point and its purpose as one run of text. */
-export function PointMention({
-  point,
-  large,
-  named,
-  mark,
-  className,
-  codeTestID,
-}: PointMentionProps): ReactElement {
+export function PointMention({ point, large, named, mark, codeTestID }: PointMentionProps): ReactElement {
   const { t, labels } = useReckoning();
   const { lead, code, name, nameLeads } = labels.words(point.code);
   const purpose = purposeOf(t, point);
@@ -45,7 +40,7 @@ export function PointMention({
   const variant = large ? "heading" : "strong";
   const leadTestID = nameLeads ? undefined : codeTestID;
   return (
-    <Label variant={variant} className={className}>
+    <Label variant={variant} style={named ? styles.ownRow : styles.inRow}>
       {mark || leadTestID ? (
         <Label variant={variant} testID={leadTestID} {...(mark && POINT_MARKS[mark])}>
           {mark ? padded(lead) : lead}

@@ -1,4 +1,3 @@
-import { useMemo } from "react";
 import { createClockText, type ClockText } from "@/lib/i18n/clockText";
 import type { Moment } from "@/types/calendar";
 import { useFormat } from "./useFormat";
@@ -8,5 +7,5 @@ import { useT } from "./useT";
 export function useClockText({ basis: { timeZone }, clock: { epochDay } }: Moment): ClockText {
   const t = useT();
   const format = useFormat();
-  return useMemo(() => createClockText(t, format, timeZone, epochDay), [t, format, timeZone, epochDay]);
+  return createClockText(t, format, timeZone, epochDay);
 }

@@ -1,4 +1,3 @@
-import { useMemo } from "react";
 import { momentAt } from "@/lib/core/calendar/moment";
 import { epochDayAt } from "@/lib/core/calendar/zones";
 import { basisIn } from "@/lib/core/school";
@@ -19,10 +18,7 @@ export function useTimeBasis(): TimeBasis {
   const mode = useSetting("timeMode");
   const longitude = useSetting("longitude");
   const summerTime = useSetting("summerTime");
-  return useMemo(
-    () => basisIn({ summerTime }, { timeZone, mode, longitude }),
-    [summerTime, timeZone, mode, longitude],
-  );
+  return basisIn({ summerTime }, { timeZone, mode, longitude });
 }
 
 /** Today's civil date, as days since 1970-01-01. Changes only at midnight. */
@@ -32,8 +28,7 @@ export function useToday(): number {
 }
 
 export function useDateWindow(): DayRange {
-  const today = useToday();
-  return useMemo(() => dateWindow(today), [today]);
+  return dateWindow(useToday());
 }
 
 export interface ShownMoment {
@@ -48,5 +43,5 @@ export function useMoment(): ShownMoment {
   const selectedMs = useSelection((selection) => selection.selectedMs);
   const isNow = selectedMs === null || !isWithin(window, epochDayAt(basis.timeZone, selectedMs));
   const instantMs = useClock(({ nowMs }) => (isNow ? nowMs : selectedMs));
-  return useMemo(() => ({ moment: momentAt(instantMs, basis), isNow }), [instantMs, basis, isNow]);
+  return { moment: momentAt(instantMs, basis), isNow };
 }

@@ -55,7 +55,6 @@ export function GlanceLine({
             large={main.includes(point)}
             named={main.includes(point)}
             mark={booked.includes(point.code) ? "booked" : shared.includes(point.code) ? "shared" : undefined}
-            className={main.includes(point) ? "w-full" : "max-w-full"}
           />
         ))}
         {booked.length > 0 && (

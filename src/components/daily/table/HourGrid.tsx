@@ -38,8 +38,8 @@ export function HourGrid({ hours, onPick }: HourGridProps): ReactElement {
   const [timeCell, ...pointCells] = [
     [from, "00:00"],
     ...headings.map((heading, column) => [heading, ...rows.map(({ cells }) => cells?.[column].text ?? "")]),
-  ].map((texts) => ({
-    style: { minWidth: columnWidth(texts, fontScale) },
+  ].map((texts, column) => ({
+    style: { minWidth: columnWidth(texts, fontScale), textAlign: column === 0 ? "left" : "center" } as const,
     maxFontSizeMultiplier: MAX_SCALE,
   }));
 
@@ -66,13 +66,7 @@ export function HourGrid({ hours, onPick }: HourGridProps): ReactElement {
             </Label>,
           )}
           {headings.map((heading, column) => (
-            <Label
-              key={column}
-              variant="caption"
-              colour="inkSoft"
-              className="text-center"
-              {...pointCells[column]}
-            >
+            <Label key={column} variant="caption" colour="inkSoft" {...pointCells[column]}>
               {heading}
             </Label>
           ))}
@@ -110,7 +104,6 @@ export function HourGrid({ hours, onPick }: HourGridProps): ReactElement {
                   key={column}
                   variant={isOpen ? "captionStrong" : "caption"}
                   colour={isPresent ? "onBrand" : "ink"}
-                  className="text-center"
                   testID="day-cell"
                   {...pointCells[column]}
                 >
