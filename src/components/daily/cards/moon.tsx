@@ -27,7 +27,7 @@ function MoonBody({ t, format, moment, school }: Reckoning): ReactElement {
           <MoonFigure lunarDay={lunar.day} southern={isSouthern(school, moment.basis.timeZone)} size={40} />
           <View className="flex-1">
             <Label variant="figure">{t("daily.moon.lunarDay", { day: dayName(t, lunar) })}</Label>
-            <Footnote>{format.lunarDate(lunar)}</Footnote>
+            <Footnote>{t("daily.moon.month", { month: format.lunarMonth(lunar) })}</Footnote>
           </View>
         </View>
       )}

@@ -5,11 +5,16 @@ import { isEnding, mainPoints } from "@/lib/core/methods/glance";
 import type { PointCode } from "@/types/channel";
 import { PointMention } from "../PointMention";
 import { useReckoning } from "../Reckoning";
+import { useTextWidth } from "../useTextWidth";
 import { nextText } from "../wording";
 import type { Line } from "./useLines";
 
 export const LINE =
-  "min-h-11 flex-row items-center gap-2 border-t border-divider px-3.5 py-1 active:opacity-70";
+  "min-h-11 flex-row flex-wrap content-center items-center gap-x-1.5 border-t border-divider px-3 py-1 active:opacity-70";
+
+const MAX_SCALE = 1.3;
+/** Where large text leaves no room for both, the points move under the method. */
+const [METHOD_WIDTH, POINTS_WIDTH] = [102, 136];
 
 interface GlanceLineProps {
   line: Line;
@@ -26,6 +31,7 @@ export function GlanceLine({
 }: GlanceLineProps): ReactElement {
   const reckoning = useReckoning();
   const { t, clock, moment, results } = reckoning;
+  const textWidth = useTextWidth(MAX_SCALE);
   const result = results[method];
   const isOpen = points.length > 0;
   const main = mainPoints(points);
@@ -39,15 +45,19 @@ export function GlanceLine({
       <Label
         variant="caption"
         colour="inkSoft"
-        className="min-w-[6.625rem] max-w-[55%]"
-        maxFontSizeMultiplier={1.3}
+        style={{ minWidth: textWidth(METHOD_WIDTH) }}
+        maxFontSizeMultiplier={MAX_SCALE}
       >
-        <Label variant="captionStrong" colour={isOpen ? "brand" : "inkSoft"} maxFontSizeMultiplier={1.3}>
+        <Label
+          variant="captionStrong"
+          colour={isOpen ? "brand" : "inkSoft"}
+          maxFontSizeMultiplier={MAX_SCALE}
+        >
           {t(`daily.methods.${method}`)}
         </Label>
         {`\n${isOpen ? t("daily.until", { time: clock.at(result.window.endMs) }) : t("daily.closed")}`}
       </Label>
-      <View className="flex-1 flex-row flex-wrap gap-x-2">
+      <View className="flex-1 flex-row flex-wrap gap-x-2" style={{ minWidth: textWidth(POINTS_WIDTH) }}>
         {points.map((point, index) => (
           <PointMention
             key={index}

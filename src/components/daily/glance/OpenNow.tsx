@@ -77,7 +77,7 @@ export function OpenNow({ onShowCard }: { onShowCard: (id: DailyGroupId) => void
   const shared = agreed.map(({ code }) => code);
   return (
     <Card flush testID="open-now">
-      <View className="flex-row items-center gap-2 pl-3.5 pr-2.5">
+      <View className="flex-row items-center gap-2 pl-3 pr-2.5">
         <Label variant="heading" level={2} className="flex-1" maxFontSizeMultiplier={1.3}>
           {isNow ? t("daily.glance.now") : t("daily.glance.at", { time: clock.time(moment.instantMs) })}
         </Label>
@@ -91,9 +91,9 @@ export function OpenNow({ onShowCard }: { onShowCard: (id: DailyGroupId) => void
           onPress={() => (line.hasCard ? onShowCard(line.id) : openPoint(line.booked[0]))}
         />
       ))}
-      {lines.length === 0 && <Footnote className="px-3.5 pb-3">{t("daily.glance.allHidden")}</Footnote>}
+      {lines.length === 0 && <Footnote className="px-3 pb-3">{t("daily.glance.allHidden")}</Footnote>}
       {agreed.length > 0 && (
-        <View className="gap-1 border-t border-divider px-3.5 py-2">
+        <View className="gap-1 border-t border-divider px-3 py-2">
           {agreed.map((agreement, index) => (
             <SharedPoint key={index} {...agreement} />
           ))}

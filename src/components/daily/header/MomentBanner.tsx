@@ -13,6 +13,7 @@ import { useT } from "@/lib/hooks/useT";
 import { changeSettings, useSetting } from "@/lib/stores/settings.store";
 import type { Pillar } from "@/types/calendar";
 import { useReckoning } from "../Reckoning";
+import { useTextWidth } from "../useTextWidth";
 import { TimeSteppers } from "./TimeSteppers";
 
 /** Every time is as wide as any other, so a step moves nothing beside it. */
@@ -43,6 +44,7 @@ function PillarName({ of, pillar }: { of: "day" | "hour"; pillar: Pillar }): Rea
 /** Daily's hero: the moment, its two pillars, how they are reckoned, and the way to other times. */
 export function MomentBanner(): ReactElement {
   const { t, format, clock, moment, isNow, school } = useReckoning();
+  const textWidth = useTextWidth(1.6);
   const placeName = useSetting("placeName");
   const chosenZone = useSetting("timeZone");
   const { mode, longitude, timeZone } = moment.basis;
@@ -76,7 +78,7 @@ export function MomentBanner(): ReactElement {
         >
           {time}
         </Label>
-        <View className="min-w-[9.5rem] flex-1 flex-row items-center gap-1">
+        <View className="flex-1 flex-row items-center gap-1" style={{ minWidth: textWidth(152) }}>
           <View className="flex-1 py-1">
             <Label variant="strong" colour="onHero" testID="moment-date">
               {format.date(moment.clock.epochDay, "full")}
@@ -96,7 +98,7 @@ export function MomentBanner(): ReactElement {
       <View className="flex-row flex-wrap items-center gap-x-2 pb-0.5">
         <PillarName of="day" pillar={day} />
         <PillarName of="hour" pillar={hour} />
-        <View className="min-w-[6.5rem] flex-1 items-end">
+        <View className="flex-1 items-end" style={{ minWidth: textWidth(104) }}>
           <TimeModeChip
             mode={mode}
             solarTime={moment.solar ? effectiveTime : undefined}

@@ -1,5 +1,5 @@
 import { useState, type ReactElement, type ReactNode } from "react";
-import { Animated, Platform, Pressable, useWindowDimensions, View } from "react-native";
+import { Animated, Platform, Pressable, View } from "react-native";
 import { PaidLock } from "@/components/paywall/PaidLock";
 import { Label } from "@/components/ui/Label";
 import type { DayHour } from "@/lib/core/calendar/dayHours";
@@ -7,11 +7,20 @@ import { holds } from "@/lib/core/calendar/steps";
 import { usePalette } from "@/lib/hooks/usePalette";
 import { useClock } from "@/lib/moment/clock.store";
 import { useReckoning } from "../Reckoning";
-import { columnWidth, MAX_SCALE } from "./columnWidth";
+import { useTextWidth } from "../useTextWidth";
+import { columnWidth } from "./columnWidth";
 import { useGrid } from "./useGrid";
 
-const ROW = "flex-row items-center justify-between gap-0.5 pr-1.5";
-const PINNED = { zIndex: 1, alignSelf: "stretch", justifyContent: "center", paddingLeft: 8 } as const;
+const MAX_SCALE = 1.3;
+const ROW = "flex-row items-center justify-between gap-0.5 pr-1";
+const PINNED = {
+  zIndex: 1,
+  alignSelf: "stretch",
+  justifyContent: "center",
+  paddingLeft: 8,
+  paddingRight: 2,
+  borderRightWidth: 1,
+} as const;
 const GROWING = { flexGrow: 1 };
 
 interface HourGridProps {
@@ -26,7 +35,7 @@ interface HourGridProps {
 export function HourGrid({ hours, onPick }: HourGridProps): ReactElement {
   const { t, moment } = useReckoning();
   const palette = usePalette();
-  const { fontScale } = useWindowDimensions();
+  const textWidth = useTextWidth(MAX_SCALE);
   const present = useClock(({ nowMs }) => hours.find((hour) => holds(hour, nowMs)));
   const { headings, rows } = useGrid(hours);
   const [scrolled] = useState(() => new Animated.Value(0));
@@ -39,12 +48,17 @@ export function HourGrid({ hours, onPick }: HourGridProps): ReactElement {
     [from, "00:00"],
     ...headings.map((heading, column) => [heading, ...rows.map(({ cells }) => cells?.[column].text ?? "")]),
   ].map((texts, column) => ({
-    style: { minWidth: columnWidth(texts, fontScale), textAlign: column === 0 ? "left" : "center" } as const,
+    style: { minWidth: textWidth(columnWidth(texts)), textAlign: column === 0 ? "left" : "center" } as const,
     maxFontSizeMultiplier: MAX_SCALE,
   }));
 
   const pinned = (backgroundColor: string, content: ReactNode): ReactElement => (
-    <Animated.View style={[PINNED, { backgroundColor, transform: [{ translateX: scrolled }] }]}>
+    <Animated.View
+      style={[
+        PINNED,
+        { backgroundColor, borderColor: palette.divider, transform: [{ translateX: scrolled }] },
+      ]}
+    >
       {content}
     </Animated.View>
   );

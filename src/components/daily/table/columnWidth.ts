@@ -1,9 +1,4 @@
-import { Platform, type DimensionValue } from "react-native";
 import { TEXT_SIZES } from "@/constants/scales";
-
-/** Text in the table grows this far with the phone's text size. */
-export const MAX_SCALE = 1.3;
-const POINTS_PER_REM = 16;
 
 /** A little more than a bold character takes, in ems. */
 function emsOf(character: string): number {
@@ -17,12 +12,8 @@ function emsOf(character: string): number {
  * Room for the longest line of some captions. Each row is one button, so no layout pass lines the columns up.
  * It serves as a minimum: a line that turns out longer pushes its neighbours aside, and is never split.
  */
-export function columnWidth(texts: readonly string[], fontScale: number): DimensionValue {
+export function columnWidth(texts: readonly string[]): number {
   const lines = new Set(texts.flatMap((text) => text.split("\n")));
   const ems = Math.max(...[...lines].map((line) => [...line].reduce((sum, each) => sum + emsOf(each), 0)));
-  const points = ems * TEXT_SIZES.caption[0];
-  // A browser scales text through the root's font size, of which `fontScale` knows nothing.
-  return Platform.OS === "web"
-    ? (`${points / POINTS_PER_REM}rem` as DimensionValue)
-    : points * Math.min(fontScale, MAX_SCALE);
+  return ems * TEXT_SIZES.caption[0];
 }
