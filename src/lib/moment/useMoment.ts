@@ -4,7 +4,7 @@ import { basisIn } from "@/lib/core/school";
 import { dateWindow, isWithin, type DayRange } from "@/lib/edition";
 import { useClock } from "./clock.store";
 import { useSelection } from "./selection.store";
-import { useSetting } from "@/lib/stores/settings.store";
+import { useSetting, useSettings } from "@/lib/stores/settings.store";
 import type { Moment, TimeBasis } from "@/types/calendar";
 
 /** The chosen place's zone, or else the device's. */
@@ -36,12 +36,29 @@ export interface ShownMoment {
   readonly isNow: boolean;
 }
 
-/** The moment that every method receives. A selection that the window has moved past gives way to now. */
+/** A selection that the window has moved past gives way to now. */
+function standing(selectedMs: number | null, window: DayRange, timeZone: string): number | null {
+  return selectedMs !== null && isWithin(window, epochDayAt(timeZone, selectedMs)) ? selectedMs : null;
+}
+
+/** What `useMoment` gives, for a handler whose control need not be redrawn on every change. */
+export function readMoment(): Moment {
+  const { nowMs, deviceZone } = useClock.getState();
+  const settings = useSettings.getState().value;
+  const timeZone = settings.timeZone ?? deviceZone;
+  const window = dateWindow(epochDayAt(timeZone, nowMs));
+  return momentAt(
+    standing(useSelection.getState().selectedMs, window, timeZone) ?? nowMs,
+    basisIn(settings, { timeZone, mode: settings.timeMode, longitude: settings.longitude }),
+  );
+}
+
+/** The moment that every method receives. */
 export function useMoment(): ShownMoment {
   const basis = useTimeBasis();
   const window = useDateWindow();
-  const selectedMs = useSelection((selection) => selection.selectedMs);
-  const isNow = selectedMs === null || !isWithin(window, epochDayAt(basis.timeZone, selectedMs));
+  const selectedMs = useSelection((selection) => standing(selection.selectedMs, window, basis.timeZone));
+  const isNow = selectedMs === null;
   const instantMs = useClock(({ nowMs }) => (isNow ? nowMs : selectedMs));
   return { moment: momentAt(instantMs, basis), isNow };
 }

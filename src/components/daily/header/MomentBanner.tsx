@@ -107,7 +107,7 @@ export function MomentBanner(): ReactElement {
           />
         </View>
       </View>
-      <TimeSteppers moment={moment} isNow={isNow} />
+      <TimeSteppers isNow={isNow} />
     </Spotlight>
   );
 }

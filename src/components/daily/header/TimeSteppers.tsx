@@ -9,7 +9,6 @@ import { Label } from "@/components/ui/Label";
 import { useT } from "@/lib/hooks/useT";
 import { showNow } from "@/lib/moment/selection.store";
 import { stepDay, stepHour } from "@/lib/moment/stepping";
-import type { Moment } from "@/types/calendar";
 
 const STEPS = [
   { name: "previousDay", icon: ChevronsLeft, unit: "day", step: stepDay, direction: -1 },
@@ -21,7 +20,7 @@ const STEPS = [
 const KEY =
   "min-h-11 min-w-11 grow items-center justify-center rounded-control border border-onHero/25 px-1 active:opacity-70";
 
-function StepKey({ of, moment }: { of: (typeof STEPS)[number]; moment: Moment }): ReactElement {
+function StepKey({ of }: { of: (typeof STEPS)[number] }): ReactElement {
   const t = useT();
   const { name, icon, unit, step, direction } = of;
   return (
@@ -30,7 +29,7 @@ function StepKey({ of, moment }: { of: (typeof STEPS)[number]; moment: Moment })
       aria-label={t(`daily.steps.${name}`)}
       testID={name}
       className={KEY}
-      onPress={() => step(moment, direction)}
+      onPress={() => step(direction)}
     >
       <Glyph icon={icon} colour="onHero" />
       <Label variant="tab" colour="onHero" allowFontScaling={false}>
@@ -41,9 +40,9 @@ function StepKey({ of, moment }: { of: (typeof STEPS)[number]; moment: Moment })
 }
 
 /** Back and forward by day and by double hour, with Now between them. */
-export function TimeSteppers({ moment, isNow }: { moment: Moment; isNow: boolean }): ReactElement {
+export function TimeSteppers({ isNow }: { isNow: boolean }): ReactElement {
   const t = useT();
-  const keys = STEPS.map((step) => <StepKey key={step.name} of={step} moment={moment} />);
+  const keys = STEPS.map((step) => <StepKey key={step.name} of={step} />);
   return (
     <View className="flex-row gap-1">
       {keys.slice(0, 2)}

@@ -19,6 +19,8 @@ const PINNED = {
   justifyContent: "center",
   paddingLeft: 8,
   paddingRight: 2,
+  // Its edge runs through the padding of the row.
+  marginVertical: -4,
   borderRightWidth: 1,
 } as const;
 const GROWING = { flexGrow: 1 };
