@@ -34,7 +34,10 @@ export const SCENES: Record<string, Scene[]> = {
   arrange: [{ path: "/", taps: ["arrange-daily", "hide-naZi"], only: "paid" }],
   "channel/[id]": [{ path: "/channel/SJ" }],
   "clinic-days": [{ path: "/clinic-days", taps: ["clinic-day-3", "day-own"] }],
-  finder: [{ path: "/finder" }, { path: FINDER, taps: ["finder-filters", "clinic-hours", "view-week"] }],
+  finder: [
+    { path: "/finder" },
+    { path: FINDER, taps: ["finder-filters", "visit-45", "clinic-hours", "clinic-break", "view-week"] },
+  ],
   handover: [{ path: "/handover", only: "free" }],
   "point/[code]": [{ path: "/point/LU7" }],
   "records/[id]": [{ path: `/records/${backup.birthRecords[0].id}` }],

@@ -3,7 +3,7 @@ import { act, fireEvent, render, screen, within } from "expo-router/testing-libr
 import { Dimensions, Platform, Pressable, Text, View } from "react-native";
 import { GroupFrame } from "@/components/reorder/GroupFrame";
 import { createViewport } from "@/components/reorder/viewport";
-import { COLOUR_NAMES } from "@/constants/palette";
+import { PALETTES } from "@/constants/palette";
 import stored from "@test/fixtures/stored-v1.json";
 import { renderApp } from "@test/screens/renderApp";
 import { device } from "@test/stand-ins/device";
@@ -29,9 +29,10 @@ beforeEach(() => {
 });
 
 test("a colour's class sets nothing but a colour", () => {
-  const isColourClass = new RegExp(`^(border|bg|text)-(${COLOUR_NAMES.join("|")})(/\\d+)?$`);
+  const colours = Object.keys(PALETTES.light);
+  const isColourClass = new RegExp(`^(border|bg|text)-(${colours.join("|")})(/\\d+)?$`);
   const classes = Object.keys(stylesheet.rules).filter((name) => isColourClass.test(name));
-  expect(classes.length).toBeGreaterThan(COLOUR_NAMES.length);
+  expect(classes.length).toBeGreaterThan(colours.length);
   expect(classes.filter((name) => /Width|Size/.test(JSON.stringify(stylesheet.rules[name])))).toEqual([]);
 });
 

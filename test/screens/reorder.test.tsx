@@ -1,6 +1,6 @@
 /** A drag as phones report it, over a made-up layout: a view 600 high, and groups 300 high with no gaps. */
 import { act, fireEvent, screen } from "expo-router/testing-library";
-import { AccessibilityInfo, ScrollView, View } from "react-native";
+import { AccessibilityInfo, AppState, ScrollView, View } from "react-native";
 import { useGroupOrders } from "@/lib/stores/groupOrder.store";
 import { device } from "@test/stand-ins/device";
 import { renderApp } from "./renderApp";
@@ -91,6 +91,16 @@ describe("with a layout", () => {
     send("onTouchEnd");
     expect(useGroupOrders.getState().value).toEqual([]);
     expect(scroller()).toHaveProp("scrollEnabled", true);
+  });
+
+  test("leaving the app calls a drag off", async () => {
+    const { addEventListener } = jest.mocked(AppState);
+    addEventListener.mockClear();
+    await renderApp("/channel/LU");
+    await rest(500);
+    expect(screen.getByTestId("carried-group")).toBeOnTheScreen();
+    act(() => addEventListener.mock.calls.forEach(([, listener]) => listener("background")));
+    expect(screen.queryByTestId("carried-group")).toBeNull();
   });
 
   test("the edge scrolls to the last group, and the touched one stays drawn", async () => {
