@@ -34,7 +34,7 @@ export interface Viewport {
 }
 
 /** How far beyond the view groups are drawn, in view heights. */
-const REACH = { atRest: 0.3, ahead: 1.25 };
+const REACH = { atRest: 0.1, ahead: 1.25 };
 const REST_AFTER_MS = 400;
 /** Less than the gap between groups, so that the scroller anchors on the group that was asked for. */
 const LANDING_MARGIN = 8;
