@@ -25,7 +25,7 @@ export function DatePlaceSheet({ startAtLongitude }: { startAtLongitude: boolean
   const t = useT();
   const form = useDatePlaceForm();
   const sections = useSections();
-  // What lies below the calendar slides in last, and so is mounted after the first frame.
+  // The sheet starts off screen, so what lies below its date fields is mounted during the slide.
   const isWhole = useDeferredValue(true, startAtLongitude);
 
   function save(): void {
@@ -42,7 +42,7 @@ export function DatePlaceSheet({ startAtLongitude }: { startAtLongitude: boolean
       footer={<SaveBar form={form} sections={sections} onSave={save} />}
     >
       <View ref={sections.mark("content")} className="gap-4">
-        <DateSection form={form} sections={sections} />
+        <DateSection form={form} sections={sections} withCalendar={isWhole} />
         {isWhole && (
           <>
             <TimeSection form={form} sections={sections} />

@@ -14,7 +14,11 @@ import { ANY_DATE } from "./draft";
 import type { SectionProps } from "./useSections";
 
 /** The date, typed or from the calendar. */
-export function DateSection({ form, sections }: SectionProps): ReactElement {
+export function DateSection({
+  form,
+  sections,
+  withCalendar,
+}: SectionProps & { withCalendar: boolean }): ReactElement {
   const t = useT();
   const format = useFormat();
   const { date, today, changeWhen } = form;
@@ -45,14 +49,16 @@ export function DateSection({ form, sections }: SectionProps): ReactElement {
           })}
         />
       )}
-      <DayPicker
-        // Now brings back today's month, also when today is chosen already.
-        key={form.nowCount}
-        selectedDay={date === undefined ? undefined : epochDayOf(date)}
-        today={today}
-        timeZone={form.basis.timeZone}
-        onPick={pickDay}
-      />
+      {withCalendar && (
+        <DayPicker
+          // Now brings back today's month, also when today is chosen already.
+          key={form.nowCount}
+          selectedDay={date === undefined ? undefined : epochDayOf(date)}
+          today={today}
+          timeZone={form.basis.timeZone}
+          onPick={pickDay}
+        />
+      )}
       {date !== undefined && !form.isDateLocked && <ExtrapolatedNotice epochDay={epochDayOf(date)} />}
     </View>
   );

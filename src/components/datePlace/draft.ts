@@ -59,6 +59,8 @@ export function withWhen(draft: Draft, changes: Partial<WhenText>, clock: Device
   };
 }
 
+export type DraftFault = "date" | "lockedDate" | "time" | "longitude" | "zone";
+
 export interface DraftReading {
   readonly when: WhenText;
   readonly place: OwnPlace;
@@ -71,7 +73,9 @@ export interface DraftReading {
   readonly time?: ClockTime;
   /** The date is readable, but outside the free window. */
   readonly isDateLocked: boolean;
-  /** What Daily will show. Null while a field is unreadable, the date is locked or the zone in doubt. */
+  /** The first, from the top of the sheet. */
+  readonly fault?: DraftFault;
+  /** What Daily will show. Null while there is a fault. */
   readonly moment: Moment | null;
 }
 
@@ -86,13 +90,12 @@ export function readDraft(draft: Draft, clock: DeviceClock, school: School): Dra
   const today = epochDayAt(timeZone, clock.nowMs);
   const isDateLocked = date !== undefined && !isWithin(dateWindow(today), epochDayOf(date));
   const zoneDoubt = zoneDoubtOf(place, clock.deviceZone);
-  const moment =
-    date && time && longitude !== undefined && !isDateLocked && !zoneDoubt
-      ? momentAtWallClock(
-          dialMs({ epochDay: epochDayOf(date), msOfDay: msOfDayOf(time) }),
-          basis,
-          when.secondOccurrence,
-        )
-      : null;
-  return { when, place, zoneDoubt, basis, today, date, time, isDateLocked, moment };
+  const read = { when, place, zoneDoubt, basis, today, date, time, isDateLocked, moment: null };
+  if (date === undefined) return { ...read, fault: "date" };
+  if (isDateLocked) return { ...read, fault: "lockedDate" };
+  if (time === undefined) return { ...read, fault: "time" };
+  if (longitude === undefined) return { ...read, fault: "longitude" };
+  if (zoneDoubt) return { ...read, fault: "zone" };
+  const wallMs = dialMs({ epochDay: epochDayOf(date), msOfDay: msOfDayOf(time) });
+  return { ...read, moment: momentAtWallClock(wallMs, basis, when.secondOccurrence) };
 }

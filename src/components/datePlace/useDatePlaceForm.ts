@@ -10,15 +10,22 @@ import { goBack } from "@/lib/navigation/goBack";
 import { openUpgrade } from "@/lib/navigation/openUpgrade";
 import { changeSettings, useSettings } from "@/lib/stores/settings.store";
 import type { TimeMode } from "@/types/calendar";
-import { readDraft, whenTextAt, withWhen, type Draft, type DraftReading, type WhenText } from "./draft";
+import {
+  readDraft,
+  whenTextAt,
+  withWhen,
+  type Draft,
+  type DraftFault,
+  type DraftReading,
+  type WhenText,
+} from "./draft";
 import { usePlaceChoices, type PlaceChoices } from "./usePlaceChoices";
 
 /** What keeps the draft from being saved. */
-export type Obstacle = "date" | "lockedDate" | "time" | "search" | "locating" | "longitude" | "zone";
+export type Obstacle = DraftFault | NonNullable<PlaceChoices["unfinished"]>;
 
 export interface DatePlaceForm extends DraftReading {
   readonly choices: PlaceChoices;
-  /** The first, from the top of the sheet. */
   readonly obstacle?: Obstacle;
   readonly submitted: boolean;
   /** How often Now was tapped. */
@@ -28,19 +35,6 @@ export interface DatePlaceForm extends DraftReading {
   readonly changeMode: (mode: TimeMode) => void;
   /** Applies the draft and closes the sheet, unless there is an obstacle. */
   readonly save: () => void;
-}
-
-function obstacleOf(
-  reading: DraftReading,
-  { isSearching, locateStatus }: PlaceChoices,
-): Obstacle | undefined {
-  if (reading.date === undefined) return "date";
-  if (reading.isDateLocked) return "lockedDate";
-  if (reading.time === undefined) return "time";
-  if (isSearching) return "search";
-  if (locateStatus === "locating") return "locating";
-  if (reading.zoneDoubt) return "zone";
-  return reading.moment ? undefined : "longitude";
 }
 
 export function useDatePlaceForm(): DatePlaceForm {
@@ -58,7 +52,7 @@ export function useDatePlaceForm(): DatePlaceForm {
   }));
   const choices = usePlaceChoices((change) => setDraft((old) => ({ ...old, place: change(old.place) })));
   const reading = readDraft(draft, clock, school);
-  const obstacle = obstacleOf(reading, choices);
+  const obstacle = reading.fault ?? choices.unfinished;
 
   function save(): void {
     setSubmitted(true);

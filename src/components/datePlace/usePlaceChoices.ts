@@ -14,8 +14,8 @@ type PlaceChange = (place: OwnPlace) => OwnPlace;
 
 export interface PlaceChoices {
   readonly locateStatus: LocateStatus;
-  /** A town has been typed, but not chosen. */
-  readonly isSearching: boolean;
+  /** A town has been typed but not chosen, or the position has not come yet. */
+  readonly unfinished?: "search" | "locating";
   readonly typeTown: (query: string) => void;
   readonly typeLongitude: (text: string) => void;
   readonly pickTown: (town: PlaceResult) => void;
@@ -59,7 +59,7 @@ export function usePlaceChoices(changePlace: (change: PlaceChange) => void): Pla
 
   return {
     locateStatus,
-    isSearching,
+    unfinished: isSearching ? "search" : locateStatus === "locating" ? locateStatus : undefined,
     typeTown: (query) => overrule("idle", query.trim() !== ""),
     typeLongitude: (longitude) => choose((place) => ({ ...place, longitude })),
     pickTown: (town) => choose(() => placeOfTown(town, decimalMark)),

@@ -79,7 +79,7 @@ export function DateFields({ text, onChange, range, submitted, onFocus }: DateFi
         </Label>
       )}
       {isLunar && (
-        <View className="min-h-11 flex-row flex-wrap items-center justify-between gap-x-2">
+        <View className="min-h-11 flex-row flex-wrap content-center items-center justify-between gap-x-2">
           <Label testID="date-as-civil" variant="strong" colour="brand" aria-live="polite" className="shrink">
             {t("fields.date.asCivil", {
               date: parsed.value ? format.date(epochDayOf(parsed.value), "full") : "–",

@@ -89,6 +89,8 @@ export function findCities(table: CityTable, query: string, language: Language):
     // For those who read a town's characters, its sound is only a way to type them.
     const isInCharacters = place.name !== lineAt(table, table.name[row]);
     if (isInCharacters && LATIN_OR_KANA.test(reading.key)) return place;
-    return { ...place, name: matchedName(table, hit, query) ?? place.name };
+    const name = matchedName(table, hit, query) ?? place.name;
+    // "Est" is too little to call Berlin "Estat de Berlin".
+    return LATIN.test(reading.key) && 2 * reading.key.length < name.length ? place : { ...place, name };
   });
 }

@@ -54,7 +54,9 @@ export function readingsOf(table: CityTable, pieces: readonly Piece[]): Reading[
 
   function readingOf(town: Span): Reading[] {
     const isWholeText = town.until - town.from === pieces.length;
-    if (!isWholeText && pieces.slice(town.from, town.until).every(({ isFiller }) => isFiller)) return [];
+    // Of is a town in Türkiye.
+    const standsAlone = town.from === 0 && (isWholeText || pieces[town.until].isAfterComma);
+    if (!standsAlone && pieces.slice(town.from, town.until).every(({ isFiller }) => isFiller)) return [];
     const around = areaSpans.filter(({ from, until }) => until <= town.from || from >= town.until);
     const rest = pieces.flatMap(({ isFiller }, place) =>
       isFiller || covers(town, place)
