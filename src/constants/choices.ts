@@ -2,14 +2,13 @@
 
 export const LANGUAGES = ["en", "de", "es", "fr", "it", "ja", "ru", "zh-Hans"] as const;
 export const TIME_MODES = ["clock", "solar"] as const;
-export const DAY_SCHOOLS = ["ziHour", "midnight"] as const;
 /** Where schools differ. The first value of each is the default. See docs/methods.md. */
 export const SCHOOL_CHOICES = {
   naJia: ["xuFeng", "yan"],
   modernFill: ["on", "off"],
   naZiTonify: ["nextHour", "ownHour"],
   lingGuiFive: ["forAll", "bySex"],
-  daySchool: DAY_SCHOOLS,
+  daySchool: ["ziHour", "midnight"],
   seasonClassic: ["nanJing", "lingShu"],
   hemisphere: ["byPlace", "north", "south"],
   summerTime: ["kept", "removed"],

@@ -13,9 +13,9 @@ import {
 } from "@/lib/core";
 import { cyclic, range } from "@/lib/core/arithmetic";
 import { proposeCourse } from "@/lib/core/booking/course";
-import { spanOfDays } from "@/lib/core/booking/fits";
 import { chartDays } from "@/lib/core/booking/week";
 import { civilDateOf, epochDayOf } from "@/lib/core/calendar/civil";
+import { spanOfDays } from "@/lib/core/calendar/spans";
 import { parseDate } from "@/lib/core/input/date";
 import { fold } from "@/lib/core/input/fold";
 import { parseLabel } from "@/lib/core/input/label";

@@ -12,12 +12,13 @@ import { channelOfBranch, channelOfStem } from "@/lib/core/channels/channels";
 import { useChannelLabel } from "@/lib/hooks/useChannelLabel";
 import { useFormat } from "@/lib/hooks/useFormat";
 import { useT } from "@/lib/hooks/useT";
+import { dotted } from "@/lib/i18n/dotted";
 import type { PillarUnit, SideId } from "@/types/bazi";
 import type { ChannelId } from "@/types/channel";
 import { DoubtNotice } from "./ChartNotices";
 import { SignTile } from "./SignTile";
 import { shownPillars, useBorrowedMaster, useFilledSide } from "./useFilledSide";
-import { dotted, natureOf, sideTitle, signOf, soundOf } from "./wording";
+import { natureOf, sideTitle, signOf, soundOf } from "./wording";
 
 const SECTIONS = ["stem", "branch", "hidden", "naYin", "stage", "void"] as const;
 

@@ -38,11 +38,6 @@ export function soundOf(format: Format, layer: Layer, index: number): string {
   return layer === "stem" ? format.stemSound(index) : format.branchSound(index);
 }
 
-/** The parts that the language has, with dots between them. */
-export function dotted(...parts: readonly string[]): string {
-  return parts.filter(Boolean).join(" · ");
-}
-
 /** "甲子 Jia-Zi". A line may break between the characters, so keep it near the start of one. */
 export function pillarName(format: Format, pillar: Pillar): string {
   return `${pillarHanzi(pillar)}\u00a0${format.pillarSound(pillar)}`.trim();

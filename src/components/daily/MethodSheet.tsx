@@ -58,7 +58,6 @@ export function MethodSheet({ id }: { id: DailyGroupId }): ReactElement {
         title={t("school.title")}
         subtitle={choices.map((choice) => choiceText(t, choice, school)).join("\n")}
         testID="sheet-school"
-        // On iOS, a screen pushed over a sheet would become a sheet itself.
         onPress={() => router.replace("/settings/school")}
       />
     ),

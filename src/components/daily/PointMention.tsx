@@ -2,9 +2,9 @@ import type { ReactElement } from "react";
 import { StyleSheet } from "react-native";
 import { Label } from "@/components/ui/Label";
 import type { ColourName } from "@/constants/palette";
+import { purposeOf } from "@/lib/i18n/purpose";
 import type { OpenPoint, PointUse } from "@/types/method";
 import { useReckoning } from "./Reckoning";
-import { purposeOf } from "./wording";
 
 export const USE_COLOURS: Partial<Record<PointUse, ColourName>> = {
   reduce: "reduce",

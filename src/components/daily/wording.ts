@@ -5,7 +5,8 @@ import { useFormat } from "@/lib/hooks/useFormat";
 import { useT } from "@/lib/hooks/useT";
 import type { ClockText } from "@/lib/i18n/clockText";
 import type { Format } from "@/lib/i18n/format";
-import type { Offer, OpenPoint } from "@/types/method";
+import { withPurpose } from "@/lib/i18n/purpose";
+import type { Offer } from "@/types/method";
 
 export interface Wording {
   readonly t: TFunction;
@@ -15,18 +16,6 @@ export interface Wording {
 
 export function useWording(): Wording {
   return { t: useT(), format: useFormat(), labels: useChannelLabel() };
-}
-
-/** What a point is for, and for whom: "Paired, for women". Nothing for one that is simply open. */
-export function purposeOf(t: TFunction, { use, sex }: OpenPoint): string | undefined {
-  const parts = [use !== "open" && t(`daily.use.${use}`), sex && t(`daily.sex.${sex}`)];
-  return parts.filter(Boolean).join(", ") || undefined;
-}
-
-/** The text, with the point's purpose in brackets if it has one. */
-export function withPurpose(t: TFunction, text: string, point: OpenPoint): string {
-  const remark = purposeOf(t, point);
-  return remark ? t("daily.remark", { text, remark }) : text;
 }
 
 /** What a method offers next and, if that is only a fill, its `next` opening too. */

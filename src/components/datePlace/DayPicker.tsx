@@ -5,12 +5,13 @@ import ChevronUp from "lucide-react-native/icons/chevron-up";
 import { useState, type ReactElement } from "react";
 import { View } from "react-native";
 import { Button } from "@/components/ui/Button";
+import { MONTHS_PER_YEAR } from "@/lib/core/calendar/units";
 import { useFormat } from "@/lib/hooks/useFormat";
 import { useT } from "@/lib/hooks/useT";
 import { DaySelectionContext } from "./DayCell";
 import { MonthGrid } from "./MonthGrid";
 import { MonthJump } from "./MonthJump";
-import { daysOf, monthOf, MONTHS_PER_YEAR, stepMonths, yearOf } from "./months";
+import { daysOfMonth, monthOf, stepMonths, yearOf } from "./months";
 
 interface DayPickerProps {
   selectedDay?: number;
@@ -39,7 +40,7 @@ export function DayPicker({ selectedDay, today, timeZone, onPick }: DayPickerPro
   }
 
   const unit = isJumping ? "year" : "month";
-  const title = isJumping ? String(yearOf(month)) : format.date(daysOf(month).firstDay, "monthYear");
+  const title = isJumping ? String(yearOf(month)) : format.date(daysOfMonth(month).firstDay, "monthYear");
 
   function stepper(direction: "previous" | "next"): ReactElement {
     const target = stepMonths(month, (direction === "next" ? 1 : -1) * (isJumping ? MONTHS_PER_YEAR : 1));

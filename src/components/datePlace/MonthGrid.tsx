@@ -9,13 +9,14 @@ import { civilDateOf, clockTimeOf, epochDayOf } from "@/lib/core/calendar/civil"
 import { termsBetween } from "@/lib/core/calendar/dayChoices";
 import { lunarDateOf } from "@/lib/core/calendar/lunar";
 import { dayPillar } from "@/lib/core/calendar/sexagenary";
+import { DAYS_PER_WEEK } from "@/lib/core/calendar/units";
 import { deviceWeekStart } from "@/lib/device/weekStart";
 import { dateWindow, isWithin } from "@/lib/edition";
 import { useFormat } from "@/lib/hooks/useFormat";
 import { useT } from "@/lib/hooks/useT";
 import { useSetting } from "@/lib/stores/settings.store";
 import { DayCell, type DayMarking } from "./DayCell";
-import { daysOf } from "./months";
+import { daysOfMonth } from "./months";
 
 interface MonthGridProps {
   month: number;
@@ -23,7 +24,6 @@ interface MonthGridProps {
   timeZone: string;
 }
 
-const DAYS_PER_WEEK = 7;
 const THEME = { calendarBackground: "transparent", weekVerticalMargin: 0 };
 const FLUSH = { paddingLeft: 0, paddingRight: 0 };
 
@@ -55,7 +55,7 @@ export function MonthGrid({ month, today, timeZone }: MonthGridProps): ReactElem
   const t = useT();
   const format = useFormat();
   const showsLunarDays = HAN_LANGUAGES.includes(useSetting("language"));
-  const { firstDay, lastDay } = daysOf(month);
+  const { firstDay, lastDay } = daysOfMonth(month);
   const terms = termsBetween(firstDay, lastDay, timeZone);
 
   function markingOf(epochDay: number): DayMarking {

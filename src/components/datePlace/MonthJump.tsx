@@ -2,10 +2,11 @@ import type { ReactElement } from "react";
 import { View } from "react-native";
 import { Button } from "@/components/ui/Button";
 import { Label } from "@/components/ui/Label";
+import { MONTHS_PER_YEAR } from "@/lib/core/calendar/units";
 import { useFormat } from "@/lib/hooks/useFormat";
 import { useT } from "@/lib/hooks/useT";
 import { GridChoice } from "./GridChoice";
-import { MONTHS_PER_YEAR, stepMonths, yearOf } from "./months";
+import { stepMonths, yearOf } from "./months";
 
 interface MonthJumpProps {
   month: number;

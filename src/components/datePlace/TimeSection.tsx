@@ -6,7 +6,7 @@ import { TimeField } from "@/components/fields/TimeField";
 import { Button } from "@/components/ui/Button";
 import { Notice } from "@/components/ui/Notice";
 import { epochDayOf } from "@/lib/core/calendar/civil";
-import { dayPillar, doubleHourOf, epochDayOfHour, hourPillar } from "@/lib/core/calendar/sexagenary";
+import { dayPillar, doubleHourOf, hourPillar, pillarDayOf } from "@/lib/core/calendar/sexagenary";
 import { townOf } from "@/lib/core/input/place";
 import { useFormat } from "@/lib/hooks/useFormat";
 import { useSchool } from "@/lib/hooks/useSchool";
@@ -20,8 +20,7 @@ function DayTurnNotice({ moment }: { moment: Moment }): ReactElement | null {
   const t = useT();
   const format = useFormat();
   const { daySchool } = useSchool();
-  const { effective } = moment;
-  const epochDay = daySchool === "midnight" ? effective.epochDay : epochDayOfHour(doubleHourOf(effective));
+  const epochDay = pillarDayOf(moment.effective, daySchool);
   if (epochDay === moment.clock.epochDay) return null;
   const day = { date: format.date(epochDay, "dayMonth"), pillar: format.pillar(dayPillar(epochDay)) };
   return <Notice text={t(daySchool === "midnight" ? "datePlace.midnightTurn" : "datePlace.dayTurn", day)} />;

@@ -8,6 +8,7 @@ import { useFormat } from "@/lib/hooks/useFormat";
 import { usePalette } from "@/lib/hooks/usePalette";
 import { usePlaceQuery } from "@/lib/hooks/usePlaceQuery";
 import { useT } from "@/lib/hooks/useT";
+import { dotted } from "@/lib/i18n/dotted";
 import { MAX_QUERY_LENGTH } from "@/lib/places/address";
 import { bundledZoneSearch, prepareCities } from "@/lib/places/placeSearch";
 import { useSetting } from "@/lib/stores/settings.store";
@@ -36,7 +37,7 @@ export function ZoneSearch({ onPick }: { onPick: (timeZone: string) => void }): 
     : places.map(({ timeZone, name, country }) => ({
         timeZone,
         title: name,
-        subtitle: [country, format.zone(timeZone)].filter(Boolean).join(" · "),
+        subtitle: dotted(country, format.zone(timeZone)),
       }));
   return (
     <>

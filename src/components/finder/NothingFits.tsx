@@ -3,8 +3,8 @@ import type { ReactElement } from "react";
 import { BlankSlate } from "@/components/ui/BlankSlate";
 import { obstacleOn } from "@/lib/core/booking/obstacle";
 import type { VisitSearch } from "@/lib/core/methods/finder";
+import { unlockedMethods } from "@/lib/edition";
 import { useT } from "@/lib/hooks/useT";
-import { unlockedMethods } from "./useVisitSearch";
 
 export interface SearchedDays {
   search: VisitSearch;

@@ -1,6 +1,6 @@
 import { router } from "expo-router";
 import type { Fit } from "@/lib/core/booking/fits";
-import { overlapOf } from "@/lib/core/methods/clinicHours";
+import { overlapOf } from "@/lib/core/calendar/spans";
 import { showWindow } from "@/lib/moment/showWindow";
 import type { TimeBasis, TimeWindow } from "@/types/calendar";
 

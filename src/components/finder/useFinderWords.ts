@@ -6,6 +6,7 @@ import { useFormat } from "@/lib/hooks/useFormat";
 import { useT } from "@/lib/hooks/useT";
 import { createClockText, type ClockText } from "@/lib/i18n/clockText";
 import type { DateStyle } from "@/lib/i18n/format";
+import { withPurpose } from "@/lib/i18n/purpose";
 import { useTimeZone } from "@/lib/moment/useMoment";
 import type { OpenPoint } from "@/types/method";
 
@@ -32,10 +33,7 @@ export function useFinderWords(): FinderWords {
     createClockText(t, format, timeZone, epochDayAt(timeZone, instantMs));
   const span: FinderWords["span"] = (window) => clockAt(window.startMs).span(window);
 
-  function point({ code, use, sex }: OpenPoint): string {
-    const remarks = [use !== "open" && t(`daily.use.${use}`), sex && t(`daily.sex.${sex}`)].filter(Boolean);
-    return remarks.length > 0 ? `${labels.point(code)} (${remarks.join(", ")})` : labels.point(code);
-  }
+  const point = (open: OpenPoint): string => withPurpose(t, labels.point(open.code), open);
 
   function target({ kind, id }: Target): string {
     if (kind === "point") return labels.words(id).both;

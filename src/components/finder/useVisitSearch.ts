@@ -1,17 +1,14 @@
-import { spanOfDays } from "@/lib/core/booking/fits";
+import { dayStartMs } from "@/lib/core/calendar/spans";
 import { epochDayAt } from "@/lib/core/calendar/zones";
 import { methodsOpening, type VisitSearch } from "@/lib/core/methods/finder";
 import { SLOT_METHOD_IDS, type SlotMethodId } from "@/lib/core/methods/slotMethods";
-import { isMethodLocked, lastFinderDay } from "@/lib/edition";
+import { lastFinderDay } from "@/lib/edition";
 import { useSchool } from "@/lib/hooks/useSchool";
 import { useShownMethods } from "@/lib/hooks/useShownMethods";
 import { useDateWindow, useTimeBasis } from "@/lib/moment/useMoment";
 import { useSetting } from "@/lib/stores/settings.store";
 import { useClinicWeek } from "./search/clinicWeek";
 import type { Choices } from "./useChoices";
-
-export const unlockedMethods = (): SlotMethodId[] =>
-  SLOT_METHOD_IDS.filter((method) => !isMethodLocked(method));
 
 export interface CurrentSearch {
   readonly search: VisitSearch;
@@ -46,7 +43,7 @@ export function useVisitSearch(
     visitMinutes,
     basis,
     school,
-    period: { startMs, endMs: spanOfDays(lastDay, lastDay, basis.timeZone).endMs },
+    period: { startMs, endMs: dayStartMs(lastDay + 1, basis.timeZone) },
   };
   return { search, offered, method };
 }

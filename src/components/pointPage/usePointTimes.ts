@@ -1,4 +1,4 @@
-import { spanOfDays } from "@/lib/core/booking/fits";
+import { dayStartMs } from "@/lib/core/calendar/spans";
 import { pointTimes, type PointTimes } from "@/lib/core/methods/pointTimes";
 import type { SlotMethodId } from "@/lib/core/methods/slotMethods";
 import { isLocked, isMethodLocked, lastFinderDay } from "@/lib/edition";
@@ -21,7 +21,7 @@ export function usePointTimes(point: PointCode): ShownTimes {
   const school = useSchool();
   const methods = useShownMethods();
   const lastDay = lastFinderDay(moment.clock.epochDay, useDateWindow());
-  const { endMs } = spanOfDays(lastDay, lastDay, moment.basis.timeZone);
+  const endMs = dayStartMs(lastDay + 1, moment.basis.timeZone);
   const times = pointTimes({
     point,
     moment,

@@ -6,6 +6,7 @@ import type { ColourName } from "@/constants/palette";
 import { pointOf } from "@/lib/core/channels/points";
 import { useChannelLabel } from "@/lib/hooks/useChannelLabel";
 import { useT } from "@/lib/hooks/useT";
+import { dotted } from "@/lib/i18n/dotted";
 import { openPoint } from "@/lib/navigation/openPoint";
 import type { PointCode } from "@/types/channel";
 
@@ -68,7 +69,7 @@ export function PointRow({
           </View>
         )}
         <Label variant="caption" colour="inkSoft">
-          {[labels.name(channelId), facts].filter(Boolean).join(" · ")}
+          {dotted(labels.name(channelId), facts)}
           {element && detail === undefined && (
             <>
               {" · "}

@@ -3,6 +3,7 @@ import { useEffect, useState, type ReactElement } from "react";
 import { Keyboard } from "react-native";
 import { BirthFields } from "@/components/fields/BirthFields";
 import { useBirthDraft } from "@/components/fields/useBirthDraft";
+import { DeleteButton } from "@/components/shell/DeleteButton";
 import { DiscardGuard } from "@/components/shell/DiscardGuard";
 import { ScreenFrame } from "@/components/shell/ScreenFrame";
 import { Button } from "@/components/ui/Button";
@@ -21,7 +22,6 @@ import { goBack } from "@/lib/navigation/goBack";
 import { openUpgrade } from "@/lib/navigation/openUpgrade";
 import { deleteBirth, saveBirth, useBirths } from "@/lib/stores/births.store";
 import type { BirthData, BirthRecord } from "@/types/birth";
-import { DeleteRecord } from "./DeleteRecord";
 import { LimitNotice } from "./LimitNotice";
 
 interface BirthFormProps {
@@ -110,7 +110,14 @@ export function BirthForm({ record, prefill, onSaved }: BirthFormProps): ReactEl
         />
         <BirthFields draft={draft} />
       </Card>
-      {record && <DeleteRecord label={record.label} onConfirm={() => void remove(record)} />}
+      {record && (
+        <DeleteButton
+          action={t("records.delete.action")}
+          question={t("records.delete.title")}
+          label={record.label}
+          onConfirm={() => void remove(record)}
+        />
+      )}
       {doubt && (
         <ConfirmDialog
           harmless

@@ -1,10 +1,10 @@
 import { router } from "expo-router";
 import type { ReactElement } from "react";
 import { View } from "react-native";
+import { ChannelBadge } from "@/components/points/ChannelBadge";
 import { Label } from "@/components/ui/Label";
 import { MenuRow } from "@/components/ui/MenuRow";
 import { CHANNELS } from "@/constants/tradition";
-import { channelOf } from "@/lib/core/channels/channels";
 import { useChannelLabel } from "@/lib/hooks/useChannelLabel";
 import { useT } from "@/lib/hooks/useT";
 import { useChannelNames } from "@/lib/stores/channelNames.store";
@@ -26,13 +26,7 @@ export function ChannelNameList(): ReactElement {
             <MenuRow
               key={id}
               testID={`channel-name-${id}`}
-              leading={
-                <View className="min-h-9 min-w-11 items-center justify-center rounded-small bg-wash px-1.5">
-                  <Label variant="strong" colour={channelOf(id).element}>
-                    {labels.abbr(id)}
-                  </Label>
-                </View>
-              }
+              leading={<ChannelBadge channel={id} />}
               title={labels.name(id)}
               subtitle={isCustom ? t("more.names.standard", standard) : undefined}
               onPress={() => router.navigate({ pathname: "/settings/channel-name/[id]", params: { id } })}

@@ -6,7 +6,7 @@ import { Label } from "@/components/ui/Label";
 import { useT } from "@/lib/hooks/useT";
 import type { TimeMode } from "@/types/calendar";
 
-export const MODE_ICONS = { clock: Clock, solar: Sun };
+const MODE_ICONS = { clock: Clock, solar: Sun };
 
 interface TimeModeChipProps {
   mode: TimeMode;

@@ -129,7 +129,7 @@ export function HexagramPicker({
     >
       <View role="radiogroup" aria-label={title} className="flex-1">
         <BottomSheetFlatList
-          data={balancedFirst ? BALANCED_FIRST : IN_ORDER}
+          data={rows}
           renderItem={renderRow}
           initialScrollIndex={Math.max(0, selectedRow - 1)}
           getItemLayout={(_: unknown, index: number) => ({

@@ -3,6 +3,10 @@ export function mod(value: number, divisor: number): number {
   return ((value % divisor) + divisor) % divisor;
 }
 
+export function clamp(value: number, least: number, most: number): number {
+  return Math.min(Math.max(value, least), most);
+}
+
 /** The item at `index` of a list that wraps around. */
 export function cyclic<T>(items: readonly T[], index: number): T {
   return items[mod(index, items.length)];

@@ -9,6 +9,7 @@ import {
 } from "@/constants/limits";
 import { epochDayOf } from "@/lib/core/calendar/civil";
 import type { MethodId } from "@/lib/core/methods/openPoints";
+import { SLOT_METHOD_IDS, type SlotMethodId } from "@/lib/core/methods/slotMethods";
 import type { ChannelId } from "@/types/channel";
 import type { OpenPoint } from "@/types/method";
 
@@ -74,6 +75,10 @@ const FREE_METHODS: readonly MethodId[] = ["naZi", "ebbFlow", "adoptingStems", "
 
 export function isMethodLocked(method: MethodId): boolean {
   return isLocked("methods") && !FREE_METHODS.includes(method);
+}
+
+export function unlockedMethods(): SlotMethodId[] {
+  return SLOT_METHOD_IDS.filter((method) => !isMethodLocked(method));
 }
 
 /** A free method's points, less Ling Gui's paired point where that is locked. */

@@ -1,5 +1,5 @@
-import { SLOT_METHOD_IDS, type SlotMethodId } from "@/lib/core/methods/slotMethods";
-import { isMethodLocked } from "@/lib/edition";
+import type { SlotMethodId } from "@/lib/core/methods/slotMethods";
+import { unlockedMethods } from "@/lib/edition";
 import { useHiddenGroups } from "@/lib/stores/groupOrder.store";
 
 /** The id under which a method's group on Daily is stored. */
@@ -10,7 +10,5 @@ function groupOfMethod(method: SlotMethodId): string {
 /** The slot methods that are neither locked nor hidden on Daily, in their default order. */
 export function useShownMethods(): SlotMethodId[] {
   const hidden = useHiddenGroups("daily");
-  return SLOT_METHOD_IDS.filter(
-    (method) => !isMethodLocked(method) && !hidden.includes(groupOfMethod(method)),
-  );
+  return unlockedMethods().filter((method) => !hidden.includes(groupOfMethod(method)));
 }

@@ -1,6 +1,4 @@
-import { momentAtWallClock } from "@/lib/core/calendar/moment";
-import { holds } from "@/lib/core/calendar/steps";
-import { MS_PER_DAY } from "@/lib/core/calendar/units";
+import { dayStartMs, holds } from "@/lib/core/calendar/spans";
 import { epochDayAt } from "@/lib/core/calendar/zones";
 import { dateWindow } from "@/lib/edition";
 import type { TimeBasis, TimeWindow } from "@/types/calendar";
@@ -13,7 +11,7 @@ export function entryInto(window: TimeWindow, basis: TimeBasis): number {
   const { nowMs } = useClock.getState();
   if (holds(window, nowMs)) return nowMs;
   const { firstDay } = dateWindow(epochDayAt(basis.timeZone, nowMs));
-  const earliestMs = momentAtWallClock(firstDay * MS_PER_DAY, basis).instantMs;
+  const earliestMs = dayStartMs(firstDay, basis.timeZone);
   return earliestMs < window.endMs ? Math.max(window.startMs, earliestMs) : window.startMs;
 }
 

@@ -1,4 +1,5 @@
-import { dayBeside, holds, hourBeside, type Direction } from "@/lib/core/calendar/steps";
+import { holds } from "@/lib/core/calendar/spans";
+import { dayBeside, hourBeside, type Direction } from "@/lib/core/calendar/steps";
 import { DOUBLE_HOURS, windowAt } from "@/lib/core/calendar/windows";
 import { useClock } from "./clock.store";
 import { showNow } from "./selection.store";

@@ -11,6 +11,7 @@ import { relationsBetween } from "@/lib/core/bazi/relations";
 import { yearPillar } from "@/lib/core/calendar/sexagenary";
 import { useFormat } from "@/lib/hooks/useFormat";
 import { useT } from "@/lib/hooks/useT";
+import { dotted } from "@/lib/i18n/dotted";
 import { useClock } from "@/lib/moment/clock.store";
 import { useToday } from "@/lib/moment/useMoment";
 import type { ChartPillars, SideId } from "@/types/bazi";
@@ -19,7 +20,7 @@ import { SignLine } from "../extras/parts";
 import { RelationList } from "../RelationList";
 import { RelationCounts } from "../RelationCounts";
 import { useFilledSide } from "../useFilledSide";
-import { dotted, namedPillars, natureOf, sideTitle, signOf } from "../wording";
+import { namedPillars, natureOf, sideTitle, signOf } from "../wording";
 import { decadeTitle, spanOf } from "./luckWording";
 import { PeriodRow, type PeriodRowProps } from "./PeriodRow";
 

@@ -8,9 +8,9 @@ import { Glyph } from "@/components/ui/Glyph";
 import { Label } from "@/components/ui/Label";
 import { useFormat } from "@/lib/hooks/useFormat";
 import { useT } from "@/lib/hooks/useT";
+import { dotted } from "@/lib/i18n/dotted";
 import type { ChartPillar } from "@/types/bazi";
 import { PillarTiles } from "../PillarStrip";
-import { dotted } from "../wording";
 
 export interface PeriodRowProps {
   pillar: ChartPillar;

@@ -2,8 +2,8 @@ import type { TFunction } from "i18next";
 import type { ChartLuck, LuckDecade } from "@/lib/core/bazi/luck";
 import { readingOf } from "@/lib/core/calendar/civil";
 import { MS_PER_HOUR, MS_PER_MINUTE } from "@/lib/core/calendar/units";
+import { dotted } from "@/lib/i18n/dotted";
 import type { Format } from "@/lib/i18n/format";
-import { dotted } from "../wording";
 
 /** One value, or the two ends of what an unknown time allows. */
 export function spanOf(ends: readonly string[]): string {

@@ -4,8 +4,8 @@ import { confluenceOf } from "@/lib/core/channels/points";
 import { mainPoints, type MethodPoints } from "@/lib/core/methods/glance";
 import { unlockedPoints } from "@/lib/edition";
 import { useT } from "@/lib/hooks/useT";
+import { purposeOf } from "@/lib/i18n/purpose";
 import { USE_COLOURS } from "../PointMention";
-import { purposeOf } from "../wording";
 import { codeTestID } from "./group";
 
 interface PointRowsProps extends MethodPoints {

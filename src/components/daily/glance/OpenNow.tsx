@@ -11,12 +11,12 @@ import { agreements, type Agreement } from "@/lib/core/methods/glance";
 import { SLOT_METHOD_IDS } from "@/lib/core/methods/slotMethods";
 import { isLocked, isMethodLocked } from "@/lib/edition";
 import { useT } from "@/lib/hooks/useT";
+import { withPurpose } from "@/lib/i18n/purpose";
 import { openPoint } from "@/lib/navigation/openPoint";
 import { openUpgrade } from "@/lib/navigation/openUpgrade";
 import type { DailyGroupId } from "../cards/registry";
 import { padded, POINT_MARKS } from "../PointMention";
 import { useReckoning } from "../Reckoning";
-import { withPurpose } from "../wording";
 import { GlanceLine, LINE } from "./GlanceLine";
 import { useLines } from "./useLines";
 

@@ -1,4 +1,4 @@
-import { holds } from "@/lib/core/calendar/steps";
+import { holds } from "@/lib/core/calendar/spans";
 import type { MethodPoints } from "@/lib/core/methods/glance";
 import { useShownMethods } from "@/lib/hooks/useShownMethods";
 import { useSelection } from "@/lib/moment/selection.store";

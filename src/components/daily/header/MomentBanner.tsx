@@ -10,6 +10,7 @@ import { clockTimeOf } from "@/lib/core/calendar/civil";
 import { fourPillars, pillarHanzi } from "@/lib/core/calendar/sexagenary";
 import { useFormat } from "@/lib/hooks/useFormat";
 import { useT } from "@/lib/hooks/useT";
+import { dotted } from "@/lib/i18n/dotted";
 import { changeSettings, useSetting } from "@/lib/stores/settings.store";
 import type { Pillar } from "@/types/calendar";
 import { useReckoning } from "../Reckoning";
@@ -84,7 +85,7 @@ export function MomentBanner(): ReactElement {
               {format.date(moment.clock.epochDay, "full")}
             </Label>
             <Label variant="caption" colour="onHero" testID="place">
-              {place.filter(Boolean).join(" · ")}
+              {dotted(...place)}
             </Label>
             {remarks.length > 0 && (
               <Label variant="captionStrong" colour="onHero" testID="moment-remark">

@@ -3,7 +3,7 @@ import { Animated, Platform, Pressable, View } from "react-native";
 import { PaidLock } from "@/components/paywall/PaidLock";
 import { Label } from "@/components/ui/Label";
 import type { DayHour } from "@/lib/core/calendar/dayHours";
-import { holds } from "@/lib/core/calendar/steps";
+import { holds } from "@/lib/core/calendar/spans";
 import { usePalette } from "@/lib/hooks/usePalette";
 import { useClock } from "@/lib/moment/clock.store";
 import { useReckoning } from "../Reckoning";

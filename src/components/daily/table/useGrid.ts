@@ -5,12 +5,12 @@ import { epochDayAt } from "@/lib/core/calendar/zones";
 import { offeredPoints, SLOT_METHODS } from "@/lib/core/methods/slotMethods";
 import { isWithin } from "@/lib/edition";
 import { useShownMethods } from "@/lib/hooks/useShownMethods";
+import { withPurpose } from "@/lib/i18n/purpose";
 import { useDateWindow } from "@/lib/moment/useMoment";
 import type { OpenPoint, PointUse } from "@/types/method";
 import { briefPoints } from "../cards/group";
 import { useHourlyGroups } from "../cards/registry";
 import { useReckoning } from "../Reckoning";
-import { withPurpose } from "../wording";
 
 const USE_MARKS: Partial<Record<PointUse, string>> = { reduce: "↓", tonify: "↑", fill: "*" };
 /** The selector keeps phones from drawing them as emoji. */

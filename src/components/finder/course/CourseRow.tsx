@@ -8,11 +8,11 @@ import { Footnote } from "@/components/ui/Footnote";
 import { Glyph } from "@/components/ui/Glyph";
 import { Label } from "@/components/ui/Label";
 import { gapBefore, keptVisits, withVisit, type Plan } from "@/lib/core/booking/course";
+import { unlockedMethods } from "@/lib/edition";
 import { useFormat } from "@/lib/hooks/useFormat";
 import { useT } from "@/lib/hooks/useT";
 import { guardSecondTap } from "@/lib/navigation/tapGuard";
 import type { FinderWords } from "../useFinderWords";
-import { unlockedMethods } from "../useVisitSearch";
 import { holdPlan, useHeldPlan } from "./plan.store";
 
 interface CourseRowProps {

@@ -5,7 +5,7 @@ import { Card } from "@/components/ui/Card";
 import { Footnote } from "@/components/ui/Footnote";
 import { Notice } from "@/components/ui/Notice";
 import { stagesOf } from "@/lib/core/booking/during";
-import { spanOfDays } from "@/lib/core/booking/fits";
+import { dayStartMs } from "@/lib/core/calendar/spans";
 import { MS_PER_MINUTE } from "@/lib/core/calendar/units";
 import { isLocked } from "@/lib/edition";
 import { useSchool } from "@/lib/hooks/useSchool";
@@ -28,10 +28,7 @@ export function DuringVisitScreen(): ReactElement {
   const { lastDay } = useDateWindow();
   const { instantMs, basis, solar } = useMoment().moment;
   const minutes = useSetting("visitMinutes") ?? USUAL_VISIT_MINUTES;
-  const endMs = Math.min(
-    instantMs + minutes * MS_PER_MINUTE,
-    spanOfDays(lastDay, lastDay, basis.timeZone).endMs,
-  );
+  const endMs = Math.min(instantMs + minutes * MS_PER_MINUTE, dayStartMs(lastDay + 1, basis.timeZone));
   const period = { startMs: instantMs, endMs };
   const stages = stagesOf({ period, methods, withPaired: !isLocked("methods"), basis, school });
   return (

@@ -3,12 +3,14 @@ import type { ReactElement } from "react";
 import { GroupHeading } from "@/components/ui/GroupHeading";
 import { Segments } from "@/components/ui/Segments";
 import { SEXES } from "@/constants/choices";
+import { unlockedMethods } from "@/lib/edition";
 import { useFormat } from "@/lib/hooks/useFormat";
 import { useShownMethods } from "@/lib/hooks/useShownMethods";
 import { useT } from "@/lib/hooks/useT";
+import { dotted } from "@/lib/i18n/dotted";
 import { useSetting } from "@/lib/stores/settings.store";
 import type { ChoiceProps } from "../useChoices";
-import { unlockedMethods, type CurrentSearch } from "../useVisitSearch";
+import type { CurrentSearch } from "../useVisitSearch";
 import { ClinicFilter } from "./ClinicFilter";
 import { useClinicWeek, weekText } from "./clinicWeek";
 import { Disclosure, type Folding } from "./Disclosure";
@@ -42,7 +44,7 @@ export function FilterChoice({
     <Disclosure
       divided
       icon={SlidersHorizontal}
-      title={title.filter(Boolean).join(" · ")}
+      title={dotted(...title)}
       summary={weekText(clinic, t, format)}
       testID="finder-filters"
       {...folding}

@@ -12,6 +12,7 @@ import { pointOf } from "@/lib/core/channels/points";
 import type { Target } from "@/lib/core/methods/finder";
 import { useChannelLabel } from "@/lib/hooks/useChannelLabel";
 import { useT } from "@/lib/hooks/useT";
+import { dotted } from "@/lib/i18n/dotted";
 import { guardSecondTap } from "@/lib/navigation/tapGuard";
 import type { ChoiceProps } from "../useChoices";
 import { useFinderWords } from "../useFinderWords";
@@ -53,7 +54,7 @@ export function TargetChoice({
     if (targets.length !== 1) return undefined;
     const { kind, id } = targets[0];
     if (kind !== "point") return t(kind === "channel" ? "finder.anyPoint" : "finder.byConfluentPoint");
-    return [labels.words(id).gloss, labels.name(pointOf(id).channelId)].filter(Boolean).join(" · ");
+    return dotted(labels.words(id).gloss, labels.name(pointOf(id).channelId));
   }
 
   const names = targets.map(several ? shortName : words.target).join(together ? " + " : " / ");

@@ -8,6 +8,7 @@ import { openEventForm } from "@/lib/device/systemCalendar";
 import { useChannelLabel } from "@/lib/hooks/useChannelLabel";
 import { useFormat } from "@/lib/hooks/useFormat";
 import { useT } from "@/lib/hooks/useT";
+import { withPurpose } from "@/lib/i18n/purpose";
 import { useTimeZone } from "@/lib/moment/useMoment";
 import type { CalendarEntry } from "@/types/booking";
 import { useFinderWords } from "../useFinderWords";
@@ -34,7 +35,7 @@ export function useSending(visits: readonly Visit[], title: string, reminderMinu
   function pointsOf({ fit }: Visit): string {
     const names = fit.openings
       .flatMap(({ points }) => points)
-      .map(({ code, sex }) => labels.words(code).both + (sex ? ` (${t(`daily.sex.${sex}`)})` : ""));
+      .map(({ code, sex }) => withPurpose(t, labels.words(code).both, { use: "open", sex }));
     return [...new Set(names)].join(", ");
   }
 

@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from "react";
 import { daysOf } from "@/lib/core/booking/fits";
-import { WEEK_DAYS } from "@/lib/core/booking/week";
+import { DAYS_PER_WEEK } from "@/lib/core/calendar/units";
 import type { VisitSearch } from "@/lib/core/methods/finder";
 import { useFormat } from "@/lib/hooks/useFormat";
 import { useT } from "@/lib/hooks/useT";
@@ -14,8 +14,11 @@ export function WeekView({ search }: { search: VisitSearch }): ReactElement {
   const format = useFormat();
   const [page, setPage] = useState(0);
   const [searchStart, searchEnd] = daysOf(search);
-  const firstDay = Math.max(searchStart, Math.min(searchStart + page * WEEK_DAYS, searchEnd - WEEK_DAYS + 1));
-  const lastDay = Math.min(firstDay + WEEK_DAYS - 1, searchEnd);
+  const firstDay = Math.max(
+    searchStart,
+    Math.min(searchStart + page * DAYS_PER_WEEK, searchEnd - DAYS_PER_WEEK + 1),
+  );
+  const lastDay = Math.min(firstDay + DAYS_PER_WEEK - 1, searchEnd);
   return (
     <>
       <Stepper

@@ -15,7 +15,7 @@ export const trace = (text: string): Shape => numbersIn(text).map(([x, y]) => [x
 
 export const reversed = (shape: Shape): Shape => [...shape].reverse();
 
-export const mirrored = (shape: Shape): Shape => shape.map(([x, y]) => [-x, y]);
+const mirrored = (shape: Shape): Shape => shape.map(([x, y]) => [-x, y]);
 
 /** Each shape on both sides of the midline. */
 export const paired = (shapes: readonly Shape[]): Shape[] => [...shapes, ...shapes.map(mirrored)];

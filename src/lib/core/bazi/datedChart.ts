@@ -5,10 +5,11 @@ import type { BirthData } from "../../../types/birth";
 import type { Ambiguity, DaySchool, Moment, Pillar, TimeBasis } from "../../../types/calendar";
 import { birthMoment, type BirthMoment, type TimeRule } from "../calendar/birthMoment";
 import { epochDayOf } from "../calendar/civil";
-import { momentAt, momentAtWallClock } from "../calendar/moment";
+import { momentAt } from "../calendar/moment";
 import { dayPillar, fourPillars } from "../calendar/sexagenary";
 import { termAt, termStartMs } from "../calendar/solarTerms";
-import { MS_PER_DAY, MS_PER_MINUTE } from "../calendar/units";
+import { dayStartMs } from "../calendar/spans";
+import { MS_PER_MINUTE } from "../calendar/units";
 import { baziChart, cycleSeenBy, DAY_PILLARS } from "./chart";
 
 /** How far a stated time of birth is commonly out. */
@@ -103,7 +104,7 @@ function chartOfDay(birth: BirthData, school: DaySchool): UntimedChart {
   const epochDay = epochDayOf(birth.date);
   const first = birthMoment(birth, "00:00", { mode: "clock" });
   const { basis, meanTime } = first;
-  const last = momentAt(momentAtWallClock((epochDay + 1) * MS_PER_DAY, basis).instantMs - 1, basis);
+  const last = momentAt(dayStartMs(epochDay + 1, basis.timeZone) - 1, basis);
   const day = DAY_PILLARS[dayPillar(epochDay).index];
   const ends = [fourPillars(first), fourPillars(last)];
   const possible = (unit: PillarUnit): ChartPillars["year"] =>

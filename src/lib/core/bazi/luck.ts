@@ -5,9 +5,9 @@ import { range } from "../arithmetic";
 import { datePartsOf } from "../calendar/civil";
 import { monthPillar, pillarAt, polarityOf, yearPillar } from "../calendar/sexagenary";
 import { termAt, TERMS_PER_YEAR, termStartMs } from "../calendar/solarTerms";
-import { MS_PER_MINUTE } from "../calendar/units";
+import { MONTHS_PER_YEAR, MS_PER_MINUTE } from "../calendar/units";
 import { monthTermAt, type DatedChart } from "./datedChart";
-import { addMonths, MONTHS_PER_YEAR } from "./months";
+import { addMonths } from "./months";
 
 const PILLAR_COUNT = 8;
 const YEARS_PER_PILLAR = 10;

@@ -1,7 +1,6 @@
 import { mod } from "../arithmetic";
 import { datePartsOf, daysInMonth, epochDayOf, joinDate } from "../calendar/civil";
-
-export const MONTHS_PER_YEAR = 12;
+import { MONTHS_PER_YEAR } from "../calendar/units";
 
 /** The same day of a later or earlier Gregorian month, or that month's last. */
 export function addMonths(epochDay: number, months: number): number {

@@ -1,17 +1,15 @@
 /** Moves a chart by a double hour, a day, a month or a year. A step out of BaZi's years gives null. */
-import { FIRST_CHART_DATE, LAST_CHART_DATE } from "../../../constants/limits";
 import type { PillarUnit } from "../../../types/bazi";
 import type { BirthData } from "../../../types/birth";
 import type { Moment } from "../../../types/calendar";
-import { civilDateOf, clockTimeOf, dialMs, epochDayOf } from "../calendar/civil";
+import { clamp } from "../arithmetic";
+import { civilDateOf, clockTimeOf, dialMs, isChartDay } from "../calendar/civil";
+import { isSecondOccurrence } from "../calendar/dayChoices";
 import { momentAt, momentAtWallClock } from "../calendar/moment";
 import { dayBeside, hourBeside, type Direction } from "../calendar/steps";
-import { MS_PER_HOUR, MS_PER_MINUTE } from "../calendar/units";
+import { MONTHS_PER_YEAR, MS_PER_HOUR, MS_PER_MINUTE } from "../calendar/units";
 import type { DatedChart } from "./datedChart";
-import { addMonths, MONTHS_PER_YEAR } from "./months";
-
-const isChartDay = (epochDay: number): boolean =>
-  epochDay >= epochDayOf(FIRST_CHART_DATE) && epochDay <= epochDayOf(LAST_CHART_DATE);
+import { addMonths } from "./months";
 
 function stepDate(epochDay: number, unit: Exclude<PillarUnit, "hour">, direction: Direction): number {
   if (unit === "day") return epochDay + direction;
@@ -30,7 +28,7 @@ function momentBeside(from: Moment, unit: PillarUnit, direction: Direction): Mom
   // Two hours on, not the double hour's first minute, where its pillar would always be in doubt.
   const { startMs, endMs } = hourBeside(from, direction);
   const aimMs = instantMs + direction * 2 * MS_PER_HOUR;
-  return momentAt(Math.min(Math.max(aimMs, startMs), endMs - MS_PER_MINUTE), basis);
+  return momentAt(clamp(aimMs, startMs, endMs - MS_PER_MINUTE), basis);
 }
 
 export function stepMoment(from: Moment, unit: PillarUnit, direction: Direction): Moment | null {
@@ -54,7 +52,7 @@ export function stepBirth(
   }
   const moment = stepMoment(chart.moment, unit, direction);
   if (!moment) return null;
-  const { clock, basis, instantMs } = moment;
-  const secondOccurrence = momentAtWallClock(dialMs(clock), basis).instantMs !== instantMs;
+  const { clock } = moment;
+  const secondOccurrence = isSecondOccurrence(moment);
   return { ...kept, date: civilDateOf(clock.epochDay), time: clockTimeOf(clock.msOfDay), secondOccurrence };
 }

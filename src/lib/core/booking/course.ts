@@ -1,10 +1,11 @@
 /** A course of treatments: so many visits, about so many days apart. */
+import { covers } from "../calendar/spans";
 import type { Direction } from "../calendar/steps";
 import { MS_PER_DAY } from "../calendar/units";
 import { zonePeriodAt } from "../calendar/zones";
 import type { VisitSearch } from "../methods/finder";
 import type { SlotMethodId } from "../methods/slotMethods";
-import { covers, daysOf, firstFit, fitsOnDays, type Fit } from "./fits";
+import { daysOf, firstFit, fitsOnDays, type Fit } from "./fits";
 import { obstacleOn, type Obstacle } from "./obstacle";
 import { visitIn, type Visit } from "./visit";
 

@@ -3,9 +3,9 @@ import { SEXES } from "../../../constants/choices";
 import { MAX_VISIT_MINUTES } from "../../../constants/limits";
 import type { TimeWindow } from "../../../types/calendar";
 import type { PointCode } from "../../../types/channel";
-import { MS_PER_DAY, MS_PER_MINUTE } from "../calendar/units";
-import { epochDayAt, instantOfWallClock } from "../calendar/zones";
-import { overlapOf } from "../methods/clinicHours";
+import { covers, lengthOf, overlapOf, spanOfDays } from "../calendar/spans";
+import { MS_PER_MINUTE } from "../calendar/units";
+import { epochDayAt } from "../calendar/zones";
 import {
   findOpenHours,
   firstOf,
@@ -29,11 +29,6 @@ export interface Fit extends Concurrence {
   /** The civil day of the earliest start. */
   readonly day: number;
 }
-
-export const lengthOf = ({ startMs, endMs }: TimeWindow): number => endMs - startMs;
-
-export const covers = (outer: TimeWindow, inner: TimeWindow): boolean =>
-  outer.startMs <= inner.startMs && inner.endMs <= outer.endMs;
 
 /** The 24-minute method, whose openings need only lie within a visit. */
 export const isBrief = ({ openings }: Concurrence): boolean =>
@@ -92,12 +87,6 @@ export function* findFits(search: VisitSearch): Generator<Fit, void> {
       }
     }
   }
-}
-
-/** Civil days, both ends included. */
-export function spanOfDays(firstDay: number, lastDay: number, timeZone: string): TimeWindow {
-  const midnightMs = (day: number): number => instantOfWallClock(timeZone, day * MS_PER_DAY, false).instantMs;
-  return { startMs: midnightMs(firstDay), endMs: midnightMs(lastDay + 1) };
 }
 
 const LONGEST_ROOM_MS = 2 * MAX_VISIT_MINUTES * MS_PER_MINUTE;

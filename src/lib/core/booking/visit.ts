@@ -1,8 +1,10 @@
 /** A visit: one start within a fit. */
 import type { TimeWindow } from "../../../types/calendar";
+import { clamp } from "../arithmetic";
+import { lengthOf } from "../calendar/spans";
 import type { Direction } from "../calendar/steps";
 import { MS_PER_MINUTE } from "../calendar/units";
-import { codesOf, lengthOf, type Fit } from "./fits";
+import { codesOf, type Fit } from "./fits";
 
 export interface Visit extends TimeWindow {
   readonly fit: Fit;
@@ -14,7 +16,7 @@ const STEP_MS = VISIT_STEP_MINUTES * MS_PER_MINUTE;
 
 function movedTo(visit: Visit, wantedMs: number): Visit {
   const { fit } = visit;
-  const startMs = Math.max(fit.room.startMs, Math.min(wantedMs, fit.room.endMs - lengthOf(visit)));
+  const startMs = clamp(wantedMs, fit.room.startMs, fit.room.endMs - lengthOf(visit));
   return { fit, startMs, endMs: startMs + lengthOf(visit) };
 }
 
@@ -24,7 +26,7 @@ export function visitIn(fit: Fit, minutes: number | null, nearMs: number = fit.r
   if (minutes === null) return { fit, startMs, endMs };
   const visitMs = minutes * MS_PER_MINUTE;
   const [first, last] = [Math.ceil(startMs / STEP_MS), Math.floor((endMs - visitMs) / STEP_MS)];
-  const step = Math.min(Math.max(Math.round(nearMs / STEP_MS), first), last);
+  const step = clamp(Math.round(nearMs / STEP_MS), first, last);
   return movedTo({ fit, startMs, endMs: startMs + visitMs }, step * STEP_MS);
 }
 

@@ -1,13 +1,12 @@
 /** A week of openings, laid against the hours of the clock. */
 import type { TimeWindow } from "../../../types/calendar";
 import { mod, range } from "../arithmetic";
+import { covers, lengthOf, overlapOf, spanOfDays } from "../calendar/spans";
 import { MS_PER_DAY } from "../calendar/units";
 import { zonePeriodAt } from "../calendar/zones";
-import { ALWAYS_OPEN, overlapOf, shiftsWithin } from "../methods/clinicHours";
+import { ALWAYS_OPEN, shiftsWithin } from "../methods/clinicHours";
 import type { VisitSearch } from "../methods/finder";
-import { covers, findFits, fitsOnDays, isBrief, lengthOf, spanOfDays, type Fit } from "./fits";
-
-export const WEEK_DAYS = 7;
+import { findFits, fitsOnDays, isBrief, type Fit } from "./fits";
 
 /** Readings of one day's clock, since its midnight. */
 export interface Stretch {

@@ -1,4 +1,5 @@
 /** Gregorian dates and times of day. Only `Date`'s UTC half is used, so the host's zone never matters. */
+import { FIRST_CHART_DATE, LAST_CHART_DATE } from "../../../constants/limits";
 import type { CivilDate, ClockTime, Reading } from "../../../types/calendar";
 import { mod } from "../arithmetic";
 import { MS_PER_DAY, MS_PER_MINUTE } from "./units";
@@ -44,6 +45,11 @@ export function epochDayOf(date: CivilDate): number {
   const epochDay = readEpochDay(date);
   if (Number.isNaN(epochDay)) throw new RangeError(`Not a date of the form YYYY-MM-DD: ${date}`);
   return epochDay;
+}
+
+/** In the years that BaZi takes, and in which the sun's position has been checked. */
+export function isChartDay(epochDay: number): boolean {
+  return epochDay >= epochDayOf(FIRST_CHART_DATE) && epochDay <= epochDayOf(LAST_CHART_DATE);
 }
 
 export function msOfDayOf(time: ClockTime): number {

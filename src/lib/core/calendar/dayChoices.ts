@@ -5,12 +5,9 @@ import { dialMs } from "./civil";
 import { momentAt, momentAtWallClock } from "./moment";
 import { epochDayOfHour, DOUBLE_HOURS_PER_DAY } from "./sexagenary";
 import { termAt, termStartMs } from "./solarTerms";
-import { MS_PER_DAY, MS_PER_MINUTE } from "./units";
+import { spanOfDays } from "./spans";
+import { MS_PER_MINUTE } from "./units";
 import { DOUBLE_HOURS, windowsFrom, type SlotWindow } from "./windows";
-import { instantOfWallClock } from "./zones";
-
-const dayStartMs = (timeZone: string, epochDay: number): number =>
-  instantOfWallClock(timeZone, epochDay * MS_PER_DAY, false).instantMs;
 
 export interface TermStart {
   readonly term: number;
@@ -19,8 +16,8 @@ export interface TermStart {
 
 /** The solar terms that begin from `firstDay` to `lastDay` by the zone's clocks. */
 export function termsBetween(firstDay: number, lastDay: number, timeZone: string): TermStart[] {
-  const before = termAt(dayStartMs(timeZone, firstDay) - 1);
-  const last = termAt(dayStartMs(timeZone, lastDay + 1) - 1);
+  const { startMs, endMs } = spanOfDays(firstDay, lastDay, timeZone);
+  const [before, last] = [termAt(startMs - 1), termAt(endMs - 1)];
   return range(last - before).map((index) => {
     const term = before + 1 + index;
     return { term, moment: momentAt(termStartMs(term), { timeZone, mode: "clock", longitude: null }) };
@@ -38,7 +35,7 @@ export interface HourChoice extends TimeWindow {
  * the one with the day's own pillar. One that the clocks skipped is missing.
  */
 export function hourChoices(epochDay: number, basis: TimeBasis): HourChoice[] {
-  const [fromMs, untilMs] = [dayStartMs(basis.timeZone, epochDay), dayStartMs(basis.timeZone, epochDay + 1)];
+  const { startMs: fromMs, endMs: untilMs } = spanOfDays(epochDay, epochDay, basis.timeZone);
   if (fromMs >= untilMs) return [];
   const byBranch = new Map<number, SlotWindow>();
   for (const window of windowsFrom(fromMs, basis, DOUBLE_HOURS)) {

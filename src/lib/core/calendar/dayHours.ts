@@ -1,10 +1,12 @@
 /** One day pillar's double hours, in either school of when the day turns. */
 import { FIRST_DATE, LAST_DATE } from "../../../constants/limits";
 import type { DaySchool, Moment, TimeBasis, TimeWindow } from "../../../types/calendar";
+import { clamp } from "../arithmetic";
 import { epochDayOf } from "./civil";
 import { momentAtWallClock } from "./moment";
+import { pillarDayOf } from "./sexagenary";
 import { MS_PER_DAY } from "./units";
-import { DOUBLE_HOURS, slotOf, SPLIT_AT_MIDNIGHT, windowsOfSlots, type SlotGrid } from "./windows";
+import { DOUBLE_HOURS, SPLIT_AT_MIDNIGHT, windowsOfSlots, type SlotGrid } from "./windows";
 import { epochDayAt } from "./zones";
 
 /** The slots within which neither the day's pillar nor the hour's changes. */
@@ -14,9 +16,7 @@ export function hoursGrid(school: DaySchool): SlotGrid {
 
 /** The day whose hours hold a moment. The calendar's first and last day also take the hours that stick out. */
 export function dayHolding(moment: Moment, school: DaySchool): number {
-  const grid = hoursGrid(school);
-  const epochDay = Math.floor(slotOf(moment, grid) / grid.perDay);
-  return Math.min(Math.max(epochDay, epochDayOf(FIRST_DATE)), epochDayOf(LAST_DATE));
+  return clamp(pillarDayOf(moment.effective, school), epochDayOf(FIRST_DATE), epochDayOf(LAST_DATE));
 }
 
 export interface DayHour extends TimeWindow {

@@ -33,11 +33,6 @@ export function pillarHanzi({ stem, branch }: Pillar): string {
   return STEMS[stem].hanzi + BRANCHES[branch].hanzi;
 }
 
-/** "Jia-Zi". */
-export function pillarPinyin({ stem, branch }: Pillar): string {
-  return `${STEMS[stem].pinyin}-${BRANCHES[branch].pinyin}`;
-}
-
 export function dayPillar(epochDay: number): Pillar {
   return pillarAt(julianDayNumber(epochDay) - 11);
 }
@@ -50,6 +45,11 @@ export function doubleHourOf(reading: Reading): number {
 /** The day that a double hour belongs to when the day turns at 23:00. */
 export function epochDayOfHour(doubleHour: number): number {
   return Math.floor(doubleHour / DOUBLE_HOURS_PER_DAY);
+}
+
+/** The day whose pillar an effective reading has. */
+export function pillarDayOf(reading: Reading, school: DaySchool): number {
+  return school === "midnight" ? reading.epochDay : epochDayOfHour(doubleHourOf(reading));
 }
 
 /** Hour pillars run on without a break, and a Jia-Zi day starts with a Jia-Zi hour. */
@@ -72,11 +72,10 @@ export function monthPillar(term: number): Pillar {
 /** Year and month follow the instant; day and hour follow the effective time. */
 export function fourPillars(moment: Moment, school: DaySchool = "ziHour"): FourPillars {
   const term = termAt(moment.instantMs);
-  const doubleHour = doubleHourOf(moment.effective);
   return {
     year: yearPillar(Math.floor(term / TERMS_PER_YEAR)),
     month: monthPillar(term),
-    day: dayPillar(school === "midnight" ? moment.effective.epochDay : epochDayOfHour(doubleHour)),
-    hour: hourPillar(doubleHour),
+    day: dayPillar(pillarDayOf(moment.effective, school)),
+    hour: hourPillar(doubleHourOf(moment.effective)),
   };
 }

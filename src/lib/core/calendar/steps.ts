@@ -1,5 +1,6 @@
 /** Steps through time by double hour and by day. */
-import type { Moment, Reading, TimeWindow } from "../../../types/calendar";
+import type { Moment, Reading } from "../../../types/calendar";
+import { clamp } from "../arithmetic";
 import { dialMs } from "./civil";
 import { momentAt, momentAtWallClock } from "./moment";
 import { MS_PER_DAY, MS_PER_MINUTE } from "./units";
@@ -13,10 +14,6 @@ import {
 } from "./windows";
 
 export type Direction = 1 | -1;
-
-export function holds({ startMs, endMs }: TimeWindow, instantMs: number): boolean {
-  return instantMs >= startMs && instantMs < endMs;
-}
 
 /** The double hour before or after the moment's. */
 export function hourBeside(moment: Moment, direction: Direction): SlotWindow {
@@ -50,6 +47,6 @@ export function dayBeside(from: Moment, direction: Direction): DayStep {
   }
   const bySun = momentAt(from.instantMs + direction * MS_PER_DAY, basis);
   const { instantMs } = bySun.clock.epochDay === aim.epochDay ? bySun : byClock;
-  const nearestMs = Math.min(Math.max(instantMs, window.startMs), window.endMs - MS_PER_MINUTE);
+  const nearestMs = clamp(instantMs, window.startMs, window.endMs - MS_PER_MINUTE);
   return { moment: momentAt(nearestMs, basis), skipped };
 }

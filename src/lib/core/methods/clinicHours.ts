@@ -4,6 +4,7 @@ import type { ClinicDay, ClinicHours } from "../../../types/settings";
 import { mod } from "../arithmetic";
 import { cached } from "../cached";
 import { msOfDayOf, readingOf, weekdayOf } from "../calendar/civil";
+import { overlapOf } from "../calendar/spans";
 import { MS_PER_DAY } from "../calendar/units";
 import { zonePeriodAt } from "../calendar/zones";
 
@@ -17,13 +18,6 @@ export interface ClinicWeek {
 }
 
 export const ALWAYS_OPEN: ClinicWeek = { weekdays: [0, 1, 2, 3, 4, 5, 6], hours: null };
-
-/** The time that two windows share, if any. */
-export function overlapOf(one: TimeWindow, other: TimeWindow): TimeWindow | null {
-  const startMs = Math.max(one.startMs, other.startMs);
-  const endMs = Math.min(one.endMs, other.endMs);
-  return startMs < endMs ? { startMs, endMs } : null;
-}
 
 const shifted = ({ startMs, endMs }: TimeWindow, byMs: number): TimeWindow => ({
   startMs: startMs + byMs,

@@ -4,8 +4,9 @@ import type { PointCode, Polarity, TrigramId, VesselId } from "../../../types/ch
 import type { OpenPoint, Verdict } from "../../../types/method";
 import type { School } from "../../../types/school";
 import { readingOf } from "../calendar/civil";
-import { dayPillar, doubleHourOf, epochDayOfHour, hourPillar, polarityOf } from "../calendar/sexagenary";
-import { DOUBLE_HOURS, SPLIT_AT_MIDNIGHT, type SlotGrid } from "../calendar/windows";
+import { hoursGrid } from "../calendar/dayHours";
+import { dayPillar, doubleHourOf, hourPillar, pillarDayOf, polarityOf } from "../calendar/sexagenary";
+import type { SlotGrid } from "../calendar/windows";
 import { confluenceOf } from "../channels/points";
 
 type Palace = readonly [TrigramId, PointCode];
@@ -64,15 +65,14 @@ export interface LingGuiRule extends PalaceRule {
 
 /** The method counts the day's pillar, so it changes at midnight in the school whose day turns then. */
 export function lingGuiGrid({ daySchool }: School): SlotGrid {
-  return daySchool === "midnight" ? SPLIT_AT_MIDNIGHT : DOUBLE_HOURS;
+  return hoursGrid(daySchool);
 }
 
 /** For a slot of `lingGuiGrid`. */
 export function lingGui(slot: number, school: School): Verdict<LingGuiRule> {
   const start = readingOf(lingGuiGrid(school).startOf(slot));
-  const doubleHour = doubleHourOf(start);
-  const day = dayPillar(school.daySchool === "midnight" ? start.epochDay : epochDayOfHour(doubleHour));
-  const hour = hourPillar(doubleHour);
+  const day = dayPillar(pillarDayOf(start, school.daySchool));
+  const hour = hourPillar(doubleHourOf(start));
   const numbers = [
     NUMBERS.dayStem[day.stem],
     NUMBERS.dayBranch[day.branch],

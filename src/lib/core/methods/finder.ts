@@ -8,6 +8,7 @@ import { mod, range } from "../arithmetic";
 import { cached } from "../cached";
 import { dialMs } from "../calendar/civil";
 import { momentAt } from "../calendar/moment";
+import { overlapOf } from "../calendar/spans";
 import { MS_PER_MINUTE } from "../calendar/units";
 import {
   ceilToClockMinute,
@@ -20,7 +21,7 @@ import {
 import { zonePeriodAt } from "../calendar/zones";
 import { confluenceOf, pointOf, POINTS } from "../channels/points";
 import { basisIn, DEFAULT_SCHOOL } from "../school";
-import { overlapOf, shiftsWithin, type ClinicWeek } from "./clinicHours";
+import { shiftsWithin, type ClinicWeek } from "./clinicHours";
 import { offeredPoints, SLOT_METHOD_IDS, SLOT_METHODS, type SlotMethodId } from "./slotMethods";
 
 export type Target =

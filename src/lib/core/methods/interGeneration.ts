@@ -7,7 +7,7 @@ import { channelOfStem } from "../channels/channels";
 import { findPoint, shuPoint } from "../channels/points";
 import { collectingChannel, stepPoint, STREAM_STEP } from "./chain";
 
-export const SLOTS_PER_HOUR = 5;
+const SLOTS_PER_HOUR = 5;
 
 /** Sixty slots of 24 minutes a day, from 23:00. */
 export const FIFTHS: SlotGrid = evenGrid(DOUBLE_HOURS_PER_DAY * SLOTS_PER_HOUR);

@@ -1,13 +1,11 @@
 /** The lunar day, and where the "human spirit" lodges according to Sun Simiao's Qianjin Yifang. */
-import { FIRST_CHART_DATE, LAST_CHART_DATE } from "../../../constants/limits";
 import type { LunarDate, Moment } from "../../../types/calendar";
 import type { School } from "../../../types/school";
-import { civilDateOf } from "../calendar/civil";
+import { civilDateOf, isChartDay } from "../calendar/civil";
 import { hoursGrid } from "../calendar/dayHours";
 import { lunarDateOf } from "../calendar/lunar";
-import { momentAtWallClock } from "../calendar/moment";
 import { fourPillars } from "../calendar/sexagenary";
-import { MS_PER_DAY } from "../calendar/units";
+import { dayStartMs } from "../calendar/spans";
 import { windowAt } from "../calendar/windows";
 
 /** By day stem, Jia to Gui. */
@@ -51,13 +49,12 @@ export interface DayCautions {
 
 export function dayCautions(moment: Moment, { daySchool }: School): DayCautions {
   const { clock, basis } = moment;
-  const date = civilDateOf(clock.epochDay);
   const { day, hour } = fourPillars(moment, daySchool);
-  const midnight = momentAtWallClock((clock.epochDay + 1) * MS_PER_DAY, basis);
+  const midnightMs = dayStartMs(clock.epochDay + 1, basis.timeZone);
   return {
-    lunar: date >= FIRST_CHART_DATE && date <= LAST_CHART_DATE ? lunarDateOf(date) : null,
+    lunar: isChartDay(clock.epochDay) ? lunarDateOf(civilDateOf(clock.epochDay)) : null,
     dayStem: day.stem,
     hourBranch: hour.branch,
-    endMs: Math.min(windowAt(moment, hoursGrid(daySchool)).endMs, midnight.instantMs),
+    endMs: Math.min(windowAt(moment, hoursGrid(daySchool)).endMs, midnightMs),
   };
 }

@@ -1,8 +1,8 @@
+import { pillarPinyin } from "@test/pillarPinyin";
 import { PILLAR_UNITS } from "../../../../constants/bazi";
 import type { BirthData } from "../../../../types/birth";
 import type { DaySchool, TimeMode } from "../../../../types/calendar";
 import { clockTimeOf } from "../../calendar/civil";
-import { pillarPinyin } from "../../calendar/sexagenary";
 import { offsetName } from "../../calendar/zones";
 import { chartOfBirth, type DatedChart } from "../datedChart";
 import { settledPillars } from "../chart";

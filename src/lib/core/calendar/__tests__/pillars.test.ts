@@ -1,10 +1,10 @@
+import { pillarPinyin } from "@test/pillarPinyin";
 import { execFileSync } from "node:child_process";
 import oldZones from "@test/fixtures/old-zones.json";
 import { cases } from "@test/fixtures/pillars.json";
 import { fourPillars, resolveMoment } from "../..";
 import { dialMs } from "../civil";
 import { isLongitudeSuspect } from "../moment";
-import { pillarPinyin } from "../sexagenary";
 
 function expectMoment(moment, { utc, effective, ...pillars }) {
   const { year, month, day, hour } = fourPillars(moment);
@@ -39,7 +39,7 @@ test.each(["America/Los_Angeles", "Pacific/Kiritimati", "Asia/Kathmandu"])(
   (TZ) => {
     const script = `
     const { resolveMoment, fourPillars } = require("./src/lib/core");
-    const { pillarPinyin } = require("./src/lib/core/calendar/sexagenary");
+    const { pillarPinyin } = require("./test/pillarPinyin");
     const all = ["pillars", "old-zones"].flatMap((name) => require("./test/fixtures/" + name + ".json").cases);
     const moments = all.map((input) => resolveMoment({ mode: "clock", ...input, timeZone: input.zone }));
     console.log(JSON.stringify(moments.map((moment) => [moment.instantMs, ...Object.values(fourPillars(moment)).map(pillarPinyin)])));`;

@@ -3,7 +3,8 @@ import { civilDateOf, clockTimeOf, epochDayOf } from "../civil";
 import { dayHolding, hoursOfDay } from "../dayHours";
 import { momentAt, resolveMoment } from "../moment";
 import { fourPillars } from "../sexagenary";
-import { dayBeside, holds, hourBeside } from "../steps";
+import { holds } from "../spans";
+import { dayBeside, hourBeside } from "../steps";
 
 const CLOCK = { timeZone: "Europe/Berlin", mode: "clock", longitude: 13.4 };
 const SOLAR = { ...CLOCK, mode: "solar" };
