@@ -32,6 +32,11 @@ export function heedDevice(timeZone: string, nowMs: number, offsetAt: NewerLaw["
   newerLaw = agrees ? null : { timeZone, fromMs: nowMs - PRESENT_MS, offsetAt };
 }
 
+/** Returns every zone to our own data. */
+export function ignoreDevice(): void {
+  newerLaw = null;
+}
+
 export function zonePeriodAt(timeZone: string, instantMs: number): ZonePeriod {
   if (!newerLaw || !isSameZone(timeZone, newerLaw.timeZone)) return bundledPeriodAt(timeZone, instantMs);
   if (instantMs >= newerLaw.fromMs) return periodUnder(newerLaw, instantMs);

@@ -1,6 +1,6 @@
 import { fourPillars, openPoints, resolveMoment } from "../..";
 import { momentAt } from "../moment";
-import { heedDevice, zonePeriodAt } from "../zones";
+import { heedDevice, ignoreDevice, zonePeriodAt } from "../zones";
 
 const HOUR = 3_600_000;
 const NOW = Date.parse("2027-01-06T12:00Z");
@@ -11,7 +11,7 @@ const hoursAt = (iso, zone = "Europe/Berlin") => zonePeriodAt(zone, Date.parse(i
 const [SPRING, AUTUMN] = [Date.parse("2027-03-28T01:00Z"), Date.parse("2027-10-31T01:00Z")];
 const eastern = (ms) => (ms >= SPRING && ms < AUTUMN ? 3 : 2) * HOUR;
 
-afterEach(() => heedDevice("Etc/UTC", NOW, () => 0));
+afterEach(ignoreDevice);
 
 test("a device that disagrees about the present wins from then on, in its own zone only", () => {
   heedDevice("Europe/Berlin", NOW, eastern);
