@@ -1,21 +1,17 @@
 import { createEventInCalendarAsync } from "expo-calendar/legacy";
+import { router } from "expo-router";
 import { act, fireEvent, screen } from "expo-router/testing-library";
 import { Platform, Share } from "react-native";
+import { selectMoment } from "@/lib/moment/selectMoment";
 import { openFinder } from "@/lib/navigation/openFinder";
 import { changeSettings, useSettings } from "@/lib/stores/settings.store";
 import { device } from "@test/stand-ins/device";
+import { press } from "./press";
 import { renderApp } from "./renderApp";
 
 jest.mock("expo-calendar/legacy", () => ({
   createEventInCalendarAsync: jest.fn(async () => ({ action: "done" })),
 }));
-
-async function press(...testIds) {
-  for (const testId of testIds) {
-    const [control] = await screen.findAllByTestId(testId);
-    await act(async () => fireEvent.press(control));
-  }
-}
 
 const keptHours = () => useSettings.getState().value.clinicHours;
 
@@ -105,4 +101,22 @@ test("a link to no known point says so, and shows no earlier search", async () =
   await find("XX9");
   expect(screen.getByText(/The link must name 1 to 6 points/)).toBeOnTheScreen();
   expect(screen.queryByTestId("opening")).toBeNull();
+});
+
+test("with summer time removed, the finder and a visit say that they reckon by standard time", async () => {
+  await find("HT7", { summerTime: "removed" }, "2027-07-10T08:00:00Z");
+  expect(screen.getByTestId("finder-period")).toHaveTextContent(/Reckoned by standard time/);
+  await act(async () => router.navigate("/visit"));
+  expect(screen.getByText(/^Reckoned by standard time/)).toBeOnTheScreen();
+});
+
+test("a course held from a later time is shown with the period that it was planned in", async () => {
+  await find("ST41");
+  await act(async () => selectMoment(Date.parse("2030-05-01T08:00Z")));
+  await press("from-selected", "view-course", "course-first-up", "back");
+  await act(async () => openFinder());
+  expect(screen.getByTestId("course-first")).toHaveTextContent("2 May");
+  expect(screen.getByTestId("finder-period")).toHaveTextContent(/1 May 2030/);
+  await press("course-again");
+  expect(screen.getByTestId("finder-period")).toHaveTextContent(/10 March 2027/);
 });

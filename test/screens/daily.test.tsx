@@ -135,6 +135,14 @@ describe("schools", () => {
     shows("glance-lingGui", /KI6 \S+ for men ?LU7 Paired, for men ?PC6 \S+ for women ?SP4 Paired, for women/);
   });
 
+  test("a hemisphere that follows the town is no choice of school", async () => {
+    await open("2027-01-25T00:30", { settings: { latitude: -33.87 } });
+    shows("open-seasonal", "LU9");
+    expect(ids("school-of")).toEqual([]);
+    await tap("explain-seasonal");
+    shows("sheet-school", /Hemisphere: By place/);
+  });
+
   test("the south names its season and no northern term; summer time can be removed", async () => {
     await open("2027-01-25T00:30", { settings: { timeZone: "Australia/Sydney", summerTime: "removed" } });
     shows("open-seasonal", "LU9");

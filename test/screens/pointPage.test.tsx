@@ -57,3 +57,13 @@ test("a link to a point that the app lacks says so", async () => {
   await renderApp("/point/SP6");
   expect(screen.getByText("Nothing here")).toBeTruthy();
 });
+
+test.each([
+  [[], true],
+  [["seasonal"], false],
+])("with %j hidden, a well point is marked for spring: %s", async (hiddenIds, isMarked) => {
+  device.edition = "paid";
+  await store("groupOrders", [{ screen: "daily", groupIds: [], hiddenIds }]);
+  await renderApp("/point/LU11");
+  expect(screen.queryByText(/season/i) !== null).toBe(isMarked);
+});

@@ -13,6 +13,7 @@ import { Label } from "@/components/ui/Label";
 import type { ColourName } from "@/constants/palette";
 import { channelOf } from "@/lib/core/channels/channels";
 import { pointOf } from "@/lib/core/channels/points";
+import { useChosenSchool } from "@/lib/hooks/useSchool";
 import { useT } from "@/lib/hooks/useT";
 import { changeSettings, useSetting } from "@/lib/stores/settings.store";
 import { codeTestID, type Summary } from "./cards/group";
@@ -35,13 +36,14 @@ function railOf({ points = [], endMs }: Summary): ColourName {
 function UnlockedCard({ id }: { id: DailyGroupId }): ReactElement {
   const reckoning = useReckoning();
   const { t, clock } = reckoning;
+  const school = useChosenSchool();
   const folded = useSetting("foldedGroups");
   const isFolded = folded.includes(id);
   const { method, choices, summarise, working, Body } = DAILY_GROUPS[id];
   const title = t(`daily.methods.${method}`);
   const summary = summarise(reckoning);
   const { points = [], text, figure, endMs, next } = summary;
-  const ownChoices = departures(choices, reckoning);
+  const ownChoices = departures(choices, school, reckoning.moment);
   const explain = (): void => router.navigate({ pathname: "/method", params: { id } });
   const toggle = (): void =>
     changeSettings({ foldedGroups: isFolded ? folded.filter((other) => other !== id) : [...folded, id] });
@@ -107,7 +109,7 @@ function UnlockedCard({ id }: { id: DailyGroupId }): ReactElement {
             <Footnote testID={`rule-${id}`}>{working(reckoning)}</Footnote>
             {ownChoices.length > 0 && (
               <Label variant="captionStrong" colour="note" testID={`school-of-${id}`}>
-                {ownChoices.map((choice) => choiceText(t, choice, reckoning.school)).join("\n")}
+                {ownChoices.map((choice) => choiceText(t, choice, school)).join("\n")}
               </Label>
             )}
             {next !== undefined && (

@@ -7,7 +7,7 @@ import { GroupHeading } from "@/components/ui/GroupHeading";
 import { Label } from "@/components/ui/Label";
 import { MenuRow } from "@/components/ui/MenuRow";
 import { Notice } from "@/components/ui/Notice";
-import { useSchool } from "@/lib/hooks/useSchool";
+import { useChosenSchool } from "@/lib/hooks/useSchool";
 import type { LookUp } from "./cards/group";
 import { DAILY_GROUPS, type DailyGroupId } from "./cards/registry";
 import { choiceText } from "./choices";
@@ -40,7 +40,7 @@ function LookUpTable({ title, note, rows }: LookUp): ReactElement {
 export function MethodSheet({ id }: { id: DailyGroupId }): ReactElement {
   const wording = useWording();
   const { t, labels } = wording;
-  const school = useSchool();
+  const school = useChosenSchool();
   const { method, choices, lookUps, sources } = DAILY_GROUPS[id];
   const names = {
     LU: labels.name("LU"),

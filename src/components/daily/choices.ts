@@ -1,7 +1,7 @@
 import type { TFunction } from "i18next";
 import { DEFAULT_SCHOOL } from "@/lib/core/school";
+import type { Moment } from "@/types/calendar";
 import type { School, SchoolChoice, SchoolOption } from "@/types/school";
-import type { Reckoning } from "./Reckoning";
 
 /** "The day turns: At midnight". */
 export function choiceText(t: TFunction, choice: SchoolChoice, school: School): string {
@@ -13,7 +13,7 @@ export function choiceText(t: TFunction, choice: SchoolChoice, school: School): 
 }
 
 /** Those of a card's choices that are not the default, less any that cannot matter at this moment. */
-export function departures(choices: readonly SchoolChoice[], { school, moment }: Reckoning): SchoolChoice[] {
+export function departures(choices: readonly SchoolChoice[], school: School, moment: Moment): SchoolChoice[] {
   const isIdle: Partial<Record<SchoolChoice, boolean>> = {
     summerTime: moment.solar !== null || !moment.summerTime,
     modernFill: school.naJia === "yan",

@@ -37,6 +37,8 @@ export function FinderScreen({ link }: { link?: string }): ReactElement {
   const { search, offered, method } = useVisitSearch(choices, startMs);
   const findable = offered.length > 0;
   const plan = usePlan(findable && view === "course" ? search : null, rhythm);
+  // A held course may have been planned from another start than this search has.
+  const searched = plan?.search ?? search;
   const visits = keptVisits(plan?.course ?? []);
   const [firstDay, lastDay] = daysOf(search);
 
@@ -96,7 +98,7 @@ export function FinderScreen({ link }: { link?: string }): ReactElement {
       {targets.length > 0 && !findable && <Notice text={t("finder.neverOpens")} />}
       {findable && (
         <>
-          {!isNow && (
+          {!isNow && searched.period.startMs === startMs && (
             <StartChoice selectedMs={moment.instantMs} fromSelected={fromSelected} onChoose={startFrom} />
           )}
           {view === "list" && (
@@ -110,7 +112,7 @@ export function FinderScreen({ link }: { link?: string }): ReactElement {
           )}
           {view === "week" && <WeekView key={firstDay} search={search} />}
           {plan && <CourseView plan={plan} onRhythm={(picked) => choose({ rhythm: picked })} />}
-          <SearchPeriod search={search} />
+          <SearchPeriod search={searched} />
         </>
       )}
       {isLocked("anyDate") && (

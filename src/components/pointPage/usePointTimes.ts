@@ -5,6 +5,7 @@ import { isLocked, isMethodLocked, lastFinderDay } from "@/lib/edition";
 import { useSchool } from "@/lib/hooks/useSchool";
 import { useShownMethods } from "@/lib/hooks/useShownMethods";
 import { useDateWindow, useMoment, type ShownMoment } from "@/lib/moment/useMoment";
+import { useHiddenGroups } from "@/lib/stores/groupOrder.store";
 import type { PointCode } from "@/types/channel";
 
 export const OPENINGS_SHOWN = 3;
@@ -20,6 +21,7 @@ export function usePointTimes(point: PointCode): ShownTimes {
   const { moment, isNow } = useMoment();
   const school = useSchool();
   const methods = useShownMethods();
+  const showsSeason = !useHiddenGroups("daily").includes("seasonal") && !isMethodLocked("seasonal");
   const lastDay = lastFinderDay(moment.clock.epochDay, useDateWindow());
   const endMs = dayStartMs(lastDay + 1, moment.basis.timeZone);
   const times = pointTimes({
@@ -33,7 +35,7 @@ export function usePointTimes(point: PointCode): ShownTimes {
   });
   return {
     ...times,
-    inSeason: times.inSeason && !isMethodLocked("seasonal"),
+    inSeason: times.inSeason && showsSeason,
     moment,
     isNow,
     methods,

@@ -1,7 +1,7 @@
 import type { TFunction } from "i18next";
 import { clockTimeOf, readingOf } from "@/lib/core/calendar/civil";
 import { instantOfWallClock, zonePeriodAt } from "@/lib/core/calendar/zones";
-import type { Reading, TimeWindow } from "@/types/calendar";
+import type { Moment, Reading, TimeWindow } from "@/types/calendar";
 import type { Format } from "./format";
 
 /** Instants as the zone's clocks show them. */
@@ -17,6 +17,11 @@ export interface ClockText {
   readonly span: (window: TimeWindow) => string;
   /** "after the clocks go back", for a time that they show twice. Otherwise null. */
   readonly pass: (instantMs: number) => string | null;
+}
+
+/** The sentence that says by which time a moment's hours are counted. */
+export function reckonedBy(t: TFunction, { solar, basis }: Moment): string {
+  return t(solar ? "daily.bySolarTime" : basis.standardTime ? "daily.byStandardTime" : "daily.byClockTime");
 }
 
 export function createClockText(t: TFunction, format: Format, timeZone: string, shownDay: number): ClockText {

@@ -14,6 +14,7 @@ import { dayPillar, pillarHanzi } from "@/lib/core/calendar/sexagenary";
 import type { Direction } from "@/lib/core/calendar/steps";
 import { epochDayAt } from "@/lib/core/calendar/zones";
 import { isLocked, isWithin } from "@/lib/edition";
+import { reckonedBy } from "@/lib/i18n/clockText";
 import { useClock } from "@/lib/moment/clock.store";
 import { showNow } from "@/lib/moment/selection.store";
 import { showWindow } from "@/lib/moment/showWindow";
@@ -51,7 +52,7 @@ export function DayTable({ onPicked }: { onPicked?: () => void }): ReactElement 
     school.lingGuiFive === "bySex" && t("daily.table.legendSex", SEX_MARKS),
     hours.length > 0 && epochDayAt(basis.timeZone, hours[0].startMs) < day && t("daily.table.eveningBefore"),
     school.daySchool === "midnight" && t("daily.table.splitZi"),
-    t(moment.solar ? "daily.bySolarTime" : basis.standardTime ? "daily.byStandardTime" : "daily.byClockTime"),
+    reckonedBy(t, moment),
   ];
   return (
     <>

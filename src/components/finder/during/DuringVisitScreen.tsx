@@ -11,6 +11,7 @@ import { isLocked } from "@/lib/edition";
 import { useSchool } from "@/lib/hooks/useSchool";
 import { useShownMethods } from "@/lib/hooks/useShownMethods";
 import { useT } from "@/lib/hooks/useT";
+import { reckonedBy } from "@/lib/i18n/clockText";
 import { useDateWindow, useMoment } from "@/lib/moment/useMoment";
 import { useSetting } from "@/lib/stores/settings.store";
 import { VisitLength } from "../search/VisitLength";
@@ -26,7 +27,8 @@ export function DuringVisitScreen(): ReactElement {
   const school = useSchool();
   const methods = useShownMethods();
   const { lastDay } = useDateWindow();
-  const { instantMs, basis, solar } = useMoment().moment;
+  const { moment } = useMoment();
+  const { instantMs, basis } = moment;
   const minutes = useSetting("visitMinutes") ?? USUAL_VISIT_MINUTES;
   const endMs = Math.min(instantMs + minutes * MS_PER_MINUTE, dayStartMs(lastDay + 1, basis.timeZone));
   const period = { startMs: instantMs, endMs };
@@ -61,7 +63,7 @@ export function DuringVisitScreen(): ReactElement {
           words={words}
         />
       ))}
-      <Footnote>{t(solar ? "daily.bySolarTime" : "daily.byClockTime")}</Footnote>
+      <Footnote>{reckonedBy(t, moment)}</Footnote>
       {isLocked("methods") && (
         <LockedRow feature="methods" title={t("booking.during.otherMethods")} testID="locked-visit-methods" />
       )}

@@ -4,6 +4,7 @@ import { Segments } from "@/components/ui/Segments";
 import { momentAt } from "@/lib/core/calendar/moment";
 import type { VisitSearch } from "@/lib/core/methods/finder";
 import { useT } from "@/lib/hooks/useT";
+import { reckonedBy } from "@/lib/i18n/clockText";
 import { useFinderWords } from "../useFinderWords";
 
 interface StartChoiceProps {
@@ -36,6 +37,6 @@ export function SearchPeriod({ search: { period, basis } }: { search: VisitSearc
   const words = useFinderWords();
   const from = `${words.date(period.startMs, "long")} ${words.time(period.startMs)}`;
   const to = words.date(period.endMs - 1, "long");
-  const reckoning = t(momentAt(period.startMs, basis).solar ? "daily.bySolarTime" : "daily.byClockTime");
+  const reckoning = reckonedBy(t, momentAt(period.startMs, basis));
   return <Footnote testID="finder-period">{`${t("finder.period", { from, to })} ${reckoning}`}</Footnote>;
 }
