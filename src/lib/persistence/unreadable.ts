@@ -10,8 +10,8 @@ export interface UnreadableCopy {
   readonly number: number;
 }
 
-/** Damage can take a line break, and leave several records on one line. */
-const ROW_EDGE = /(?=\["[\w-]{1,36}",")|(?<=Z"\],?)(?!,)/;
+/** Damage can take a line break, and leave several records on one line. A row ends with a time or a sex. */
+const ROW_EDGE = /(?=\["[\w-]{1,36}",")|(?<=(?:Z|male)"\],?)(?!,)/;
 
 const prefixOf = (kind: DataKind): string => `${kind}.unreadable.`;
 

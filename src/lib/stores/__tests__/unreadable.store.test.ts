@@ -30,6 +30,7 @@ test.each([
   ["with its id damaged", CUT.replace(JO.id, "\ufffd")],
   ["under an earlier name", CUT.replace("Jörg", "Georg")],
   ["on one line with a damaged neighbour", CUT.replace('\n["90d1', "\ufffd")],
+  ["with a sex, before a damaged neighbour", CUT.replace('Z"],\n["90d1', 'Z","male"],\ufffd')],
 ])("a deleted record goes from a copy that has it %s, and the others stay", async (_, copy) => {
   await start({ birthRecords: CUT, "birthRecords.unreadable.4": copy });
   expect(await deleteBirth(JO.id)).toBe(true);
