@@ -6,6 +6,7 @@ import { ConfirmDialog } from "@/components/ui/ConfirmDialog";
 import { flash } from "@/components/ui/FlashMessage";
 import { Label } from "@/components/ui/Label";
 import { LabelledInput } from "@/components/ui/LabelledInput";
+import { Lettering } from "@/components/ui/Lettering";
 import { Notice } from "@/components/ui/Notice";
 import { answerAlert, lastAlert } from "./alerts";
 import { renderApp } from "./renderApp";
@@ -108,4 +109,13 @@ test("characters ask for the one weight that their font has", () => {
     </Label>,
   );
   expect(screen.getByText("戊")).toHaveStyle({ fontFamily: "NotoSerifSC-Bold", fontWeight: "400" });
+});
+
+test("iOS, which picks a drawing's font by family and weight, is asked for the bold", () => {
+  render(
+    <Lettering y={0} size={12} face="inter-bold">
+      LU7
+    </Lettering>,
+  );
+  expect(screen.toJSON().props.font).toMatchObject({ fontFamily: "Inter-Bold", fontWeight: "bold" });
 });
