@@ -5,6 +5,7 @@ import { saveBirth, useBirths } from "@/lib/stores/births.store";
 import { fillSide, useSides } from "@/lib/stores/chartSides.store";
 import { changeSettings } from "@/lib/stores/settings.store";
 import { device } from "@test/stand-ins/device";
+import { press } from "./press";
 import { renderApp } from "./renderApp";
 
 function enter(date: string, time: string | null, timeZone = "Europe/Berlin", secondOccurrence = false) {
@@ -21,13 +22,6 @@ const LI = {
 
 const save = async (label, birth = LI) => (await saveBirth({ ...birth, label })).record.id;
 const part = (testID) => screen.getByTestId(testID);
-
-async function press(...testIDs) {
-  for (const testID of testIDs) {
-    const target = await screen.findByTestId(testID);
-    await act(async () => fireEvent.press(target));
-  }
-}
 
 beforeEach(async () => {
   useSides.setState(useSides.getInitialState());
@@ -210,6 +204,8 @@ test("a date typed over a patient's does not inherit their sex", async () => {
   fillSide("A", { kind: "record", id: await save("Li", { ...LI, sex: "male" }) });
   await renderApp("/bazi-slot?slot=A&view=date");
   expect(await screen.findByTestId("sex-male")).toBeChecked();
+  await press("date-lunar");
+  expect(part("sex-male")).toBeChecked();
   fireEvent.changeText(part("date-year"), "1990");
   expect(part("sex-unstated")).toBeChecked();
 });

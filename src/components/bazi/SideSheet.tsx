@@ -12,6 +12,7 @@ import { Chip } from "@/components/ui/Chip";
 import { ChipGroup } from "@/components/ui/ChipGroup";
 import { Label } from "@/components/ui/Label";
 import { FIRST_CHART_DATE, LAST_CHART_DATE } from "@/constants/limits";
+import { parseDate } from "@/lib/core/input/date";
 import { useT } from "@/lib/hooks/useT";
 import { goBack } from "@/lib/navigation/goBack";
 import { amendSide, fillSide, keepTyped, useSides } from "@/lib/stores/chartSides.store";
@@ -37,7 +38,8 @@ function useSideDraft(id: SideId, birth?: BirthData | null): BirthDraft {
     ...draft,
     change(typedNow) {
       // Another date may be another person, who must not inherit a sex from the end of the form.
-      const changes = typedNow.date && draft.text.sex === birth?.sex ? { ...typedNow, sex: null } : typedNow;
+      const isOtherDate = typedNow.date && parseDate(typedNow.date, CHART_DATES).value !== birth?.date;
+      const changes = isOtherDate && draft.text.sex === birth?.sex ? { ...typedNow, sex: null } : typedNow;
       draft.change(changes);
       keepTyped(id, { ...draft.text, ...changes });
     },

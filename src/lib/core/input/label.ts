@@ -8,6 +8,9 @@ const NOT_TEXT = /[\u0000-\u001f\u007f\ud800-\udfff]/u;
 /** Invisible, yet part of the spelling in Persian, Indic scripts and emoji. */
 const JOINERS = "\u200c\u200d";
 
+/** Longer text is refused unread. */
+const MAX_PASTED_LENGTH = 1000;
+
 /** One visible line of up to `maxLength` characters, counted as code points so that every script gets as many. */
 export function isName(value: unknown, maxLength: number): value is string {
   return (
@@ -21,6 +24,7 @@ export function isName(value: unknown, maxLength: number): value is string {
 
 /** Typed or pasted text as a name. An accent that was typed apart from its letter does not count twice. */
 export function parseLabel(typed: string, maxLength = MAX_LABEL_LENGTH): Parsed<string, "empty" | "tooLong"> {
+  if (typed.length > MAX_PASTED_LENGTH) return { cause: "tooLong" };
   const label = Array.from(typed, (character) => (NOT_TEXT.test(character) ? " " : character))
     .join("")
     .replace(INVISIBLE, (character) => (JOINERS.includes(character) ? character : ""))

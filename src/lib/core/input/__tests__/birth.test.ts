@@ -66,6 +66,11 @@ describe("a label", () => {
     ["я".repeat(41), "tooLong"],
   ])("%j is refused as %s", (typed, cause) => expect(parseLabel(typed)).toEqual({ cause }));
 
+  test("is refused unread past 1,000 characters", () => {
+    expect(parseLabel("Mei".padEnd(1000))).toEqual({ value: "Mei" });
+    expect(parseLabel("Mei".padEnd(1001))).toEqual({ cause: "tooLong" });
+  });
+
   test("whatever the form accepts, storage reads back", () => {
     const unit = fc.oneof(fc.constantFrom(0, 9, 32, 0x7f, 0xd83d, 0xde00), fc.nat(0xffff));
     fc.assert(
