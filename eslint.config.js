@@ -29,7 +29,16 @@ const FEATURES = within("components", [
 ]);
 const SHARED = ["shell", "paywall", "reorder", "points"];
 const STATE = within("lib", ["hooks", "stores", "moment", "navigation"]);
-const SERVICES = within("lib", ["persistence", "backup", "places", "device", "edition", "i18n", "theme"]);
+const SERVICES = within("lib", [
+  "persistence",
+  "backup",
+  "places",
+  "device",
+  "edition",
+  "i18n",
+  "theme",
+  "exposure",
+]);
 const CORE_SUBJECTS = within("lib/core", ["methods", "bazi", "yijing", "biorhythm"]);
 
 /** app → components → lib → constants → types, never upwards. */

@@ -68,7 +68,7 @@ export function PillarSheet({ id, unit, choice }: PillarSheetProps): ReactElemen
   const master = borrowedMaster ?? day.stem;
   const branch = signOf("branch", pillar.branch);
   // Those who read characters get the name in their own forms as the title, and need no second copy.
-  const readsHan = format.pillarSound(pillar) === "";
+  const { readsHan } = format;
   const stage = lifeStageOf(master, pillar.branch);
   const voids = voidBranchesOf(day);
   const channelLine = (channel: ChannelId): string =>

@@ -3,7 +3,6 @@ import { View } from "react-native";
 import Calendar from "react-native-calendars/src/calendar";
 import { Footnote } from "@/components/ui/Footnote";
 import { Label } from "@/components/ui/Label";
-import { HAN_LANGUAGES } from "@/constants/choices";
 import { cyclic, mod, range } from "@/lib/core/arithmetic";
 import { civilDateOf, clockTimeOf, epochDayOf } from "@/lib/core/calendar/civil";
 import { termsBetween } from "@/lib/core/calendar/dayChoices";
@@ -14,7 +13,6 @@ import { deviceWeekStart } from "@/lib/device/weekStart";
 import { dateWindow, isWithin } from "@/lib/edition";
 import { useFormat } from "@/lib/hooks/useFormat";
 import { useT } from "@/lib/hooks/useT";
-import { useSetting } from "@/lib/stores/settings.store";
 import { DayCell, type DayMarking } from "./DayCell";
 import { daysOfMonth } from "./months";
 
@@ -54,7 +52,7 @@ function Weekdays({ firstDay }: { firstDay: number }): ReactElement {
 export function MonthGrid({ month, today, timeZone }: MonthGridProps): ReactElement {
   const t = useT();
   const format = useFormat();
-  const showsLunarDays = HAN_LANGUAGES.includes(useSetting("language"));
+  const showsLunarDays = format.readsHan;
   const { firstDay, lastDay } = daysOfMonth(month);
   const terms = termsBetween(firstDay, lastDay, timeZone);
 

@@ -4,7 +4,6 @@ import { Chip } from "@/components/ui/Chip";
 import { Label } from "@/components/ui/Label";
 import { LabelledInput } from "@/components/ui/LabelledInput";
 import { Segments } from "@/components/ui/Segments";
-import { HAN_LANGUAGES } from "@/constants/choices";
 import { epochDayOf } from "@/lib/core/calendar/civil";
 import { leapMonthOf } from "@/lib/core/calendar/lunar";
 import {
@@ -17,7 +16,6 @@ import {
 } from "@/lib/core/input/date";
 import { useFormat } from "@/lib/hooks/useFormat";
 import { useT } from "@/lib/hooks/useT";
-import { useSetting } from "@/lib/stores/settings.store";
 import { explainFault, isBlamed } from "./dateFaults";
 import { useShownCause } from "./useShownCause";
 
@@ -37,7 +35,6 @@ const CALENDARS = ["civil", "lunar"] as const;
 export function DateFields({ text, onChange, range, submitted, onFocus }: DateFieldsProps): ReactElement {
   const t = useT();
   const format = useFormat();
-  const readsHan = HAN_LANGUAGES.includes(useSetting("language"));
   const parsed = parseDate(text, range);
   const cause = useShownCause(parsed.cause, text, submitted);
   const isLunar = text.lunar === true;
@@ -66,7 +63,7 @@ export function DateFields({ text, onChange, range, submitted, onFocus }: DateFi
             value={text[part]}
             invalid={cause !== undefined && isBlamed(part, cause, text)}
             // A number pad has no 正月 or 初一.
-            inputMode={isLunar && readsHan && part !== "year" ? "text" : "numeric"}
+            inputMode={isLunar && format.readsHan && part !== "year" ? "text" : "numeric"}
             selectTextOnFocus
             onFocus={onFocus}
             onChangeText={(typed) => onChange({ ...text, [part]: typed })}

@@ -1,3 +1,4 @@
+import { clamp } from "@/lib/core/arithmetic";
 import { bottomOf, EDGE, edgePull, edgeSpeed } from "@/lib/core/column";
 import type { Survey, Viewport } from "./viewport";
 
@@ -34,7 +35,7 @@ export function createEdgeScroll(viewport: Viewport, onScrolled: () => void): Ed
       const frameMs = Math.min(performance.now() - askedAt, MAX_FRAME_MS);
       const least = Math.min(offset, Math.max(0, seen.spans[0].top - EDGE));
       const most = Math.max(offset, Math.max(...seen.spans.map(bottomOf)) + EDGE - seen.height);
-      const next = Math.min(Math.max(offset + edgeSpeed(pullOn(seen), pulledMs) * frameMs, least), most);
+      const next = clamp(offset + edgeSpeed(pullOn(seen), pulledMs) * frameMs, least, most);
       if (next !== offset) {
         viewport.jumpTo(next);
         onScrolled();

@@ -2,7 +2,7 @@ import type { GestureResponderEvent } from "react-native";
 import { swallowTap } from "@/lib/device/swallowTap";
 
 /** A finger that rests this long, and strays no farther, has asked to move a group. */
-const HOLD_MS = 500;
+const REST_MS = 500;
 const MAX_STRAY = 10;
 
 interface Spot {
@@ -47,7 +47,7 @@ export function createLongPress(): LongPress {
       timer = setTimeout(() => {
         swallowTap();
         load = pickUp(pageY);
-      }, HOLD_MS);
+      }, REST_MS);
     },
     move({ pageX, pageY }) {
       if (load) load.move(pageY);

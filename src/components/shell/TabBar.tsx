@@ -21,12 +21,12 @@ export const TABS = [
   { route: "more", label: "more", icon: Ellipsis },
 ] as const;
 
-interface TabProps extends Pick<BottomTabBarProps, "navigation"> {
+interface TabKeyProps extends Pick<BottomTabBarProps, "navigation"> {
   tab: (typeof TABS)[number];
   selected: boolean;
 }
 
-function Tab({ tab: { route, label, icon }, selected, navigation }: TabProps): ReactElement {
+function TabKey({ tab: { route, label, icon }, selected, navigation }: TabKeyProps): ReactElement {
   const t = useT();
   const colour = selected ? "brand" : "inkSoft";
   return (
@@ -57,7 +57,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
     <Frost role="navigation" className="border-t" style={{ paddingBottom: insets.bottom }}>
       <View role="tablist" className="w-full max-w-[720px] flex-row self-center px-0.5">
         {TABS.map((tab) => (
-          <Tab key={tab.route} tab={tab} selected={tab.route === current} navigation={navigation} />
+          <TabKey key={tab.route} tab={tab} selected={tab.route === current} navigation={navigation} />
         ))}
       </View>
     </Frost>

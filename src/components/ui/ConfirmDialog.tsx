@@ -11,8 +11,6 @@ export interface ConfirmDialogProps {
   onCancel: () => void;
   /** Confirming loses nothing, and so is not drawn as a danger. */
   harmless?: boolean;
-  /** A third answer, which loses nothing. */
-  alternative?: { label: string; onPress: () => void; testID?: string };
 }
 
 /**
@@ -20,11 +18,10 @@ export interface ConfirmDialogProps {
  * Phones show the system's alert: a `Modal` that closes as its screen is left can freeze iOS.
  */
 export function ConfirmDialog(props: ConfirmDialogProps): null {
-  const { title, text, confirmLabel, cancelLabel, onConfirm, onCancel, harmless, alternative } = props;
-  const answer = useEffectEvent((choice: "confirm" | "cancel" | "alternative") => {
+  const { title, text, confirmLabel, cancelLabel, onConfirm, onCancel, harmless } = props;
+  const answer = useEffectEvent((choice: "confirm" | "cancel") => {
     guardSecondTap("anywhere");
-    const actions = { confirm: onConfirm, cancel: onCancel, alternative: alternative?.onPress };
-    actions[choice]?.();
+    (choice === "confirm" ? onConfirm : onCancel)();
   });
   const ask = useEffectEvent(() =>
     Alert.alert(
@@ -33,7 +30,6 @@ export function ConfirmDialog(props: ConfirmDialogProps): null {
       [
         { text: cancelLabel, style: "cancel", onPress: () => answer("cancel") },
         { text: confirmLabel, style: harmless ? "default" : "destructive", onPress: () => answer("confirm") },
-        ...(alternative ? [{ text: alternative.label, onPress: () => answer("alternative") }] : []),
       ],
       { cancelable: true, onDismiss: () => answer("cancel") },
     ),

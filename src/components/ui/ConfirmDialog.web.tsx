@@ -14,7 +14,6 @@ export function ConfirmDialog({
   onConfirm,
   onCancel,
   harmless,
-  alternative,
 }: ConfirmDialogProps): ReactElement {
   return (
     <Overlay title={title} onClose={onCancel}>
@@ -26,7 +25,6 @@ export function ConfirmDialog({
           <ScrollView tabIndex={0} className="grow-0">
             <Label>{text}</Label>
           </ScrollView>
-          {alternative && <Button {...alternative} />}
           <Button
             variant={harmless ? "primary" : "danger"}
             testID="confirm"

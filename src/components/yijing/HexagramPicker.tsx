@@ -28,7 +28,7 @@ interface HexagramPickerProps {
   onPick: (hexagram: Hexagram | null) => void;
 }
 
-interface Row {
+interface TileRow {
   readonly heading?: "balanced" | "others" | "all";
   readonly hexagrams: readonly Hexagram[];
 }
@@ -37,9 +37,9 @@ const COLUMNS = 4;
 /** Fixed, with room for large text, so that the list can open at any row without drawing those above. */
 const HEIGHTS = { tiles: 120, heading: 52 };
 
-const heightOf = ({ heading }: Row): number => HEIGHTS.tiles + (heading ? HEIGHTS.heading : 0);
+const heightOf = ({ heading }: TileRow): number => HEIGHTS.tiles + (heading ? HEIGHTS.heading : 0);
 
-function rowsOf(heading: Row["heading"], hexagrams: readonly Hexagram[]): Row[] {
+function rowsOf(heading: TileRow["heading"], hexagrams: readonly Hexagram[]): TileRow[] {
   return range(hexagrams.length / COLUMNS).map((row) => ({
     heading: row === 0 ? heading : undefined,
     hexagrams: hexagrams.slice(row * COLUMNS, (row + 1) * COLUMNS),
@@ -98,7 +98,7 @@ export function HexagramPicker({
     onPick(hexagram);
     goBack();
   }
-  const renderRow = ({ item: row }: { item: Row }): ReactElement => (
+  const renderRow = ({ item: row }: { item: TileRow }): ReactElement => (
     <View className="justify-end" style={{ height: heightOf(row) }}>
       {row.heading && <GroupHeading minor title={t(`yijing.picker.${row.heading}`)} />}
       <View className="flex-row gap-2 pt-2" style={{ height: HEIGHTS.tiles }}>

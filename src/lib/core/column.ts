@@ -1,4 +1,5 @@
 /** The geometry of a scrolling column whose items can be dragged. Lengths are in points. */
+import { clamp } from "./arithmetic";
 
 /** An item's place, measured from the top of the scrolled content. */
 export interface Span {
@@ -56,7 +57,7 @@ const MAX_POINTS_PER_MS = 1.8;
 const EDGE_DELAY_MS = 250;
 const EDGE_RAMP_MS = 700;
 
-const share = (part: number, whole: number): number => Math.min(Math.max(part / whole, 0), 1);
+const share = (part: number, whole: number): number => clamp(part / whole, 0, 1);
 
 /** From −1 at or above the view's top edge, through 0 clear of both edges, to 1 at or below its bottom. */
 export function edgePull(y: number, viewHeight: number): number {

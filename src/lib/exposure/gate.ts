@@ -3,11 +3,11 @@ import { createContext } from "react";
 /** A screen is in view, also behind a sheet; or one back swipe away; or further out of sight. */
 export type Exposure = "shown" | "beneath" | "hidden";
 
-type Listener = () => void;
+type Redraw = () => void;
 
 /** Holds back a store's news from a screen that cannot be seen. */
 export interface Gate {
-  readonly tell: (listener: Listener) => void;
+  readonly tell: (listener: Redraw) => void;
   readonly expose: (exposure: Exposure) => void;
 }
 
@@ -18,7 +18,7 @@ export const GateContext = createContext<Pick<Gate, "tell">>({ tell: (listener) 
 
 /** A tab's gate lies within the gate of the stacked screen that holds the tabs. */
 export function createGate(outer: Pick<Gate, "tell">): Gate {
-  const waiting = new Set<Listener>();
+  const waiting = new Set<Redraw>();
   let exposure: Exposure = "shown";
   let timer: ReturnType<typeof setTimeout> | undefined;
 

@@ -27,6 +27,8 @@ type NameList =
   | "lunarDays";
 
 export interface Format {
+  /** Chinese and Japanese, whose readers need no sounds beside the characters. */
+  readonly readsHan: boolean;
   /** January first. */
   readonly months: readonly string[];
   readonly shortMonths: readonly string[];
@@ -79,6 +81,7 @@ function createFormat(language: Language): Format {
       .replace(".", t("calendar.decimalMark"))
       .replace("-", "−");
   return {
+    readsHan,
     months: names("months"),
     shortMonths: names("shortMonths"),
     weekdays: names("weekdays"),

@@ -17,7 +17,7 @@ export function orAbsent(check: Check): Check {
   return (value) => value === undefined || check(value);
 }
 
-export function oneOf(values: readonly unknown[]): Check {
+export function among(values: readonly unknown[]): Check {
   return (value) => values.includes(value);
 }
 

@@ -36,7 +36,7 @@ import {
   matching,
   numberIn,
   objectOf,
-  oneOf,
+  among,
   orAbsent,
   orNull,
   type Check,
@@ -66,7 +66,7 @@ export const BIRTH_CHECKS: Checks<BirthRecord> = {
   secondOccurrence: isBoolean,
   createdAt: isTimestamp,
   updatedAt: isTimestamp,
-  sex: orAbsent(oneOf(SEXES)),
+  sex: orAbsent(among(SEXES)),
 };
 
 export const BIRTH_FIELDS = Object.keys(BIRTH_CHECKS) as readonly (keyof BirthRecord)[];
@@ -79,17 +79,17 @@ const isClinicHours = exactly({ from: isClockTime, to: isClockTime });
 const isGroupIds = listOf(nameUpTo(40), 100);
 
 export const SETTINGS_CHECKS: Checks<Settings> = {
-  language: oneOf(LANGUAGES),
-  timeMode: oneOf(TIME_MODES),
+  language: among(LANGUAGES),
+  timeMode: among(TIME_MODES),
   longitude: orNull(isLongitude),
   latitude: orNull(numberIn(-90, 90)),
   useDeviceLocation: isBoolean,
   timeZone: orNull(isTimeZone),
   placeName: orNull(nameUpTo(200)),
   themeColor: matching(/^#[\da-f]{6}$/i),
-  appearance: oneOf(APPEARANCES),
+  appearance: among(APPEARANCES),
   ...(Object.fromEntries(
-    Object.entries(SCHOOL_CHOICES).map(([choice, values]) => [choice, oneOf(values)]),
+    Object.entries(SCHOOL_CHOICES).map(([choice, values]) => [choice, among(values)]),
   ) as Checks<School>),
   favourableHexagram: isHexagramNumber,
   channelHexagrams: (value) =>
@@ -111,7 +111,7 @@ export const CHANNEL_NAME_CHECKS: Checks<ChannelName> = {
 };
 
 export const GROUP_ORDER_CHECKS: Checks<GroupOrder> = {
-  screen: oneOf(ORDERED_SCREENS),
+  screen: among(ORDERED_SCREENS),
   groupIds: isGroupIds,
   hiddenIds: orAbsent(isGroupIds),
 };

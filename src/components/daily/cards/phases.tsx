@@ -60,7 +60,7 @@ function PhasesBody({ t, labels, clock, results: { phases } }: Reckoning): React
   );
 }
 
-export const PHASES: DailyGroup = {
+export const CHANNEL_PHASES: DailyGroup = {
   method: "phases",
   Body: PhasesBody,
   height: 460,

@@ -6,7 +6,7 @@ import { INTER_GENERATION } from "./interGeneration";
 import { MOON } from "./moon";
 import { NA_ZI } from "./naZi";
 import { HUSBAND_WIFE, SAME_CLAN } from "./partners";
-import { PHASES } from "./phases";
+import { CHANNEL_PHASES } from "./phases";
 import { SEASONAL } from "./seasonal";
 import { WEI_QI } from "./weiQi";
 import { ZI_WU_LIU_ZHU } from "./ziWuLiuZhu";
@@ -22,7 +22,7 @@ export const DAILY_GROUPS = {
   lingGui: LING_GUI,
   feiTeng: FEI_TENG,
   seasonal: SEASONAL,
-  phases: PHASES,
+  phases: CHANNEL_PHASES,
   moon: MOON,
 } as const satisfies Record<string, DailyGroup>;
 

@@ -10,17 +10,17 @@ import { useT } from "@/lib/hooks/useT";
 import { showNow } from "@/lib/moment/selection.store";
 import { stepDay, stepHour } from "@/lib/moment/stepping";
 
-const STEPS = [
+const TIME_STEPS = [
   { name: "previousDay", icon: ChevronsLeft, unit: "day", step: stepDay, direction: -1 },
   { name: "previousHour", icon: ChevronLeft, unit: "hour", step: stepHour, direction: -1 },
   { name: "nextHour", icon: ChevronRight, unit: "hour", step: stepHour, direction: 1 },
   { name: "nextDay", icon: ChevronsRight, unit: "day", step: stepDay, direction: 1 },
 ] as const;
 
-const KEY =
+const STEP_KEY =
   "min-h-11 min-w-11 grow items-center justify-center rounded-control border border-onHero/25 px-1 active:opacity-70";
 
-function StepKey({ of }: { of: (typeof STEPS)[number] }): ReactElement {
+function StepKey({ of }: { of: (typeof TIME_STEPS)[number] }): ReactElement {
   const t = useT();
   const { name, icon, unit, step, direction } = of;
   return (
@@ -28,7 +28,7 @@ function StepKey({ of }: { of: (typeof STEPS)[number] }): ReactElement {
       role="button"
       aria-label={t(`daily.steps.${name}`)}
       testID={name}
-      className={KEY}
+      className={STEP_KEY}
       onPress={() => step(direction)}
     >
       <Glyph icon={icon} colour="onHero" />
@@ -42,14 +42,14 @@ function StepKey({ of }: { of: (typeof STEPS)[number] }): ReactElement {
 /** Back and forward by day and by double hour, with Now between them. */
 export function TimeSteppers({ isNow }: { isNow: boolean }): ReactElement {
   const t = useT();
-  const keys = STEPS.map((step) => <StepKey key={step.name} of={step} />);
+  const keys = TIME_STEPS.map((step) => <StepKey key={step.name} of={step} />);
   return (
     <View className="flex-row gap-1">
       {keys.slice(0, 2)}
       <Pressable
         role="button"
         testID="now"
-        className={`${KEY} shrink ${isNow ? "bg-onHero/10" : "bg-panel"}`}
+        className={`${STEP_KEY} shrink ${isNow ? "bg-onHero/10" : "bg-panel"}`}
         onPress={showNow}
       >
         <Label variant="captionStrong" colour={isNow ? "onHero" : "brand"} maxFontSizeMultiplier={1.2}>
