@@ -55,14 +55,18 @@ export function ceilToClockMinute(instantMs: number, timeZone: string): number {
   return instantMs + mod(-instantMs - zonePeriodAt(timeZone, instantMs).offsetMs, MS_PER_MINUTE);
 }
 
+/** More than the equation of time changes in a double hour. */
+const DRIFT_MS = 5000;
+
 /** The first minute after `start` in another slot, stopping at each change of offset on the way. */
 function leaveSlot(start: Moment, grid: SlotGrid): Moment {
   const { basis } = start;
   const slot = slotOf(start, grid);
   let moment = start;
   do {
-    // Rounded down, because the equation of time drifts by seconds while we wait.
-    const minutesLeft = Math.floor((grid.startOf(slot + 1) - dialMs(moment.effective)) / MS_PER_MINUTE);
+    const minutesLeft = Math.ceil(
+      (grid.startOf(slot + 1) - dialMs(moment.effective) - DRIFT_MS) / MS_PER_MINUTE,
+    );
     const aimMs = moment.instantMs + Math.max(1, minutesLeft) * MS_PER_MINUTE;
     const { untilMs } = zonePeriodAt(basis.timeZone, moment.instantMs);
     moment = momentAt(aimMs < untilMs ? aimMs : ceilToClockMinute(untilMs, basis.timeZone), basis);
