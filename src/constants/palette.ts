@@ -20,7 +20,17 @@ export const COLOUR_NAMES = [
 ] as const;
 
 export type ColourName = (typeof COLOUR_NAMES)[number];
-type Surface = "canvas" | "panel" | "wash" | "divider" | "fieldEdge" | "scrim" | "heroFrom" | "heroTo";
+type Surface =
+  | "canvas"
+  | "panel"
+  | "wash"
+  | "cautionWash"
+  | "alarmWash"
+  | "divider"
+  | "fieldEdge"
+  | "scrim"
+  | "heroFrom"
+  | "heroTo";
 export type Palette = Readonly<Record<ColourName | Surface, string>>;
 export type Scheme = "light" | "dark";
 
@@ -38,6 +48,8 @@ export const PALETTES: Readonly<Record<Scheme, Palette>> = {
     canvas: "#e9f6fe",
     panel: WHITE,
     wash: "#d7f2ff",
+    cautionWash: "#fff5d6",
+    alarmWash: "#ffebe8",
     divider: "#cfd9df",
     fieldEdge: "#728594",
     ink: "#021526",
@@ -60,6 +72,8 @@ export const PALETTES: Readonly<Record<Scheme, Palette>> = {
     canvas: "#04141f",
     panel: "#0c2333",
     wash: "#12354b",
+    cautionWash: "#33290e",
+    alarmWash: "#3a1a1a",
     divider: "#23435a",
     fieldEdge: "#63849b",
     ink: "#e9f6fe",

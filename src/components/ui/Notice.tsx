@@ -6,8 +6,11 @@ import { Announcement } from "./Announcement";
 import { Glyph } from "./Glyph";
 import { Label } from "./Label";
 
+/** Solid, since the page's blue would muddy a tint. */
+const GROUNDS = { note: "bg-wash", caution: "bg-cautionWash", alarm: "bg-alarmWash" };
+
 interface NoticeProps {
-  colour?: "note" | "caution" | "alarm";
+  colour?: keyof typeof GROUNDS;
   title?: string;
   text: string;
   /** Actions, shown under the text. */
@@ -20,10 +23,8 @@ export function Notice({ colour = "note", title, text, children, testID }: Notic
     <View
       role={colour === "note" ? "status" : "alert"}
       testID={testID}
-      className={`flex-row gap-2.5 overflow-hidden rounded-card border bg-panel p-3 border-${colour}/25`}
+      className={`flex-row gap-2.5 rounded-card border p-3 ${GROUNDS[colour]} border-${colour}/25`}
     >
-      {/* Over a card's ground, since the page's blue would muddy the tint. */}
-      <View className={`absolute bottom-0 left-0 right-0 top-0 -z-10 bg-${colour}/10`} />
       <Glyph icon={colour === "note" ? Info : TriangleAlert} colour={colour} />
       <View className="flex-1 items-start gap-1.5">
         {title !== undefined && <Label variant="strong">{title}</Label>}
