@@ -4,23 +4,9 @@ import FILE from "../test/fixtures/backup-v1.json";
 import STORED from "../test/fixtures/stored-v1.json";
 import { birthRow, expect, openApp, test } from "./support/app";
 import { ADDRESSES } from "./support/editions";
+import { choose, save } from "./support/files";
 
 const storedTexts = (page: Page) => page.evaluate(() => ({ ...localStorage }));
-
-async function choose(page: Page, content: string | Buffer) {
-  const chooser = page.waitForEvent("filechooser");
-  await page.getByTestId("import-backup").tap();
-  await (
-    await chooser
-  ).setFiles({ name: "backup.json", mimeType: "text/plain", buffer: Buffer.from(content) });
-}
-
-async function save(page: Page, testId: string, name: string) {
-  const download = page.waitForEvent("download");
-  await page.getByTestId(testId).tap();
-  expect((await download).suggestedFilename()).toBe(name);
-  return readFileSync(await (await download).path(), "utf8");
-}
 
 test("check 9: export, delete everything, import, and all returns identical", async ({ page }) => {
   await openApp(page, { edition: "paid", path: "/more", stored: STORED });

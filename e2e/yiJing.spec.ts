@@ -1,5 +1,4 @@
 import { expect, openApp, test } from "./support/app";
-import { tapAtRest } from "./support/finger";
 
 test("check 6: in the free Yi Jing the Lung shows points and the Stomach a lock", async ({ page }) => {
   await openApp(page, { path: "/yi-jing" });
@@ -78,7 +77,7 @@ test("the seasonal hexagram turns at the solar term, not at midnight", async ({ 
 test("a date chosen on Date & Place shows on Yi Jing, until Now", async ({ page }) => {
   await openApp(page, { path: "/yi-jing" });
   await page.getByTestId("yijing-date").tap();
-  await tapAtRest(page.getByTestId("day-2027-03-04"));
+  await page.getByTestId("day-2027-03-04").tap();
   await page.getByTestId("save-date-place").tap();
   await expect(page.getByTestId("yijing-date")).toHaveText("Thu 4 Mar 2027 · 10:30");
   await expect(page.getByTestId("yijing-seasonal")).toContainText("11 Tài");

@@ -17,19 +17,6 @@ export function untilAtRest(page: Page): Promise<void> {
   return expect(page.getByTestId(/^(tap-guard|sheet-sliding)$/)).toHaveCount(0);
 }
 
-/** A tap on a sheet that is still sliding can land beside its target. */
-export function untilSlidIn(sheet: Locator): Promise<void> {
-  return expect(sheet).toBeInViewport({ ratio: 0.999 });
-}
-
-/** Taps the target once the sheet that it is in, if any, has slid in. */
-export async function tapAtRest(target: Locator): Promise<void> {
-  await target.waitFor();
-  for (const sheet of await target.locator("xpath=ancestor::*[@role='dialog']").all())
-    await untilSlidIn(sheet);
-  await target.tap();
-}
-
 /** The first visible element with this test id. */
 export const shown = (page: Page, testId: string): Locator =>
   page.getByTestId(testId).filter({ visible: true }).first();
