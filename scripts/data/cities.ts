@@ -5,9 +5,11 @@ import { cached } from "../../src/lib/core/cached";
 import { isTimeZone } from "../../src/lib/core/calendar/zones";
 import { fold } from "../../src/lib/core/input/fold";
 import { BAR, COLUMNS, NAME_KIND, SIZE_SCALE, type Index } from "../../src/lib/places/cityFormat";
-import { isChineseSeat, markSeats, prefectureName } from "./towns/china";
-import { readGeoNames, readLaterChinesePlaces, type City } from "./towns/geoNames";
-import { hanForms } from "./towns/han";
+import { markSeats } from "./towns/china";
+import { isChineseSeat } from "./towns/chineseCandidates";
+import { areaAliases, countyNames } from "./towns/counties";
+import { readGeoNames, readLaterPlaces, type City } from "./towns/geoNames";
+import { markMunicipalities } from "./towns/japan";
 import { countryNamed, regionNamed } from "./towns/regions";
 import { namesInCharacters, namesOf } from "./towns/townNames";
 import { SPOKEN_ZONES } from "./towns/zoneNames";
@@ -19,11 +21,14 @@ const SEAT_POPULATION = 50_000;
 /** In zone search, a town of this size comes before a region of the same name. */
 const LARGE_POPULATION = 250_000;
 
-const all = [...readGeoNames(), ...readLaterChinesePlaces()];
-markSeats(all);
+const all = [...readGeoNames(), ...readLaterPlaces()];
+all.push(...markSeats(all));
+markMunicipalities(all);
 
 const isSeat = (city: City): boolean => isChineseSeat(city) || city.seatOf.length > 0;
-const sizeOf = (city: City): number => city.population || (isSeat(city) ? SEAT_POPULATION : 1);
+const isVillage = ({ seatOf }: City): boolean => seatOf.some((name) => /[町村]$/.test(name));
+const likelySize = (city: City): number => (isVillage(city) ? MIN_POPULATION : SEAT_POPULATION);
+const sizeOf = (city: City): number => city.population || (isSeat(city) ? likelySize(city) : 1);
 const largestByZone = new Map([...all].reverse().map((city) => [city.zone, city]));
 
 // Every zone keeps a place, so that a position on a small island finds its own clock.
@@ -50,12 +55,12 @@ const areaOfRow = cities.map((city) => {
 const areas = [...areaTowns, { ...largestByZone.get("Asia/Shanghai")!, region: "", zone: "Asia/Urumqi" }].map(
   (city) => {
     if (!isTimeZone(city.zone)) throw new Error(`The zone data lacks ${city.zone}`);
-    const prefecture = prefectureName(city);
     return {
       zone: city.zone,
       country: countryNamed(city.country),
       region: regionNamed(city.country, city.region),
-      prefectureNames: prefecture ? hanForms(prefecture, "CN") : [city.prefecture],
+      counties: countyNames(city),
+      aliases: areaAliases(city),
     };
   },
 );
@@ -73,9 +78,10 @@ const townEntries = cities.flatMap((city, target) =>
   [...namesOf(city)].map(([name, kind]) => ({ name, target, kind })),
 );
 
-const areaEntries = areas.flatMap(({ country, region, prefectureNames }, area) =>
-  entries([...country.names, ...country.codes, ...region.names, ...region.codes, ...prefectureNames], area),
-);
+const areaEntries = areas.flatMap(({ country, region, counties, aliases }, area) => [
+  ...entries([...country.names, ...country.codes, ...region.names, ...region.codes, ...aliases], area),
+  ...entries(counties, area, areaTowns[area]?.country === "GB" ? NAME_KIND.other : NAME_KIND.own),
+]);
 
 const largeTowns = new Set(
   townEntries
@@ -154,7 +160,4 @@ const file = Buffer.concat(
 );
 writeFileSync(join(PROJECT_ROOT, "assets/data/towns.bin"), file);
 const seats = cities.flatMap(({ seatOf }) => seatOf).length;
-const districts = cities.flatMap((city) => city.districts).length;
-console.log(
-  `${cities.length} places in ${file.length} bytes; China: ${seats} seats, ${districts} districts under their city`,
-);
+console.log(`${cities.length} places in ${file.length} bytes; ${seats} seats in China and Japan`);

@@ -1,64 +1,60 @@
 /** Finds the seats of China's prefectures, counties and districts, by their official names (GB/T 2260). */
-import { fold } from "../../../src/lib/core/input/fold";
+import { cached } from "../../../src/lib/core/cached";
+import { candidatesFor, type Division } from "./chineseCandidates";
+import { readCountyPoints } from "./countyPoints";
 import { oneOff, type City } from "./geoNames";
-import { hasHan, stemOf } from "./han";
-import { ISO_REGIONS } from "./regions";
+import { stemOf } from "./han";
+import { inRegion } from "./regions";
+import { assignSeats } from "./seats";
 
-const { city_list: prefectures, county_list: counties } = oneOff("@vant/area-data").areaList as Record<
-  string,
-  Record<string, string>
->;
-const { polyphonic } = oneOff("pinyin-pro");
+const { city_list: prefectureNames, county_list: countyNames } = oneOff("@vant/area-data").areaList;
+const { pinyin } = oneOff("pinyin-pro");
 
-export const isChineseSeat = ({ country, kind }: City): boolean =>
-  country === "CN" && /^PPL(?:C|A[23]?)$/.test(kind);
+/** Listed for parcels, but not a division of the state. */
+const DEVELOPMENT_ZONE = /(?:开发|高新|园|管理|示范)区$/;
 
-export const prefectureName = ({ prefecture }: City): string | undefined => prefectures[`${prefecture}00`];
+const divisionsOf = (names: Record<string, string>): Division[] =>
+  Object.entries(names)
+    .filter(([, name]) => /.[市区县旗州盟]$/.test(name) && !name.includes("直辖"))
+    .map(([code, name]) => ({ code, name }));
 
-const unspaced = (name: string): string => fold(name).replaceAll(" ", "");
+const inPinyin = (name: string): string =>
+  pinyin(name, { toneType: "none", separator: "" }).replace(/^./, (first: string) => first.toUpperCase());
 
-/** Every way to say a name, since places often keep a character's rarer reading. */
-function soundsOf(name: string): string[] {
-  return (polyphonic(name, { toneType: "none", type: "array" }) as string[][]).reduce(
-    (starts, syllables) => starts.flatMap((start) => syllables.map((syllable) => start + fold(syllable))),
-    [""],
+const PREFECTURES = divisionsOf(prefectureNames);
+const COUNTIES = divisionsOf(countyNames);
+
+export const prefectureName = ({ prefecture }: City): string | undefined =>
+  PREFECTURES.find(({ code }) => code === `${prefecture}00`)?.name;
+
+/** Fills in `seatOf` and `unshownNames`. Returns a point for each county whose seat is not among the cities. */
+export function markSeats(cities: readonly City[]): City[] {
+  const points = readCountyPoints();
+  const provinceOf = cached((iso: string): City[] => inRegion(cities, "CN", iso));
+  const seatsOf = (divisions: Division[], otherwise: City[]): Map<Division, City> =>
+    assignSeats(divisions, (division) => {
+      const iso = division.code.slice(0, 2);
+      return candidatesFor(division, provinceOf(iso), inRegion(otherwise, "CN", iso));
+    });
+  const prefectureSeats = seatsOf(PREFECTURES, []);
+  const countySeats = seatsOf(
+    COUNTIES.filter(({ name }) => !DEVELOPMENT_ZONE.test(name)),
+    points,
   );
-}
 
-/** Fills in `seatOf` and `districts`. */
-export function markSeats(cities: readonly City[]): void {
-  const places = cities
-    .filter(({ country }) => country === "CN")
-    .map((city) => ({ city, names: new Set([city.name, ...city.otherNames].map(unspaced)) }));
-  const seatByCode = new Map<string, City>();
-
-  for (const [code, name] of [...Object.entries(prefectures), ...Object.entries(counties)]) {
-    const province = ISO_REGIONS.CN.regions.find(({ iso }) => code.startsWith(iso))?.admin;
-    if (!/.[市区县旗州盟]$/.test(name) || name.includes("直辖")) continue;
-    const stem = stemOf(name);
-    const sounds = soundsOf(stem);
-    const within = places.filter(({ city }) => city.region === province && code.startsWith(city.prefecture));
-    const seats = within.filter(({ city }) => isChineseSeat(city));
-    // A township with other characters and the same sound is another place.
-    const soundsRight = ({ city, names }: (typeof places)[number]): boolean =>
-      sounds.some((sound) => names.has(sound)) &&
-      (isChineseSeat(city) || !city.otherNames.some(hasHan)) &&
-      city.seatOf.every((taken) => stemOf(taken) === stem);
-    const seat = (
-      within.find(({ names }) => names.has(name)) ??
-      seats.find(({ names }) => names.has(stem)) ??
-      seats.find(soundsRight) ??
-      within.find(({ names }) => names.has(stem)) ??
-      within.find(soundsRight)
-    )?.city;
-    if (seat) {
-      seat.seatOf.push(name);
-      seatByCode.set(code, seat);
-    } else if (name.endsWith("区")) seatByCode.get(`${code.slice(0, 4)}00`)?.districts.push(name);
+  for (const [{ name }, seat] of countySeats) seat.otherNames.push(inPinyin(stemOf(name)));
+  for (const prefecture of PREFECTURES) {
+    const digits = prefecture.code.slice(0, 4);
+    const counties = COUNTIES.filter(({ code }) => code.startsWith(digits));
+    const seats = counties.flatMap((county) => countySeats.get(county) ?? []);
+    // Its largest city, or else its largest town.
+    const rank = ({ seatOf }: City): number => Number(/[市区]$/.test(seatOf[0]));
+    seats.sort((one, other) => rank(other) - rank(one) || other.population - one.population);
+    const city = prefectureSeats.get(prefecture) ?? seats.at(0);
+    if (!city) continue;
+    for (const seat of [city, ...seats]) seat.prefecture = digits;
+    const districts = counties.filter((county) => county.name.endsWith("区") && !countySeats.has(county));
+    city.unshownNames.push(...[prefecture, ...districts].map(({ name }) => name));
   }
-
-  // A rural prefecture is governed from its first county-level city.
-  for (const [code, name] of Object.entries(prefectures)) {
-    if (!seatByCode.has(code)) seatByCode.get(`${code.slice(0, 4)}01`)?.districts.push(name);
-  }
+  return points.filter(({ seatOf }) => seatOf.length > 0);
 }

@@ -10,6 +10,8 @@ const { toHiragana } = oneOff("wanakana");
 const CODE_POPULATION = 800_000;
 const HAN_COUNTRIES = ["CN", "JP", "TW", "HK", "MO"];
 const CODE = /^[A-ZА-Я]{2}[A-ZА-Яб]*$/;
+/** What Prien am Chiemsee and Stratford-upon-Avon go without in speech. */
+const SITE = /(?<=.{4})[ -](?:am|an der|im|in der|ob der|upon|sur)[ -].*/;
 const OTHER_SCRIPT = /^(?:[А-ЯЁ][А-яЁё -]+|[\u3041-\u30fc\u4e00-\u9fff々·]+)$/;
 
 /** Names in lower case are machine transliterations. */
@@ -38,7 +40,8 @@ export function namesInCharacters({ name, country, seatOf, otherNames }: City): 
     : [];
   const isNative = (one: string): boolean => country !== "JP" || toJapanese(one) === one;
   const usual =
-    seatOf[0] ??
+    seatOf.find((one) => one.endsWith("市")) ??
+    seatOf.at(-1) ??
     written.find((one) => one.endsWith("市") && isNative(one)) ??
     written.find((one) => hasHan(one) && isNative(one)) ??
     written.find(hasHan) ??
@@ -54,17 +57,24 @@ export function namesInCharacters({ name, country, seatOf, otherNames }: City): 
 
 /** Each name with its `NAME_KIND`. */
 export function namesOf(city: City): Map<string, number> {
-  const { name, country, population, seatOf, districts } = city;
-  const listed = city.otherNames.filter((one) => isLatin(one) || OTHER_SCRIPT.test(one));
+  const { name, country, population, seatOf, unshownNames } = city;
+  const listed = city.otherNames
+    .filter((one) => isLatin(one) || OTHER_SCRIPT.test(one))
+    // The source spells Überlingen out as UEberlingen.
+    .map((one) => one.replace(/(?<=^[AOU])E(?=[a-z])/, "e"));
   const isOwn = (one: string): boolean => fold(one) === fold(name);
-  const inAllForms = (one: string): string[] =>
-    hasHan(one) && HAN_COUNTRIES.includes(country) ? hanForms(one, country) : [one];
+  const inAllForms = (one: string): string[] => {
+    if (!hasHan(one)) return [one];
+    if (HAN_COUNTRIES.includes(country)) return hanForms(one, country);
+    // The source has New York only as 紐約.
+    return [one, toSimplified(one, country)];
+  };
   const byKind = {
-    own: [name, ...namesInCharacters(city), ...seatOf].flatMap(inAllForms),
+    own: [name, name.replace(SITE, ""), ...namesInCharacters(city), ...seatOf].flatMap(inAllForms),
     other: listed.filter((one) => !CODE.test(one) && !isOwn(one)).flatMap(inAllForms),
     unshown: [
       ...listed.filter((one) => CODE.test(one) && population >= CODE_POPULATION),
-      ...districts.flatMap(inAllForms),
+      ...unshownNames.flatMap(inAllForms),
       ...(country === "JP" ? kanaReadings([name, ...listed.filter(isOwn)]) : []),
     ],
     laterWord: [...name.matchAll(/[ -](?=\p{Lu})/gu)].map(({ index }) => name.slice(index + 1)),

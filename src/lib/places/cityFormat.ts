@@ -20,7 +20,7 @@ export const COLUMNS = {
   lng: Int16Array,
   /** The population's natural logarithm, times `SIZE_SCALE`. */
   size: Uint16Array,
-  /** The towns of an area share their zone, country, region and, in China and Italy, prefecture. */
+  /** The towns of an area share their zone, country, region and, where addresses name it, prefecture or county. */
   area: Uint16Array,
   townTargets: Uint16Array,
   areaTargets: Uint16Array,
@@ -41,7 +41,10 @@ export type CityTable = { readonly [Name in Column]: InstanceType<(typeof COLUMN
  */
 export type Index = "town" | "area" | "zone";
 
-/** A code or a reading finds a place but is never shown. A later word is the tail of a name. */
+/**
+ * A code or a reading finds a place but is never shown. A later word is the tail of a name. Among areas,
+ * `other` marks a British county, which addresses also give to towns outside it: Plymouth, Devon.
+ */
 export const NAME_KIND = { own: 0, other: 1, unshown: 2, laterWord: 3 } as const;
 
 export const SIZE_SCALE = 50;

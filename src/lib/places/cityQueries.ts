@@ -77,7 +77,10 @@ export function findCities(table: CityTable, query: string, language: Language):
   const pieces = piecesOf(query);
   if (pieces.length === 0) return [];
   const hits = bestHits(table, readingsOf(table, pieces));
-  if (hits.length === 0) return largestIn(table, query).map((row) => placeAt(table, row, language));
+  // 海南 and 河北 are provinces before they are districts elsewhere.
+  const rows = largestIn(table, hits.length === 0 ? query : query.trim().replace(/省?$/, "省"));
+  if (rows.length > 0 && !rows.includes(hits[0]?.row))
+    return rows.map((row) => placeAt(table, row, language));
   let isNameTaken = false;
   return hits.map((hit) => {
     const { row, reading } = hit;

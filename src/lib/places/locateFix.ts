@@ -14,7 +14,7 @@ const NEAR_KM = 50;
 const HALF_YEAR_MS = 182 * MS_PER_DAY;
 
 /** The haversine formula. */
-function distanceKm(from: Coordinates, to: Coordinates): number {
+export function distanceKm(from: Coordinates, to: Coordinates): number {
   const haversine = (degrees: number): number => Math.sin((degrees * RADIANS_PER_DEGREE) / 2) ** 2;
   const narrowing = Math.cos(from.lat * RADIANS_PER_DEGREE) * Math.cos(to.lat * RADIANS_PER_DEGREE);
   const half = haversine(to.lat - from.lat) + narrowing * haversine(to.lng - from.lng);

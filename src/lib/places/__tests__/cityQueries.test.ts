@@ -5,6 +5,7 @@ import { fold } from "@/lib/core/input/fold";
 import { readTownList } from "@test/townList";
 import { findCities as search } from "../cityQueries";
 import { areaAt, lineAt, openCityTable, placeAt } from "../cityTable";
+import { distanceKm } from "../locateFix";
 import { townWording } from "../townWording";
 
 const table = openCityTable(readTownList());
@@ -66,6 +67,62 @@ test.each([
   expect(best(query)).toMatchObject({ lng: expect.closeTo(longitude, 0), timezone });
 });
 
+// The seats of government as the cpca package lists them, which is none of our sources.
+// Some counties are placed by their middle, and 40 km is under two minutes of solar time.
+test.each([
+  ["曹县", 34.83, 115.54],
+  ["都江堰市", 30.99, 103.65],
+  ["雄县", 38.99, 116.11],
+  ["峨眉山市", 29.6, 103.48],
+  ["香格里拉市", 27.83, 99.7],
+  ["乐清市", 28.11, 120.98],
+  ["大方县", 27.14, 105.61],
+  ["绥德县", 37.5, 110.26],
+  ["奎屯市", 44.43, 84.9],
+  ["托克托县", 40.28, 111.19],
+  ["林周县", 29.89, 91.27],
+  ["天河区", 23.12, 113.36],
+  ["鼎湖区", 23.16, 112.57],
+  ["昭阳区", 27.32, 103.71],
+  ["沛县", 34.76, 116.94],
+  ["东海县", 34.54, 118.75],
+  ["南海区", 23.03, 113.14],
+])("%s lies within 40 km of its seat", (query, lat, lng) => {
+  expect(distanceKm(best(query), { lat, lng })).toBeLessThan(40);
+});
+
+test.each([
+  ["Sydney NS", "Sydney, Nova Scotia"],
+  ["Victoria, B.C.", "Victoria, British Columbia"],
+  ["Bloomington IN", "Bloomington, Indiana"],
+  ["Melbourne, Fla.", "Melbourne, Florida"],
+  ["Boston, Lincolnshire", "Boston, England"],
+  ["Brighton, East Sussex", "Brighton, England"],
+  ["Plymouth, Devon", "Plymouth, England"],
+  ["Kingston, Surrey", "Kingston upon Thames, England"],
+  ["Westport, Co. Mayo", "Westport, Connacht"],
+  ["Mérida, Badajoz", "Mérida, Extremadura"],
+  ["Valence, Drôme", "Valence, Auvergne"],
+  ["Prien", "Prien am Chiemsee"],
+  ["Dachau bei München", "Dachau"],
+  ["Frankfurt a.d. Oder", "Brandenburg"],
+  ["S. Giovanni Rotondo", "San Giovanni Rotondo"],
+  ["12 rue de Rome, 13001 Marseille", "Marseille"],
+  ["Via Roma 10, Torino", "Torino"],
+  ["10 London Road, Brighton", "Brighton"],
+  ["Abu Road, India", "Rajasthan"],
+  ["Москва проспект Мира 5", "Москва"],
+  ["станица Динская", "Динская"],
+  ["МО, г. Химки", "Химки"],
+  ["河北", "Hebei"],
+  ["海南省", "Haikou"],
+  ["美国纽约", "New York"],
+  ["新北市板橋區", "板橋"],
+  ["Tianhe, Guangzhou", "Tianhe, Guangdong"],
+])("%j gives %j before any namesake", (query, wording) => {
+  expect(townWording(best(query))).toContain(wording);
+});
+
 test("the Springfields are told apart, the largest first", () => {
   const regions = findCities("springfield", "en")
     .filter(({ name, country }) => name === "Springfield" && country === "United States")
@@ -79,12 +136,20 @@ test("a match is named in the script of the query, and its country in the app's 
   expect(findCities("koln", "ja")[0]).toMatchObject({ name: "Köln", country: "ドイツ" });
 });
 
-test.each(["", " , ", "|", "^|", "qqqzzz", "Springfield, Japan", ".*", "Smallville, Texas", "10115"])(
-  "%j finds nothing",
-  (query) => {
-    expect(findCities(query, "en")).toEqual([]);
-  },
-);
+test.each([
+  "",
+  " , ",
+  "|",
+  "^|",
+  "qqqzzz",
+  "Springfield, Japan",
+  ".*",
+  "Smallville, Texas",
+  "Lake District",
+  "10115",
+])("%j finds nothing", (query) => {
+  expect(findCities(query, "en")).toEqual([]);
+});
 
 test.each([
   ["München", "de", "München, Bayern"],
@@ -94,6 +159,12 @@ test.each([
   ["NYC", "en", "New York City, New York"],
   ["chengdu", "zh-Hans", "成都, 四川省"],
   ["よこはま", "ja", "横浜, 神奈川県"],
+  ["さがみはら", "ja", "相模原, 神奈川県"],
+  ["しぶや", "ja", "渋谷区, 東京都"],
+  ["ぬまづ", "ja", "沼津, 静岡県"],
+  ["かながわけん よこはまし", "ja", "横浜, 神奈川県"],
+  ["千葉県市川市", "ja", "市川市, 千葉県"],
+  ["長野県北佐久郡軽井沢町", "ja", "軽井沢町, 長野県"],
   ["guangzhou", "ja", "広州, 広東省"],
 ])("%j in %s is worded %j", (query, language, wording) => {
   expect(townWording(findCities(query, language)[0])).toBe(wording);
