@@ -1,8 +1,8 @@
 import { useEffect, useState } from "react";
 import { createStore } from "zustand";
 import type { Rhythm } from "@/lib/core/booking/course";
-import type { Target } from "@/lib/core/methods/finder";
 import type { SlotMethodId } from "@/lib/core/methods/slotMethods";
+import type { Target } from "@/lib/core/methods/targets";
 import type { Sex } from "@/types/birth";
 
 export const FINDER_VIEWS = ["list", "week", "course"] as const;

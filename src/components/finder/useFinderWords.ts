@@ -1,6 +1,6 @@
 import type { Fit } from "@/lib/core/booking/fits";
 import { epochDayAt } from "@/lib/core/calendar/zones";
-import type { Target } from "@/lib/core/methods/finder";
+import type { Target } from "@/lib/core/methods/targets";
 import { useChannelLabel } from "@/lib/hooks/useChannelLabel";
 import { useFormat } from "@/lib/hooks/useFormat";
 import { useT } from "@/lib/hooks/useT";

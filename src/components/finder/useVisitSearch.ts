@@ -1,7 +1,8 @@
 import { dayStartMs } from "@/lib/core/calendar/spans";
 import { epochDayAt } from "@/lib/core/calendar/zones";
-import { methodsOpening, type VisitSearch } from "@/lib/core/methods/finder";
+import type { VisitSearch } from "@/lib/core/methods/finder";
 import { SLOT_METHOD_IDS, type SlotMethodId } from "@/lib/core/methods/slotMethods";
+import { methodsOpening } from "@/lib/core/methods/targets";
 import { lastFinderDay } from "@/lib/edition";
 import { useSchool } from "@/lib/hooks/useSchool";
 import { useShownMethods } from "@/lib/hooks/useShownMethods";

@@ -3,7 +3,7 @@ import { unlockedMethods } from "@/lib/edition";
 import { useHiddenGroups } from "@/lib/stores/groupOrder.store";
 
 /** The id under which a method's group on Daily is stored. */
-function groupOfMethod(method: SlotMethodId): string {
+export function groupOfMethod(method: SlotMethodId): string {
   return method === "ebbFlow" ? "ziWuLiuZhu" : method;
 }
 

@@ -9,7 +9,7 @@ import { ChipGroup } from "@/components/ui/ChipGroup";
 import { Segments } from "@/components/ui/Segments";
 import { MAX_TARGETS } from "@/lib/core/booking/linkedPoints";
 import { pointOf } from "@/lib/core/channels/points";
-import type { Target } from "@/lib/core/methods/finder";
+import type { Target } from "@/lib/core/methods/targets";
 import { useChannelLabel } from "@/lib/hooks/useChannelLabel";
 import { useT } from "@/lib/hooks/useT";
 import { dotted } from "@/lib/i18n/dotted";

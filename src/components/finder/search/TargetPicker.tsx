@@ -5,7 +5,7 @@ import { GroupHeading } from "@/components/ui/GroupHeading";
 import { Segments } from "@/components/ui/Segments";
 import { CHANNELS, VESSELS } from "@/constants/tradition";
 import { pointOf } from "@/lib/core/channels/points";
-import { findablePoints, type Target } from "@/lib/core/methods/finder";
+import { findablePoints, type Target } from "@/lib/core/methods/targets";
 import { useChannelLabel } from "@/lib/hooks/useChannelLabel";
 import { useSchool } from "@/lib/hooks/useSchool";
 import { useT } from "@/lib/hooks/useT";

@@ -1,6 +1,6 @@
 import { isPointCode } from "../channels/points";
 import { tidy } from "../input/typed";
-import type { Target } from "../methods/finder";
+import type { Target } from "../methods/targets";
 
 export const MAX_TARGETS = 6;
 const MAX_LINK_LENGTH = 60;

@@ -1,10 +1,9 @@
 /** When a point, a channel or an extraordinary vessel is open. */
 import type { Sex } from "../../../types/birth";
 import type { TimeBasis, TimeWindow } from "../../../types/calendar";
-import type { ChannelId, PointCode, VesselId } from "../../../types/channel";
 import type { Offer, OpenPoint } from "../../../types/method";
 import type { School } from "../../../types/school";
-import { mod, range } from "../arithmetic";
+import { mod } from "../arithmetic";
 import { cached } from "../cached";
 import { dialMs } from "../calendar/civil";
 import { momentAt } from "../calendar/moment";
@@ -19,15 +18,10 @@ import {
   type SlotWindow,
 } from "../calendar/windows";
 import { zonePeriodAt } from "../calendar/zones";
-import { confluenceOf, pointOf, POINTS } from "../channels/points";
 import { basisIn, DEFAULT_SCHOOL } from "../school";
 import { shiftsWithin, type ClinicWeek } from "./clinicHours";
-import { offeredPoints, SLOT_METHOD_IDS, SLOT_METHODS, type SlotMethodId } from "./slotMethods";
-
-export type Target =
-  | { readonly kind: "point"; readonly id: PointCode }
-  | { readonly kind: "channel"; readonly id: ChannelId }
-  | { readonly kind: "vessel"; readonly id: VesselId };
+import { SLOT_METHODS, type SlotMethodId } from "./slotMethods";
+import { cyclesIn, isWanted, type Target } from "./targets";
 
 export interface Filters {
   readonly methods: readonly SlotMethodId[];
@@ -56,39 +50,6 @@ export interface VisitSearch extends Filters {
 /** Those of a method's points that were asked for, and when they are open. */
 export interface Opening extends Offer {
   readonly method: SlotMethodId;
-}
-
-/** A method's points for each slot until they repeat. Keyed by the school's JSON, so that equal schools share it. */
-const cyclesIn = cached((schoolJson: string) =>
-  cached((method: SlotMethodId) => {
-    const school = JSON.parse(schoolJson) as School;
-    const { cycleDays, grid } = SLOT_METHODS[method];
-    const slots = range(cycleDays * grid(school).perDay).map((slot) => offeredPoints(method, slot, school));
-    return { slots, codes: [...new Set(slots.flat().map(({ code }) => code))] };
-  }),
-);
-
-/** A vessel is opened only by the two methods that are about vessels: GB41 as a stream point is not the Dai Mai. */
-export function isWanted(target: Target, method: SlotMethodId, code: PointCode): boolean {
-  if (target.kind === "point") return code === target.id;
-  if (target.kind === "channel") return pointOf(code).channelId === target.id;
-  return (method === "lingGui" || method === "feiTeng") && confluenceOf(code).vessel === target.id;
-}
-
-/** Of all methods, those that ever open the target. */
-export function methodsOpening(target: Target, school: School = DEFAULT_SCHOOL): SlotMethodId[] {
-  const cycleOf = cyclesIn(JSON.stringify(school));
-  return SLOT_METHOD_IDS.filter((method) =>
-    cycleOf(method).codes.some((code) => isWanted(target, method, code)),
-  );
-}
-
-/** The points of a channel that some method opens. */
-export function findablePoints(channel: ChannelId, school: School = DEFAULT_SCHOOL): PointCode[] {
-  return POINTS.filter(
-    ({ channelId, code }) =>
-      channelId === channel && methodsOpening({ kind: "point", id: code }, school).length > 0,
-  ).map(({ code }) => code);
 }
 
 /** The wanted double hours that touch a span. It leaps over the others, whose windows are dear in solar time. */

@@ -1,8 +1,9 @@
 import type { Moment } from "../../../types/calendar";
 import { MS_PER_DAY } from "../calendar/units";
-import { methodsOpening, type Opening } from "./finder";
+import type { Opening } from "./finder";
 import { nextOpenings, type PointSearch } from "./nextOpenings";
 import { openPoints } from "./openPoints";
+import { methodsOpening } from "./targets";
 
 interface Question extends Omit<PointSearch, "basis" | "period" | "sex"> {
   readonly moment: Moment;

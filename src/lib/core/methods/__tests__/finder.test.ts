@@ -14,9 +14,9 @@ import {
 import { findOpenings, momentAt, openPoints, resolveMoment } from "../..";
 import { range } from "../../arithmetic";
 import { ALWAYS_OPEN } from "../clinicHours";
-import { findablePoints, methodsOpening } from "../finder";
 import { nextOpenings } from "../nextOpenings";
 import { SLOT_METHOD_IDS } from "../slotMethods";
+import { findablePoints, methodsOpening } from "../targets";
 
 describe.each(["clock", "solar"])("in %s time", (mode) => {
   const schools = sample(anySchool, { numRuns: CHANGES.length, seed: mode === "clock" ? 1 : 2 });
