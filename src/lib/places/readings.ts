@@ -19,13 +19,17 @@ export interface Reading extends Span {
 
 /** What a piece counts as unexplained if it fits only loosely: NS as the start of NSW. */
 const LOOSE_FIT = 0.25;
+/** More words than this are no address, and trying each one's short forms would be slow. */
+const MAX_WORDS = 24;
 const KANA = /^[\u30a1-\u30fc]+$/;
 const KANA_RANK = /^[シクトフ]$/;
 
 function spansIn(table: CityTable, index: Index, pieces: readonly Piece[]): Span[] {
+  const takesShortForms = pieces.length > 1 && pieces.length <= MAX_WORDS;
+
   function grow(from: number, next: number, shorter?: Span): Span[] {
     if (next === pieces.length) return [];
-    return keysWith(shorter?.key ?? "", pieces[next], pieces.length > 1).flatMap((key) => {
+    return keysWith(shorter?.key ?? "", pieces[next], takesShortForms).flatMap((key) => {
       const span = { ...rangeOf(table, index, key, shorter), from, until: next + 1, key };
       return span.start === span.end ? [] : [span, ...grow(from, next + 1, span)];
     });
