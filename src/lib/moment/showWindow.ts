@@ -11,6 +11,8 @@ export function entryInto(window: TimeWindow, basis: TimeBasis): number {
   const { nowMs } = useClock.getState();
   if (holds(window, nowMs)) return nowMs;
   const { firstDay } = dateWindow(epochDayAt(basis.timeZone, nowMs));
+  // Asking when 1900 began would load the history of the zones on the first step.
+  if (epochDayAt(basis.timeZone, window.startMs) >= firstDay) return window.startMs;
   const earliestMs = dayStartMs(firstDay, basis.timeZone);
   return earliestMs < window.endMs ? Math.max(window.startMs, earliestMs) : window.startMs;
 }
