@@ -1,17 +1,29 @@
 import { createContext, useContext, type ReactElement } from "react";
 import { Pressable, View } from "react-native";
-import type { DayProps } from "react-native-calendars/src/calendar/day";
-import type { MarkingProps } from "react-native-calendars/src/calendar/day/marking";
+import type { DateData } from "react-native-calendars/src/types";
 import { Label } from "@/components/ui/Label";
-import { civilDateOf, datePartsOf } from "@/lib/core/calendar/civil";
+import { civilDateOf, datePartsOf, epochDayOf } from "@/lib/core/calendar/civil";
 import { dayPillar, pillarHanzi } from "@/lib/core/calendar/sexagenary";
 
-/** Carries the day itself, since the library's own date is only its twin (see `MonthGrid`). */
-export interface DayMarking extends MarkingProps {
+export interface DayMarking {
   epochDay: number;
   locked: boolean;
   lunarDay?: string;
+  today: boolean;
+  /** A solar term falls on it. */
+  marked: boolean;
+  accessibilityLabel: string;
 }
+
+/**
+ * The library always lays out this page of six weeks, and our days take its places. Given real months, it
+ * would announce each in English, or have to be built anew for each; and since it counts days in the
+ * device's zone, it would lose December 1994 in Kiritimati, which skipped its last day.
+ */
+export const PAGE = { month: "2101-01-01", firstDate: "2100-12-26" };
+
+/** The month's days, by their place on the page. */
+export const PageContext = createContext<readonly (DayMarking | null)[]>([]);
 
 export interface DaySelection {
   selectedDay?: number;
@@ -66,9 +78,11 @@ function DayFace({ marking, selected, selectedWord, onPick }: DayFaceProps): Rea
 }
 
 /** A day of the calendar with its pillar. A dot marks a solar term, and an outline today. */
-export function DayCell(props: DayProps): ReactElement {
+export function DayCell({ date }: { date?: DateData }): ReactElement | null {
   const { selectedDay, ...selection } = useContext(DaySelectionContext);
-  const marking = props.marking as DayMarking;
+  const days = useContext(PageContext);
+  const marking = date && days[epochDayOf(date.dateString) - epochDayOf(PAGE.firstDate)];
+  if (!marking) return null;
   return (
     <DayFace
       {...selection}

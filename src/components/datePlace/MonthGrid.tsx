@@ -4,7 +4,7 @@ import Calendar from "react-native-calendars/src/calendar";
 import { Footnote } from "@/components/ui/Footnote";
 import { Label } from "@/components/ui/Label";
 import { cyclic, mod, range } from "@/lib/core/arithmetic";
-import { civilDateOf, clockTimeOf, epochDayOf } from "@/lib/core/calendar/civil";
+import { civilDateOf, clockTimeOf, weekdayOf } from "@/lib/core/calendar/civil";
 import { termsBetween } from "@/lib/core/calendar/dayChoices";
 import { lunarDateOf } from "@/lib/core/calendar/lunar";
 import { dayPillar } from "@/lib/core/calendar/sexagenary";
@@ -13,7 +13,7 @@ import { deviceWeekStart } from "@/lib/device/weekStart";
 import { dateWindow, isWithin } from "@/lib/edition";
 import { useFormat } from "@/lib/hooks/useFormat";
 import { useT } from "@/lib/hooks/useT";
-import { DayCell, type DayMarking } from "./DayCell";
+import { DayCell, PAGE, PageContext, type DayMarking } from "./DayCell";
 import { daysOfMonth } from "./months";
 
 interface MonthGridProps {
@@ -25,18 +25,9 @@ interface MonthGridProps {
 const THEME = { calendarBackground: "transparent", weekVerticalMargin: 0 };
 const FLUSH = { paddingLeft: 0, paddingRight: 0 };
 
-const DAYS_PER_400_YEARS = 146_097;
-const FIRST_TWIN_DAY = epochDayOf("2100-01-01");
-
-/**
- * The library counts a month's days in the device's zone, and so loses December 1994 in Kiritimati,
- * which skipped its last day. It is given the same month of a future 400-year cycle, which has no history.
- */
-const twinDate = (epochDay: number): string =>
-  civilDateOf(FIRST_TWIN_DAY + mod(epochDay - FIRST_TWIN_DAY, DAYS_PER_400_YEARS));
-
-function Weekdays({ firstDay }: { firstDay: number }): ReactElement {
+function Weekdays(): ReactElement {
   const { shortWeekdays } = useFormat();
+  const firstDay = deviceWeekStart();
   return (
     <View aria-hidden className="flex-row pb-1">
       {range(DAYS_PER_WEEK).map((column) => (
@@ -78,24 +69,22 @@ export function MonthGrid({ month, today, timeZone }: MonthGridProps): ReactElem
     };
   }
 
-  const days = range(lastDay - firstDay + 1).map((index) => firstDay + index);
+  const pageStart = firstDay - mod(weekdayOf(firstDay) - deviceWeekStart(), DAYS_PER_WEEK);
+  const days = range(lastDay - pageStart + 1).map((place) => pageStart + place);
   return (
     <View className="gap-1.5">
       {/* Into the gutter, so that seven days are each 44 wide on the narrowest phone. */}
       <View className="-mx-2">
-        <Calendar
-          // A new calendar for each month: the library would announce a change in English.
-          key={month}
-          testID="calendar"
-          current={twinDate(firstDay)}
-          firstDay={deviceWeekStart()}
-          hideExtraDays
-          customHeader={Weekdays}
-          dayComponent={DayCell}
-          markedDates={Object.fromEntries(days.map((day) => [twinDate(day), markingOf(day)]))}
-          theme={THEME}
-          style={FLUSH}
-        />
+        <PageContext value={days.map((day) => (day < firstDay ? null : markingOf(day)))}>
+          <Calendar
+            testID="calendar"
+            current={PAGE.month}
+            customHeader={Weekdays}
+            dayComponent={DayCell}
+            theme={THEME}
+            style={FLUSH}
+          />
+        </PageContext>
       </View>
       <View testID="month-terms" className="flex-row flex-wrap gap-x-4">
         {terms.map(({ term, moment: { clock } }) => (
