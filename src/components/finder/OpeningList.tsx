@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from "react";
+import { useDeferredValue, useState, type ReactElement } from "react";
 import { View } from "react-native";
 import { Button } from "@/components/ui/Button";
 import { Card } from "@/components/ui/Card";
@@ -15,6 +15,8 @@ import { OpeningRow } from "./OpeningRow";
 import { useFinderWords } from "./useFinderWords";
 
 const LATER_PAGE = 24;
+/** Of a later page, these rows come into view at once. The others are mounted after that frame. */
+const LEADING_ROWS = 5;
 
 /** The openings that fit, a card to a day and a page at a time. */
 export function OpeningList({
@@ -27,10 +29,11 @@ export function OpeningList({
   const format = useFormat();
   const words = useFinderWords();
   const today = useToday();
-  const [count, setCount] = useState(firstPage);
+  const [asked, setAsked] = useState(firstPage);
+  const count = Math.min(asked, useDeferredValue(asked) + LEADING_ROWS);
 
   function showMore(): void {
-    setCount(count + LATER_PAGE);
+    setAsked(asked + LATER_PAGE);
     guardSecondTap();
   }
 

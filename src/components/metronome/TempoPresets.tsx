@@ -1,6 +1,7 @@
 import type { ReactElement } from "react";
 import { View } from "react-native";
 import { LockedRow } from "@/components/paywall/LockedRow";
+import { BelowFold } from "@/components/shell/BelowFold";
 import { ChoiceRow } from "@/components/ui/ChoiceRow";
 import { Footnote } from "@/components/ui/Footnote";
 import { GroupHeading } from "@/components/ui/GroupHeading";
@@ -9,6 +10,9 @@ import { isChannelLocked } from "@/lib/edition";
 import { useT } from "@/lib/hooks/useT";
 import { useTempoName } from "@/lib/hooks/useTempoName";
 import { chooseTempo, useChosenTempo } from "@/lib/stores/tempo.store";
+
+/** The least room that the controls above the rows take, and each row. */
+const LEAST = { above: 370, row: 64 };
 
 function PresetRow({ preset, selected }: { preset: Preset; selected: boolean }): ReactElement {
   const t = useT();
@@ -34,8 +38,10 @@ export function TempoPresets(): ReactElement {
         <Footnote>{t("metronome.caveat")}</Footnote>
       </View>
       <View role="radiogroup" aria-label={t("metronome.presets")} className="gap-2">
-        {PRESETS.map((preset) => (
-          <PresetRow key={preset.presetId} preset={preset} selected={preset === chosen} />
+        {PRESETS.map((preset, index) => (
+          <BelowFold key={preset.presetId} top={LEAST.above + index * LEAST.row}>
+            <PresetRow preset={preset} selected={preset === chosen} />
+          </BelowFold>
         ))}
       </View>
     </>

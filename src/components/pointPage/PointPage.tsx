@@ -1,6 +1,7 @@
 import type { ReactElement } from "react";
 import { View } from "react-native";
 import { ChannelRow } from "@/components/points/ChannelRow";
+import { BelowFold } from "@/components/shell/BelowFold";
 import { ScreenFrame } from "@/components/shell/ScreenFrame";
 import { pointOf } from "@/lib/core/channels/points";
 import { useChannelLabel } from "@/lib/hooks/useChannelLabel";
@@ -11,6 +12,9 @@ import { LocationCard } from "./LocationCard";
 import { NextOpenings } from "./NextOpenings";
 import { PointBanner } from "./PointBanner";
 import { usePointTimes } from "./usePointTimes";
+
+/** In one pane, the banner and the location fill at least this. */
+const OPENINGS_TOP = 850;
 
 /** What a point is, where it lies and when it is open. */
 export function PointPage({ code }: { code: PointCode }): ReactElement {
@@ -27,8 +31,10 @@ export function PointPage({ code }: { code: PointCode }): ReactElement {
           <LocationCard code={code} />
         </View>
         <View className={pane}>
-          {times.everOpens && <NextOpenings code={code} times={times} />}
-          <ChannelRow channel={channelId} testID="point-channel" onPress={openChannel} />
+          <BelowFold top={twoPanes ? 0 : OPENINGS_TOP}>
+            {times.everOpens && <NextOpenings code={code} times={times} />}
+            <ChannelRow channel={channelId} testID="point-channel" onPress={openChannel} />
+          </BelowFold>
         </View>
       </View>
     </ScreenFrame>

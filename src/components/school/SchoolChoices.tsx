@@ -1,5 +1,6 @@
 import RotateCcw from "lucide-react-native/icons/rotate-ccw";
 import type { ReactElement } from "react";
+import { BelowFold } from "@/components/shell/BelowFold";
 import { Button } from "@/components/ui/Button";
 import { Card } from "@/components/ui/Card";
 import { Footnote } from "@/components/ui/Footnote";
@@ -11,6 +12,9 @@ import { useChannelLabel } from "@/lib/hooks/useChannelLabel";
 import { useT } from "@/lib/hooks/useT";
 import { changeSettings, useSetting, useSettings } from "@/lib/stores/settings.store";
 import type { School, SchoolChoice, SchoolOption } from "@/types/school";
+
+/** The least room that the lines above the cards take, and each card. */
+const LEAST = { above: 120, card: 150 };
 
 function ChoiceCard({ choice }: { choice: SchoolChoice }): ReactElement {
   const t = useT();
@@ -59,8 +63,10 @@ export function SchoolChoices(): ReactElement {
   return (
     <>
       <Label colour="inkSoft">{t("school.intro")}</Label>
-      {SCHOOL_CHOICE_IDS.map((choice) => (
-        <ChoiceCard key={choice} choice={choice} />
+      {SCHOOL_CHOICE_IDS.map((choice, index) => (
+        <BelowFold key={choice} top={LEAST.above + index * LEAST.card}>
+          <ChoiceCard choice={choice} />
+        </BelowFold>
       ))}
       <Reset />
     </>

@@ -1,5 +1,6 @@
 import { router } from "expo-router";
 import type { ReactElement } from "react";
+import { BelowFold } from "@/components/shell/BelowFold";
 import { Card } from "@/components/ui/Card";
 import { GroupHeading } from "@/components/ui/GroupHeading";
 import { Label } from "@/components/ui/Label";
@@ -25,6 +26,9 @@ interface ChannelTargetsProps {
 }
 
 const RULE_PARTS = ["lines", "targets", "caveat"] as const;
+
+/** The targets and the first comparison fill at least this. */
+const SECOND_COMPARISON_TOP = 850;
 
 /** A channel's points for its two targets, then the working. Nothing here follows the minute. */
 export function ChannelTargets({ channel, term, southern }: ChannelTargetsProps): ReactElement {
@@ -60,10 +64,12 @@ export function ChannelTargets({ channel, term, southern }: ChannelTargetsProps)
       <Card>
         <GroupHeading title={t("yijing.rule.title")} />
         <LineComparison {...favourable} />
-        <LineComparison {...seasonal} />
-        {RULE_PARTS.map((part) => (
-          <Label key={part}>{t(`yijing.rule.${part}`)}</Label>
-        ))}
+        <BelowFold top={SECOND_COMPARISON_TOP}>
+          <LineComparison {...seasonal} />
+          {RULE_PARTS.map((part) => (
+            <Label key={part}>{t(`yijing.rule.${part}`)}</Label>
+          ))}
+        </BelowFold>
       </Card>
     </>
   );
