@@ -12,7 +12,7 @@ import { useTempoName } from "@/lib/hooks/useTempoName";
 import { chooseTempo, useChosenTempo } from "@/lib/stores/tempo.store";
 
 /** The least room that the controls above the rows take, and each row. */
-const LEAST = { above: 370, row: 64 };
+const LEAST = { above: 330, row: 66 };
 
 function PresetRow({ preset, selected }: { preset: Preset; selected: boolean }): ReactElement {
   const t = useT();

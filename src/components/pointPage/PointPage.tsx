@@ -13,7 +13,7 @@ import { NextOpenings } from "./NextOpenings";
 import { PointBanner } from "./PointBanner";
 import { usePointTimes } from "./usePointTimes";
 
-/** In one pane, the banner and the location fill at least this. */
+/** In one pane, the bars, the banner and the location fill about this in their shortest form. */
 const OPENINGS_TOP = 850;
 
 /** What a point is, where it lies and when it is open. */

@@ -14,7 +14,7 @@ import { changeSettings, useSetting, useSettings } from "@/lib/stores/settings.s
 import type { School, SchoolChoice, SchoolOption } from "@/types/school";
 
 /** The least room that the lines above the cards take, and each card. */
-const LEAST = { above: 120, card: 150 };
+const LEAST = { above: 120, card: 135 };
 
 function ChoiceCard({ choice }: { choice: SchoolChoice }): ReactElement {
   const t = useT();

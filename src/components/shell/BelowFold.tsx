@@ -2,7 +2,7 @@ import { useDeferredValue, type ReactNode } from "react";
 import { Dimensions } from "react-native";
 
 interface BelowFoldProps {
-  /** The least distance from the top of the window at which the content can lie when its screen opens. */
+  /** How far below the top of the window the content lies when its screen opens, estimated low. */
   top: number;
   children: ReactNode;
 }

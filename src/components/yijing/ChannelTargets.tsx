@@ -27,7 +27,7 @@ interface ChannelTargetsProps {
 
 const RULE_PARTS = ["lines", "targets", "caveat"] as const;
 
-/** The targets and the first comparison fill at least this. */
+/** With three changing lines or more, the targets and the first comparison fill this. */
 const SECOND_COMPARISON_TOP = 850;
 
 /** A channel's points for its two targets, then the working. Nothing here follows the minute. */
