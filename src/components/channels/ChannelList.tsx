@@ -1,6 +1,7 @@
+import type { FlashListRef } from "@shopify/flash-list";
 import SearchX from "lucide-react-native/icons/search-x";
 import X from "lucide-react-native/icons/x";
-import { useState, type ReactElement } from "react";
+import { useRef, useState, type ReactElement, type Ref } from "react";
 import { View } from "react-native";
 import { ChannelRow } from "@/components/points/ChannelRow";
 import { PointRow } from "@/components/points/PointRow";
@@ -25,11 +26,14 @@ const UNDER_FIELD = {
   maintainVisibleContentPosition: { disabled: true },
 } as const;
 
-function FoundPoints({ codes }: { codes: readonly PointCode[] }): ReactElement {
+type PointList = FlashListRef<PointCode>;
+
+function FoundPoints({ codes, ref }: { codes: readonly PointCode[]; ref: Ref<PointList> }): ReactElement {
   const t = useT();
   return (
     <RowList
       {...UNDER_FIELD}
+      ref={ref}
       data={codes}
       renderItem={({ item }) => (
         <Card flush testID={`found-${item}`} className="px-3.5 py-1.5">
@@ -58,6 +62,13 @@ export function ChannelList({ current, onOpen }: ChannelListProps): ReactElement
   const labels = useChannelLabel();
   const [query, setQuery] = useState("");
   const found = searchPoints(query, labels);
+  const list = useRef<PointList>(null);
+
+  function search(typed: string): void {
+    setQuery(typed);
+    list.current?.scrollToOffset({ offset: 0, animated: false });
+  }
+
   return (
     <>
       <View style={COLUMN}>
@@ -67,7 +78,7 @@ export function ChannelList({ current, onOpen }: ChannelListProps): ReactElement
           placeholder={t("reference.search.example", { code: labels.words("LU7").code })}
           error={found?.cause && t("reference.search.tooLong", { limit: POINT_QUERY_LIMIT })}
           value={query}
-          onChangeText={setQuery}
+          onChangeText={search}
           onSubmitEditing={() => found?.value?.length === 1 && openPoint(found.value[0])}
           autoCapitalize="none"
           enterKeyHint="search"
@@ -85,7 +96,7 @@ export function ChannelList({ current, onOpen }: ChannelListProps): ReactElement
           }
         />
       </View>
-      {found?.value && <FoundPoints key={found.value[0]} codes={found.value} />}
+      {found?.value && <FoundPoints ref={list} codes={found.value} />}
       {!found && (
         <RowList
           {...UNDER_FIELD}
