@@ -14,7 +14,7 @@ import { Label } from "@/components/ui/Label";
 import { FIRST_CHART_DATE, LAST_CHART_DATE } from "@/constants/limits";
 import { parseDate } from "@/lib/core/input/date";
 import { useT } from "@/lib/hooks/useT";
-import { goBack } from "@/lib/navigation/goBack";
+import { useCloseSheet } from "@/lib/navigation/useCloseSheet";
 import { amendSide, fillSide, keepTyped, useSides } from "@/lib/stores/chartSides.store";
 import type { SideId, SideSource } from "@/types/bazi";
 import type { BirthData } from "@/types/birth";
@@ -49,6 +49,7 @@ function useSideDraft(id: SideId, birth?: BirthData | null): BirthDraft {
 /** Fills a side from a record, an entered date, the present or Daily's time, or clears it. */
 export function SideSheet({ id, firstView }: { id: SideId; firstView: SideView }): ReactElement {
   const t = useT();
+  const close = useCloseSheet();
   const [view, setView] = useState(firstView);
   const side = useFilledSide(id);
   const draft = useSideDraft(id, side?.birth);
@@ -61,7 +62,7 @@ export function SideSheet({ id, firstView }: { id: SideId; firstView: SideView }
     finished.current = true;
     if (side && source && isSamePerson(side, source)) amendSide(id, source);
     else fillSide(id, source);
-    goBack();
+    close();
   }
 
   function showChart(): void {

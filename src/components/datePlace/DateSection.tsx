@@ -4,7 +4,6 @@ import { DateFields } from "@/components/fields/DateFields";
 import { ExtrapolatedNotice } from "@/components/shell/ExtrapolatedNotice";
 import { LockedRow } from "@/components/paywall/LockedRow";
 import { civilDateOf, epochDayOf } from "@/lib/core/calendar/civil";
-import { dateText } from "@/lib/core/input/date";
 import { dateWindow, isWithin } from "@/lib/edition";
 import { useT } from "@/lib/hooks/useT";
 import { openUpgrade } from "@/lib/navigation/openUpgrade";
@@ -21,12 +20,11 @@ export function DateSection({
 }: SectionProps & { withCalendar: boolean }): ReactElement {
   const t = useT();
   const format = useFormat();
-  const { date, today, changeWhen } = form;
+  const { date, today, changeWhen, pickDate } = form;
   const { firstDay, lastDay } = dateWindow(today);
-  const { lunar } = form.when.date;
 
   function pickDay(epochDay: number): void {
-    if (isWithin(dateWindow(today), epochDay)) changeWhen({ date: dateText(civilDateOf(epochDay), lunar) });
+    if (isWithin(dateWindow(today), epochDay)) pickDate(civilDateOf(epochDay));
     else openUpgrade("anyDate");
   }
 

@@ -1,4 +1,5 @@
 import { useState } from "react";
+import { dateText } from "@/lib/core/input/date";
 import { ownPlaceOf, settingsOf } from "@/lib/core/input/ownPlace";
 import { useSchool } from "@/lib/hooks/useSchool";
 import { useT } from "@/lib/hooks/useT";
@@ -6,10 +7,10 @@ import { useClock } from "@/lib/moment/clock.store";
 import { showNow } from "@/lib/moment/selection.store";
 import { selectMoment } from "@/lib/moment/selectMoment";
 import { useMoment } from "@/lib/moment/useMoment";
-import { goBack } from "@/lib/navigation/goBack";
+import { useCloseSheet } from "@/lib/navigation/useCloseSheet";
 import { openUpgrade } from "@/lib/navigation/openUpgrade";
 import { changeSettings, useSettings } from "@/lib/stores/settings.store";
-import type { TimeMode } from "@/types/calendar";
+import type { CivilDate, TimeMode } from "@/types/calendar";
 import {
   readDraft,
   whenTextAt,
@@ -31,6 +32,8 @@ export interface DatePlaceForm extends DraftReading {
   /** How often Now was tapped. */
   readonly nowCount: number;
   readonly changeWhen: (changes: Partial<WhenText>) => void;
+  /** Writes it in the calendar that is in use. */
+  readonly pickDate: (date: CivilDate) => void;
   readonly followNow: () => void;
   readonly changeMode: (mode: TimeMode) => void;
   /** Applies the draft and closes the sheet, unless there is an obstacle. */
@@ -39,6 +42,7 @@ export interface DatePlaceForm extends DraftReading {
 
 export function useDatePlaceForm(): DatePlaceForm {
   const t = useT();
+  const close = useCloseSheet();
   const shown = useMoment();
   const clock = useClock();
   const school = useSchool();
@@ -61,7 +65,7 @@ export function useDatePlaceForm(): DatePlaceForm {
     if (draft.when === null) showNow();
     else selectMoment(reading.moment.instantMs, reading.basis.timeZone);
     changeSettings({ ...settingsOf(draft.place), timeMode: draft.mode });
-    goBack();
+    close();
   }
 
   function followNow(): void {
@@ -76,6 +80,7 @@ export function useDatePlaceForm(): DatePlaceForm {
     submitted,
     nowCount,
     changeWhen: (changes) => setDraft((old) => withWhen(old, changes, clock)),
+    pickDate: (date) => setDraft((old) => withWhen(old, { date: dateText(date, old.lunar) }, clock)),
     followNow,
     changeMode: (mode) => setDraft((old) => ({ ...old, mode })),
     save,
