@@ -35,7 +35,9 @@ export async function openApp(
   }, texts);
   if (now) await page.clock.install({ time: new Date(now) });
   await page.goto(ADDRESSES[edition] + path);
-  if (wait) await expect(page.getByRole("heading").first()).toBeVisible();
+  if (!wait) return;
+  await expect(page.getByRole("heading").first()).toBeVisible();
+  await expect(page.getByTestId("code-loading")).toHaveCount(0);
 }
 
 /** A stored birth record. */

@@ -2,12 +2,12 @@ import "@/global.css";
 import { Stack } from "expo-router";
 import { hide, preventAutoHideAsync } from "expo-splash-screen";
 import { useEffect, type ReactElement } from "react";
+import { AppCode } from "@/components/shell/code/AppCode";
 import { LanguageRoot } from "@/components/shell/LanguageRoot";
 import { Scene } from "@/components/shell/Scene";
 import { TapGuard } from "@/components/shell/TapGuard";
 import { ThemeRoot } from "@/components/shell/ThemeRoot";
 import { FlashMessage } from "@/components/ui/FlashMessage";
-import { SheetRehearsal } from "@/components/ui/SheetRehearsal";
 import { useRunningClock } from "@/lib/moment/useRunningClock";
 import { useStartUp } from "@/lib/hooks/useStartUp";
 import { exposureOf, screenOptions } from "@/lib/navigation/stack";
@@ -33,15 +33,16 @@ export default function RootLayout(): ReactElement | null {
     <TapGuard>
       <ThemeRoot>
         <LanguageRoot>
-          <Stack
-            screenLayout={({ route, navigation, children }) => (
-              <Scene exposure={exposureOf(route, navigation.getState().routes)}>{children}</Scene>
-            )}
-            screenOptions={({ route, navigation }) => screenOptions(route, navigation.getState().routes)}
-          />
+          <AppCode>
+            <Stack
+              screenLayout={({ route, navigation, children }) => (
+                <Scene exposure={exposureOf(route, navigation.getState().routes)}>{children}</Scene>
+              )}
+              screenOptions={({ route, navigation }) => screenOptions(route, navigation.getState().routes)}
+            />
+          </AppCode>
         </LanguageRoot>
         <FlashMessage />
-        <SheetRehearsal />
       </ThemeRoot>
     </TapGuard>
   );

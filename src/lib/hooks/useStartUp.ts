@@ -3,6 +3,7 @@ import { removeCachedBackups } from "@/lib/device/files";
 import { loadFontsInExpoGo } from "@/lib/device/fonts";
 import { isLocked } from "@/lib/edition";
 import { switchLanguage } from "@/lib/i18n";
+import { loadCatalogue } from "@/lib/i18n/catalogues";
 import { fetchCitiesAhead } from "@/lib/places/placeSearch";
 import { useBirths } from "@/lib/stores/births.store";
 import { useSettings } from "@/lib/stores/settings.store";
@@ -12,9 +13,10 @@ const AFTER_FIRST_PAINT_MS = 50;
 
 const applyLanguage = (): void => switchLanguage(useSettings.getState().value.language);
 
-function prepare(onReady: () => void): () => void {
-  void Promise.allSettled([loadFontsInExpoGo(), loadPreferences()]).then(applyLanguage).then(onReady);
-  return useSettings.subscribe(applyLanguage);
+async function prepare(): Promise<void> {
+  const texts = loadPreferences().then(() => loadCatalogue(useSettings.getState().value.language));
+  await Promise.allSettled([loadFontsInExpoGo(), texts]);
+  applyLanguage();
 }
 
 /** Birth records may be many, and the first screen needs none. */
@@ -26,7 +28,8 @@ function loadTheRest(): void {
 /** True once the first screen can be painted as the user left it. */
 export function useStartUp(): boolean {
   const [ready, setReady] = useState(false);
-  useLayoutEffect(() => prepare(() => setReady(true)), []);
+  useLayoutEffect(() => void prepare().then(() => setReady(true)), []);
+  useLayoutEffect(() => (ready ? useSettings.subscribe(applyLanguage) : undefined), [ready]);
   useEffect(() => {
     if (!ready) return;
     const timer = setTimeout(loadTheRest, AFTER_FIRST_PAINT_MS);

@@ -7,17 +7,12 @@ import { it } from "./locales/it";
 import { ja } from "./locales/ja";
 import { ru } from "./locales/ru";
 import { zhHans } from "./locales/zh-Hans";
+import { onDemand } from "./onDemand";
 
 declare module "i18next" {
   interface CustomTypeOptions {
     resources: { translation: { [Section in keyof typeof en]: ReturnType<(typeof en)[Section]> } };
   }
-}
-
-/** A section is evaluated when one of its texts is first read. */
-function onDemand(sections: Record<string, () => object>): object {
-  const getters = Object.entries(sections).map(([name, get]) => [name, { get, enumerable: true }]);
-  return Object.defineProperties({}, Object.fromEntries(getters));
 }
 
 /** Functions over named imports, so that Metro's inline requires evaluate only the language in use. */
@@ -31,3 +26,6 @@ export const CATALOGUES: Readonly<Record<Language, () => object>> = {
   ru: () => onDemand(ru),
   "zh-Hans": () => onDemand(zhHans),
 };
+
+/** Only the web has anything to wait for. */
+export const loadCatalogue: (language: Language) => Promise<void> = () => Promise.resolve();
