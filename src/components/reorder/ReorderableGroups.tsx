@@ -1,5 +1,6 @@
 import ArrowUpDown from "lucide-react-native/icons/arrow-up-down";
 import {
+  useContext,
   useImperativeHandle,
   useLayoutEffect,
   useRef,
@@ -15,6 +16,7 @@ import { flash } from "@/components/ui/FlashMessage";
 import { MenuRow } from "@/components/ui/MenuRow";
 import { moveTo } from "@/lib/core/order";
 import { isLocked } from "@/lib/edition";
+import { GateContext } from "@/lib/exposure/gate";
 import { useT } from "@/lib/hooks/useT";
 import { keepGroups, useGroupOrder, useHiddenGroups } from "@/lib/stores/groupOrder.store";
 import type { OrderedScreen } from "@/types/settings";
@@ -56,7 +58,12 @@ export function ReorderableGroups({ screen, groups, header, ref }: ReorderableGr
   const [drawing, setDrawing] = useState(NOTHING_DRAWN);
   const [viewport] = useState(() => createViewport(setDrawing));
   const drawsAll = useReadsOutOfView();
-  useLayoutEffect(() => viewport.rendered(scroller.current, drawing));
+  const gate = useContext(GateContext);
+  useLayoutEffect(() => {
+    viewport.rendered(scroller.current, drawing);
+    // Measuring forces a layout, which a screen out of sight can leave until it is shown.
+    gate.tell(viewport.review);
+  });
   useImperativeHandle(ref, () => ({
     scrollToTop: () => viewport.jumpTo(0),
     scrollTo: (id) =>

@@ -18,7 +18,7 @@ interface Drawing {
 export const NOTHING_DRAWN: Drawing = { drawnIds: [], heights: {} };
 
 export interface Viewport {
-  /** To be called after every render and before its paint, so that no frame shows an undrawn group. */
+  /** To be called after every render. A review before its paint keeps undrawn groups out of sight. */
   readonly rendered: (view: ScrollView | null, drawing: Drawing) => void;
   readonly attachGroup: (id: string, view: View | null) => void;
   readonly survey: () => Survey | null;
@@ -146,7 +146,6 @@ export function createViewport(render: (drawing: Drawing) => void): Viewport {
       scroller = view;
       if (anchor && drawing === wanted && drawing !== onScreen) holdAnchor(anchor);
       onScreen = drawing;
-      review();
     },
     attachGroup: (id, view) => void (view ? views.set(id, view) : views.delete(id)),
     stopTravelling: () => void (journey = null),
