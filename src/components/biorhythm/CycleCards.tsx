@@ -30,7 +30,7 @@ export function TodayCard({ daysLived }: { daysLived: number }): ReactElement {
         <View accessible key={cycle} className="flex-row items-center gap-2.5">
           <CycleKey cycle={cycle} />
           <View className="flex-1 flex-row flex-wrap items-center justify-between gap-x-2">
-            <View className="shrink grow basis-28">
+            <View className="shrink grow basis-[8.75rem]">
               <Label variant="strong">{t(`biorhythm.cycle.${cycle}`)}</Label>
               <Label variant="caption" colour="inkSoft">
                 {t(`biorhythm.trend.${cycleTrend(cycle, daysLived)}`)}

@@ -35,7 +35,7 @@ interface TileRow {
 
 const COLUMNS = 4;
 /** Fixed, with room for large text, so that the list can open at any row without drawing those above. */
-const HEIGHTS = { tiles: 120, heading: 52 };
+const HEIGHTS = { tiles: 104, heading: 48 };
 
 const heightOf = ({ heading }: TileRow): number => HEIGHTS.tiles + (heading ? HEIGHTS.heading : 0);
 
@@ -75,7 +75,7 @@ function Tile(props: { hexagram: Hexagram; selected: boolean; onPress: () => voi
           {characters}
         </Label>
       </Label>
-      <Label variant="caption" colour={colour} maxFontSizeMultiplier={1.2} className="max-w-full text-center">
+      <Label variant="tab" colour={colour} allowFontScaling={false}>
         {sound}
       </Label>
     </Pressable>
