@@ -31,7 +31,7 @@ const source = ["src/constants", "src/lib/core", "src/components"]
       join(folder, file),
     ),
   )
-  .filter((file) => /\.(tsx?|json)$/.test(file) && !/__tests__|cities|towns|countries|zone|input/i.test(file))
+  .filter((file) => /\.(tsx?|json)$/.test(file) && !/__tests__|zone|input|searchPoints/i.test(file))
   .map((file) => readFileSync(join(PROJECT_ROOT, file), "utf8"))
   .join("");
 
