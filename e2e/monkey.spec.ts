@@ -6,7 +6,7 @@ import { ADDRESSES, EDITIONS } from "./support/editions";
 import { untilAtRest } from "./support/finger";
 import { SCREENS } from "./support/screens";
 
-const STEPS = Number(process.env.MONKEY_STEPS ?? 120);
+const WALK_LENGTH = Number(process.env.MONKEY_STEPS ?? 120);
 const SEED = Number(process.env.MONKEY_SEED ?? 20270106);
 
 const TEXTS = [
@@ -113,8 +113,10 @@ const storedIds = (page: Page): Promise<string[]> =>
   page.evaluate(() => JSON.parse(localStorage.birthRecords).entries.map(([id]) => id));
 
 for (const edition of EDITIONS) {
-  test(`${STEPS} random steps break nothing in the ${edition} edition (seed ${SEED})`, async ({ page }) => {
-    test.setTimeout(60_000 + STEPS * 2000);
+  test(`${WALK_LENGTH} random steps break nothing in the ${edition} edition (seed ${SEED})`, async ({
+    page,
+  }) => {
+    test.setTimeout(60_000 + WALK_LENGTH * 2000);
     const errors: string[] = [];
     page.on("pageerror", (error) => errors.push(String(error.stack)));
     await installStandIns(page, ADDRESSES[edition]);
@@ -123,7 +125,7 @@ for (const edition of EDITIONS) {
     let ids = await storedIds(page);
     for (const dice of fc.sample(fc.noBias(fc.tuple(fc.nat(), fc.nat(), fc.nat())), {
       seed: SEED,
-      numRuns: STEPS,
+      numRuns: WALK_LENGTH,
     })) {
       trail.push(await act(page, dice));
       const story = `step ${trail.length}, at ${page.url()}, after: ${trail.slice(-8).join(" › ")}`;

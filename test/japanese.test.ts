@@ -12,7 +12,7 @@ test("the check refuses pinyin and Simplified characters, and passes Japanese fo
 
 test("no Japanese text, point or hexagram has a Simplified character", () => {
   const points = POINTS.map(({ code }) => wordPoint(code, "ja", String));
-  expect(
-    simplifiedOnly(JSON.stringify([CATALOGUES.ja(), points, HEXAGRAMS.map(formatIn("ja").hexagram)])),
-  ).toEqual([]);
+  const all = JSON.stringify([CATALOGUES.ja(), points, HEXAGRAMS.map(formatIn("ja").hexagram)]);
+  // The list of languages has each in its own words.
+  expect(simplifiedOnly(all.replace("简体中文", ""))).toEqual([]);
 });

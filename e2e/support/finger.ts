@@ -2,7 +2,7 @@ import type { CDPSession, Locator, Page } from "@playwright/test";
 import { expect } from "./app";
 
 /** Well over the app's long press, so that a busy machine still sees one. */
-const HOLD_MS = 700;
+const LONG_TOUCH_MS = 700;
 const STEP_PX = 12;
 /** Tabs that are not in front stay in the page. */
 const SHOWN = ':not([aria-hidden="true"] *):visible';
@@ -57,7 +57,7 @@ export class Finger {
   }
 
   /** A long press near the top of the target. */
-  static async hold(page: Page, target: Locator, holdMs = HOLD_MS): Promise<Finger> {
+  static async hold(page: Page, target: Locator, holdMs = LONG_TOUCH_MS): Promise<Finger> {
     const finger = await Finger.touch(page, target);
     await page.waitForTimeout(holdMs);
     return finger;

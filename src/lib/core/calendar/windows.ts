@@ -6,7 +6,7 @@ import type { Moment, TimeBasis, TimeWindow } from "../../../types/calendar";
 import { mod } from "../arithmetic";
 import { dialMs } from "./civil";
 import { momentAt } from "./moment";
-import { epochDayOfHour, DOUBLE_HOURS_PER_DAY } from "./sexagenary";
+import { DOUBLE_HOURS_PER_DAY } from "./sexagenary";
 import { MS_PER_DAY, MS_PER_HOUR, MS_PER_MINUTE } from "./units";
 import { zonePeriodAt } from "./zones";
 
@@ -127,10 +127,4 @@ export function windowsWithin(hour: SlotWindow, basis: TimeBasis, grid: SlotGrid
     if (window.endMs >= hour.endMs) break;
   }
   return windows;
-}
-
-/** The double hours of the moment's day, from Zi at 23:00 the night before. */
-export function windowsOfDay(moment: Moment): SlotWindow[] {
-  const ziHour = epochDayOfHour(slotOf(moment, DOUBLE_HOURS)) * DOUBLE_HOURS_PER_DAY;
-  return windowsOfSlots(moment, DOUBLE_HOURS, ziHour, ziHour + DOUBLE_HOURS_PER_DAY - 1);
 }
