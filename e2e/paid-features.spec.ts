@@ -1,5 +1,6 @@
 import type { Page } from "@playwright/test";
 import { birthRow, expect, openApp, test, type Start } from "./support/app";
+import { card } from "./support/daily";
 
 /** A test id, or a visible text in quotes. */
 const find = (page: Page, target: string) =>
@@ -12,6 +13,8 @@ interface Way {
   path: string;
   /** Tapped in both editions. */
   taps?: string[];
+  /** Scrolled into view, since far groups are not drawn. */
+  group?: string;
   /** Tapped in the free edition only: the lock that stands where the result would. */
   lock?: string;
   /** Shown in the paid edition, and never rendered in the free one. */
@@ -20,7 +23,7 @@ interface Way {
 }
 
 const method = (id: string, result: string): Way[] => [
-  { path: "/", lock: `locked-${id}`, result },
+  { path: "/", group: id, lock: `locked-${id}`, result },
   { path: `/method?id=${id}`, result: "method-sheet" },
 ];
 const extra = (id: string): Way[] => [
@@ -56,7 +59,7 @@ const FEATURES: [name: string, wanted: string, ways: Way[]][] = [
     "Ling Gui's paired point",
     "methods",
     [
-      { path: "/", lock: "locked-paired", result: '"Nèiguān"' },
+      { path: "/", group: "lingGui", lock: "locked-paired", result: '"Nèiguān"' },
       { path: "/finder?point=LU7", taps: ["finder-filters", "with-paired"], result: '"LU7 (Paired)"' },
     ],
   ],
@@ -85,8 +88,9 @@ const FEATURES: [name: string, wanted: string, ways: Way[]][] = [
       { path: "/hexagram?channel=ST", result: "hexagram-picker" },
     ],
   ],
-  ["Sa-Am cold", "saAm", [{ path: "/channel/LU", lock: "locked-saAm", result: "saAm-cold" }]],
-  ["Sa-Am heat", "saAm", [{ path: "/channel/KI", lock: "locked-saAm", result: "saAm-heat" }]],
+  ["Sa-Am cold", "saAm", [{ path: "/channel/LU", group: "saAm", lock: "locked-saAm", result: "saAm-cold" }]],
+  ["Sa-Am heat", "saAm", [{ path: "/channel/KI", group: "saAm", lock: "locked-saAm", result: "saAm-heat" }]],
+  ["luck pillars", "baziExtras", extra("luck")],
   ["five-element balance", "baziExtras", extra("balance")],
   ["stem and branch relationships", "baziExtras", extra("relations")],
   ["the non-traditional chart", "baziExtras", extra("channels")],
@@ -114,7 +118,10 @@ const FEATURES: [name: string, wanted: string, ways: Way[]][] = [
   [
     "reordering Daily",
     "reorder",
-    [...arrange("/", "daily", "naZi"), { path: "/arrange", result: '"long-press a group"' }],
+    [
+      ...arrange("/", "daily", "naZi"),
+      { path: "/arrange", result: '"Or hold a group’s heading and drag it"' },
+    ],
   ],
   ["reordering a channel", "reorder", arrange("/channel/LU", "channel", "saAm")],
   ["reordering Biorhythm", "reorder", arrange("/biorhythm", "biorhythm", "chart")],
@@ -125,8 +132,9 @@ const FEATURES: [name: string, wanted: string, ways: Way[]][] = [
 
 test.use({ geolocation: { latitude: 48.14, longitude: 11.58 }, permissions: ["geolocation"] });
 
-async function walk(page: Page, edition: Start["edition"], { path, stored, taps = [] }: Way) {
+async function walk(page: Page, edition: Start["edition"], { path, stored, group, taps = [] }: Way) {
   await openApp(page, { edition, path, stored });
+  if (group) await card(page, group);
   for (const target of taps) {
     if (target === "record-label") await find(page, target).fill("Ana");
     else await find(page, target).tap();

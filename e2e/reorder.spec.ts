@@ -370,3 +370,14 @@ test("a kept order is there at first paint, and nothing on the screen jumps", as
   const layouts = JSON.parse((await page.evaluate(() => sessionStorage.getItem("layouts")))!);
   expect(layouts).toEqual([expect.stringMatching(/^group-phases,\d+ group-seasonal/)]);
 });
+
+test("after a leap to the end, Arrange stays where it is while the cards above it are drawn", async ({
+  page,
+}) => {
+  await openApp(page, { edition: "paid", settings: { language: "ru" } });
+  await page.addStyleTag({ content: "html { font-size: 150% }" });
+  const arrange = page.getByTestId("arrange-daily");
+  const before = await arrange.evaluate((row) => (row.scrollIntoView(), row.getBoundingClientRect().y));
+  await expect(page.getByTestId("rule-phases")).toBeVisible();
+  expect(Math.abs((await arrange.boundingBox())!.y - before)).toBeLessThan(2);
+});

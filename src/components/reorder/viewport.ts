@@ -39,6 +39,8 @@ const REST_AFTER_MS = 400;
 /** Less than the gap between groups, so that the scroller anchors on the group that was asked for. */
 const LANDING_MARGIN = 8;
 
+const endOf = ({ spans }: Survey): number => Math.max(...spans.map(bottomOf));
+
 /** Follows a scroller, and decides which of its groups are near enough to be drawn. */
 export function createViewport(render: (drawing: Drawing) => void): Viewport {
   let wanted = NOTHING_DRAWN;
@@ -52,6 +54,8 @@ export function createViewport(render: (drawing: Drawing) => void): Viewport {
   let keeping = false;
   /** A group in view, as it lay before the drawing that is on its way. */
   let anchor: Span | undefined;
+  /** Where the last group ended before that drawing, if its end was in view. */
+  let end: number | undefined;
   let restTimer: ReturnType<typeof setTimeout> | undefined;
 
   function survey(): Survey | null {
@@ -65,6 +69,8 @@ export function createViewport(render: (drawing: Drawing) => void): Viewport {
   function ask(drawing: Drawing): void {
     const seen = survey();
     anchor = seen ? anchorOf(seen.spans, offset, seen.height, onScreen.drawnIds) : undefined;
+    const showsEnd = seen && offset > 0 && !journey && !keeping && endOf(seen) < offset + seen.height;
+    end = showsEnd ? endOf(seen) : undefined;
     wanted = drawing;
     render(drawing);
   }
@@ -81,15 +87,24 @@ export function createViewport(render: (drawing: Drawing) => void): Viewport {
     if (isLeftToUs) scroller?.scrollTo({ y: offset, animated: false });
   }
 
+  /** A browser can leap to the end. What lies under the groups stays under the finger. */
+  function holdEnd(before: number): void {
+    const seen = survey();
+    if (!seen || endOf(seen) === before) return;
+    offset += endOf(seen) - before;
+    scroller?.scrollTo({ y: offset, animated: false });
+  }
+
   function draw(ids: readonly string[]): void {
     const { drawnIds, heights } = wanted;
     const added = ids.filter((id) => !drawnIds.includes(id));
     if (added.length > 0) ask({ drawnIds: [...drawnIds, ...added], heights });
   }
 
-  function idsNear({ spans, height }: Survey, at: number): string[] {
+  function idsNear(seen: Survey, at: number): string[] {
+    const { spans, height } = seen;
     const reach = (side: number): number => height * (direction === side ? REACH.ahead : REACH.atRest);
-    const lastScreen = Math.max(...spans.map(bottomOf)) - height;
+    const lastScreen = endOf(seen) - height;
     return spansBetween(spans, Math.min(at, lastScreen) - reach(-1), at + height + reach(1)).map(
       ({ id }) => id,
     );
@@ -144,7 +159,10 @@ export function createViewport(render: (drawing: Drawing) => void): Viewport {
     offset: () => offset,
     rendered(view, drawing) {
       scroller = view;
-      if (anchor && drawing === wanted && drawing !== onScreen) holdAnchor(anchor);
+      if (drawing === wanted && drawing !== onScreen) {
+        if (end !== undefined && Platform.OS === "web") holdEnd(end);
+        else if (anchor) holdAnchor(anchor);
+      }
       onScreen = drawing;
     },
     attachGroup: (id, view) => void (view ? views.set(id, view) : views.delete(id)),
