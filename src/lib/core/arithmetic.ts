@@ -14,7 +14,9 @@ export function cyclic<T>(items: readonly T[], index: number): T {
 
 /** 0, 1, … count − 1. */
 export function range(count: number): number[] {
-  return Array.from({ length: count }, (_, index) => index);
+  const numbers: number[] = [];
+  for (let next = 1; next <= count; next++) numbers.push(next - 1);
+  return numbers;
 }
 
 /** How many items of an ascending list are at most `value`. */

@@ -3,6 +3,7 @@ import partners from "../../../constants/data/partners.json";
 import table from "../../../constants/data/points.json";
 import { SHU_RANKS } from "../../../constants/tradition";
 import type { ChannelId, Confluence, Element, Point, PointCode, PointRole } from "../../../types/channel";
+import { cached } from "../cached";
 import { channelOf } from "./channels";
 import { childOf, motherOf } from "./elements";
 
@@ -11,16 +12,18 @@ export const POINTS = table as readonly Point[];
 const BY_CODE = new Map(POINTS.map((point) => [point.code, point]));
 const CONFLUENCES = partners as Readonly<Partial<Record<PointCode, Confluence>>>;
 
-/** Keyed by channel and role, or channel and element. */
-const BY_TRAIT = new Map<string, PointCode>(
-  POINTS.flatMap(({ code, channelId, roles, element }) =>
-    [...roles, element].map((trait) => [`${channelId} ${trait}`, code] as const),
-  ),
+/** A channel's points by role, and by element. */
+const traitsOf = cached(
+  (channel: ChannelId) =>
+    new Map(
+      POINTS.filter(({ channelId }) => channelId === channel).flatMap(({ code, roles, element }) =>
+        [...roles, element].map((trait) => [trait, code] as const),
+      ),
+    ),
 );
 
-function required<T>(value: T | undefined, wanted: string): T {
-  if (value === undefined) throw new RangeError(`The point table has no ${wanted}`);
-  return value;
+function missing(wanted: string): never {
+  throw new RangeError(`The point table has no ${wanted}`);
 }
 
 export function isPointCode(value: unknown): value is PointCode {
@@ -28,13 +31,12 @@ export function isPointCode(value: unknown): value is PointCode {
 }
 
 export function pointOf(code: PointCode): Point {
-  return required(BY_CODE.get(code), code);
+  return BY_CODE.get(code) ?? missing(code);
 }
 
 /** A channel's point of a role, or its transporting point of an element. */
 export function findPoint(channel: ChannelId, trait: Exclude<PointRole, "confluent"> | Element): PointCode {
-  const key = `${channel} ${trait}`;
-  return required(BY_TRAIT.get(key), key);
+  return traitsOf(channel).get(trait) ?? missing(`${channel} ${trait}`);
 }
 
 /** Rank 0 is the well point, 4 the sea point. */
@@ -52,5 +54,5 @@ export const childPoint = (channel: ChannelId): PointCode =>
 export const horaryPoint = (channel: ChannelId): PointCode => findPoint(channel, channelOf(channel).element);
 
 export function confluenceOf(code: PointCode): Confluence {
-  return required(CONFLUENCES[code], `confluent point ${code}`);
+  return CONFLUENCES[code] ?? missing(`confluent point ${code}`);
 }
