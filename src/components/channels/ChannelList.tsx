@@ -1,7 +1,7 @@
 import type { FlashListRef } from "@shopify/flash-list";
 import SearchX from "lucide-react-native/icons/search-x";
 import X from "lucide-react-native/icons/x";
-import { useRef, useState, type ReactElement, type Ref } from "react";
+import { useRef, useState, type ReactElement } from "react";
 import { View } from "react-native";
 import { ChannelRow } from "@/components/points/ChannelRow";
 import { PointRow } from "@/components/points/PointRow";
@@ -12,7 +12,7 @@ import { Card } from "@/components/ui/Card";
 import { LabelledInput } from "@/components/ui/LabelledInput";
 import { RowList } from "@/components/ui/RowList";
 import { CHANNELS } from "@/constants/tradition";
-import { POINTS } from "@/lib/core/channels/points";
+import { isPointCode, POINTS } from "@/lib/core/channels/points";
 import { POINT_QUERY_LIMIT, searchPoints } from "@/lib/core/channels/searchPoints";
 import { useChannelLabel } from "@/lib/hooks/useChannelLabel";
 import { useT } from "@/lib/hooks/useT";
@@ -26,31 +26,6 @@ const UNDER_FIELD = {
   maintainVisibleContentPosition: { disabled: true },
 } as const;
 
-type PointList = FlashListRef<PointCode>;
-
-function FoundPoints({ codes, ref }: { codes: readonly PointCode[]; ref: Ref<PointList> }): ReactElement {
-  const t = useT();
-  return (
-    <RowList
-      {...UNDER_FIELD}
-      ref={ref}
-      data={codes}
-      renderItem={({ item }) => (
-        <Card flush testID={`found-${item}`} className="px-3.5 py-1.5">
-          <PointRow code={item} />
-        </Card>
-      )}
-      ListEmptyComponent={
-        <BlankSlate
-          icon={SearchX}
-          title={t("reference.search.none")}
-          text={t("reference.search.scope", { total: POINTS.length })}
-        />
-      }
-    />
-  );
-}
-
 interface ChannelListProps {
   current: ChannelId | null;
   onOpen: (channel: ChannelId) => void;
@@ -62,7 +37,7 @@ export function ChannelList({ current, onOpen }: ChannelListProps): ReactElement
   const labels = useChannelLabel();
   const [query, setQuery] = useState("");
   const found = searchPoints(query, labels);
-  const list = useRef<PointList>(null);
+  const list = useRef<FlashListRef<ChannelId | PointCode>>(null);
 
   function search(typed: string): void {
     setQuery(typed);
@@ -96,19 +71,32 @@ export function ChannelList({ current, onOpen }: ChannelListProps): ReactElement
           }
         />
       </View>
-      {found?.value && <FoundPoints ref={list} codes={found.value} />}
-      {!found && (
+      {!found?.cause && (
         <RowList
           {...UNDER_FIELD}
-          data={CHANNELS}
-          renderItem={({ item }) => (
-            <ChannelRow
-              channel={item}
-              current={item === current}
-              testID={`channel-${item}`}
-              onPress={onOpen}
+          ref={list}
+          data={found?.value ?? CHANNELS}
+          renderItem={({ item }) =>
+            isPointCode(item) ? (
+              <Card flush testID={`found-${item}`} className="px-3.5 py-1.5">
+                <PointRow code={item} />
+              </Card>
+            ) : (
+              <ChannelRow
+                channel={item}
+                current={item === current}
+                testID={`channel-${item}`}
+                onPress={onOpen}
+              />
+            )
+          }
+          ListEmptyComponent={
+            <BlankSlate
+              icon={SearchX}
+              title={t("reference.search.none")}
+              text={t("reference.search.scope", { total: POINTS.length })}
             />
-          )}
+          }
         />
       )}
     </>

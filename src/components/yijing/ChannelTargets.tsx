@@ -27,8 +27,8 @@ interface ChannelTargetsProps {
 
 const RULE_PARTS = ["lines", "targets", "caveat"] as const;
 
-/** With three changing lines or more, the targets and the first comparison fill this. */
-const SECOND_COMPARISON_TOP = 850;
+/** With five changing lines or more, the bars and the targets fill this. */
+const WORKING_TOP = 850;
 
 /** A channel's points for its two targets, then the working. Nothing here follows the minute. */
 export function ChannelTargets({ channel, term, southern }: ChannelTargetsProps): ReactElement {
@@ -61,16 +61,16 @@ export function ChannelTargets({ channel, term, southern }: ChannelTargetsProps)
         subtitle={t(isChosen ? "yijing.origin.chosen" : "yijing.origin.convention")}
         onPress={() => router.navigate({ pathname: "/hexagram", params: { channel } })}
       />
-      <Card>
-        <GroupHeading title={t("yijing.rule.title")} />
-        <LineComparison {...favourable} />
-        <BelowFold top={SECOND_COMPARISON_TOP}>
+      <BelowFold top={WORKING_TOP}>
+        <Card>
+          <GroupHeading title={t("yijing.rule.title")} />
+          <LineComparison {...favourable} />
           <LineComparison {...seasonal} />
           {RULE_PARTS.map((part) => (
             <Label key={part}>{t(`yijing.rule.${part}`)}</Label>
           ))}
-        </BelowFold>
-      </Card>
+        </Card>
+      </BelowFold>
     </>
   );
 }
