@@ -63,7 +63,7 @@ for (const setup of SETUPS) {
         expect(calendar).toContain("DTSTART:20270310T120000Z");
         await page.goBack();
         await tap("course-visit", "show-visit");
-        await expect(page.getByTestId("booked-feiTeng")).toBeVisible();
+        await expect(page.getByTestId("booked-feiTeng")).toBeInViewport({ ratio: 1 });
         await look("booked point");
       });
 

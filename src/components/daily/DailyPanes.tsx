@@ -22,6 +22,7 @@ export function DailyPanes(): ReactElement {
   const folded = useSetting("foldedGroups");
   const cards = useRef<GroupsHandle>(null);
   const side = useRef<ScrollView>(null);
+  const pickedLine = useRef<View>(null);
 
   const picked = useSelection((selection) => selection.picked);
   const answered = useRef(picked);
@@ -29,7 +30,7 @@ export function DailyPanes(): ReactElement {
     if (!picked || picked === answered.current) return;
     answered.current = picked;
     if (side.current) side.current.scrollTo({ y: 0, animated: false });
-    else cards.current?.scrollToTop();
+    else cards.current?.scrollToHeader(pickedLine.current);
   });
 
   const groups = DAILY_GROUP_IDS.map((id) => ({
@@ -42,7 +43,7 @@ export function DailyPanes(): ReactElement {
     <>
       <MomentBanner />
       <MomentNotices />
-      <OpenNow onShowCard={(id) => cards.current?.scrollTo(id)} />
+      <OpenNow pickedLine={pickedLine} onShowCard={(id) => cards.current?.scrollTo(id)} />
     </>
   );
   if (!isWide) return <ReorderableGroups ref={cards} screen="daily" header={header} groups={groups} />;

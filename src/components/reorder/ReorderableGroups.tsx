@@ -33,7 +33,8 @@ export type { Group };
 export interface GroupsHandle {
   /** Brings a group to the top of the screen. */
   readonly scrollTo: (groupId: string) => void;
-  readonly scrollToTop: () => void;
+  /** Goes as near to the top as keeps a part of the header in view. */
+  readonly scrollToHeader: (part: View | null) => void;
 }
 
 interface ReorderableGroupsProps {
@@ -65,7 +66,12 @@ export function ReorderableGroups({ screen, groups, header, ref }: ReorderableGr
     gate.tell(viewport.review);
   });
   useImperativeHandle(ref, () => ({
-    scrollToTop: () => viewport.jumpTo(0),
+    scrollToHeader(part) {
+      const seen = viewport.survey();
+      if (!seen || !part) return viewport.jumpTo(0);
+      const belowView = part.getBoundingClientRect().bottom - seen.top - seen.height;
+      viewport.jumpTo(Math.max(0, viewport.offset() + belowView));
+    },
     scrollTo: (id) =>
       void AccessibilityInfo.isReduceMotionEnabled().then((reduced) => viewport.travelTo(id, !reduced)),
   }));

@@ -1,4 +1,4 @@
-import type { ReactElement } from "react";
+import type { ReactElement, Ref } from "react";
 import { Pressable, View } from "react-native";
 import { Label } from "@/components/ui/Label";
 import { isEnding, mainPoints } from "@/lib/core/methods/glance";
@@ -21,6 +21,7 @@ interface GlanceLineProps {
   /** The points that more than one method gives. */
   shared: readonly PointCode[];
   onPress: () => void;
+  ref?: Ref<View>;
 }
 
 /** One method: its name and until when, beside its points or, if it is closed, its next one. */
@@ -28,6 +29,7 @@ export function GlanceLine({
   line: { method, points, booked },
   shared,
   onPress,
+  ref,
 }: GlanceLineProps): ReactElement {
   const reckoning = useReckoning();
   const { t, clock, moment, results } = reckoning;
@@ -37,6 +39,7 @@ export function GlanceLine({
   const main = mainPoints(points);
   return (
     <Pressable
+      ref={ref}
       role="button"
       testID={`glance-${method}`}
       className={`${LINE} ${booked.length > 0 ? "bg-wash" : "bg-panel"}`}

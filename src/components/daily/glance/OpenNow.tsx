@@ -1,6 +1,6 @@
 import { router } from "expo-router";
 import ChevronRight from "lucide-react-native/icons/chevron-right";
-import type { ReactElement } from "react";
+import type { ReactElement, Ref } from "react";
 import { Pressable, View } from "react-native";
 import { PaidLock } from "@/components/paywall/PaidLock";
 import { Card } from "@/components/ui/Card";
@@ -69,10 +69,17 @@ function SharedPoint({ code, votes }: Agreement): ReactElement {
   );
 }
 
+interface OpenNowProps {
+  /** Gets the first line with a point that was picked in the finder. */
+  pickedLine: Ref<View>;
+  onShowCard: (id: DailyGroupId) => void;
+}
+
 /** What is open, by every hourly method at once, and where they agree. */
-export function OpenNow({ onShowCard }: { onShowCard: (id: DailyGroupId) => void }): ReactElement {
+export function OpenNow({ pickedLine, onShowCard }: OpenNowProps): ReactElement {
   const { t, clock, moment, isNow } = useReckoning();
   const lines = useLines();
+  const firstPicked = lines.find(({ booked }) => booked.length > 0);
   const agreed = agreements(lines);
   const shared = agreed.map(({ code }) => code);
   return (
@@ -86,6 +93,7 @@ export function OpenNow({ onShowCard }: { onShowCard: (id: DailyGroupId) => void
       {lines.map((line) => (
         <GlanceLine
           key={line.id}
+          ref={line === firstPicked ? pickedLine : undefined}
           line={line}
           shared={shared}
           onPress={() => (line.hasCard ? onShowCard(line.id) : openPoint(line.booked[0]))}
