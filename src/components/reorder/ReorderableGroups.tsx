@@ -1,14 +1,5 @@
 import ArrowUpDown from "lucide-react-native/icons/arrow-up-down";
-import {
-  useContext,
-  useImperativeHandle,
-  useLayoutEffect,
-  useRef,
-  useState,
-  type ReactElement,
-  type ReactNode,
-  type Ref,
-} from "react";
+import { useImperativeHandle, useRef, type ReactElement, type ReactNode, type Ref } from "react";
 import { AccessibilityInfo, Platform, ScrollView, View } from "react-native";
 import { LockedRow } from "@/components/paywall/LockedRow";
 import { SPACED_COLUMN } from "@/components/shell/ScreenFrame";
@@ -16,7 +7,6 @@ import { flash } from "@/components/ui/FlashMessage";
 import { MenuRow } from "@/components/ui/MenuRow";
 import { moveTo } from "@/lib/core/order";
 import { isLocked } from "@/lib/edition";
-import { GateContext } from "@/lib/exposure/gate";
 import { useT } from "@/lib/hooks/useT";
 import { keepGroups, useGroupOrder, useHiddenGroups } from "@/lib/stores/groupOrder.store";
 import type { OrderedScreen } from "@/types/settings";
@@ -25,8 +15,7 @@ import { CarriedTitle } from "./CarriedTitle";
 import type { Group } from "./group";
 import { GroupFrame } from "./GroupFrame";
 import { useGroupDrag } from "./useGroupDrag";
-import { useReadsOutOfView } from "./useReadsOutOfView";
-import { createViewport, NOTHING_DRAWN } from "./viewport";
+import { useViewport } from "./useViewport";
 
 export type { Group };
 
@@ -56,15 +45,7 @@ export function ReorderableGroups({ screen, groups, header, ref }: ReorderableGr
   const shown = order.filter((id) => !hiddenIds.includes(id));
 
   const scroller = useRef<ScrollView>(null);
-  const [drawing, setDrawing] = useState(NOTHING_DRAWN);
-  const [viewport] = useState(() => createViewport(setDrawing));
-  const drawsAll = useReadsOutOfView();
-  const gate = useContext(GateContext);
-  useLayoutEffect(() => {
-    viewport.rendered(scroller.current, drawing);
-    // Measuring forces a layout, which a screen out of sight can leave until it is shown.
-    gate.tell(viewport.review);
-  });
+  const { viewport, isDrawn, heights } = useViewport(scroller);
   useImperativeHandle(ref, () => ({
     scrollToHeader(part) {
       const seen = viewport.survey();
@@ -111,8 +92,8 @@ export function ReorderableGroups({ screen, groups, header, ref }: ReorderableGr
             key={id}
             {...groupOf(id)}
             viewport={viewport}
-            drawn={drawsAll || drawing.drawnIds.includes(id)}
-            lastHeight={drawing.heights[id]}
+            drawn={isDrawn(id)}
+            lastHeight={heights[id]}
             shift={drag?.shifts[index]}
             held={drag?.id === id}
             onGrip={grip}

@@ -3,11 +3,11 @@ import CloudSun from "lucide-react-native/icons/cloud-sun";
 import Milestone from "lucide-react-native/icons/milestone";
 import Spline from "lucide-react-native/icons/spline";
 import Waypoints from "lucide-react-native/icons/waypoints";
-import { useLayoutEffect, useRef, useState, type ReactElement, type ReactNode } from "react";
+import { useRef, type ReactElement, type ReactNode } from "react";
 import { ScrollView, View } from "react-native";
 import { LockedRow } from "@/components/paywall/LockedRow";
-import { useReadsOutOfView } from "@/components/reorder/useReadsOutOfView";
-import { createViewport, NOTHING_DRAWN, type Viewport } from "@/components/reorder/viewport";
+import { useViewport } from "@/components/reorder/useViewport";
+import type { Viewport } from "@/components/reorder/viewport";
 import { SPACED_COLUMN } from "@/components/shell/ScreenFrame";
 import { Card } from "@/components/ui/Card";
 import { GroupHeading } from "@/components/ui/GroupHeading";
@@ -78,10 +78,7 @@ function ExtraCard({ id, viewport, lastHeight = LIKELY_HEIGHT, children }: Extra
 export function WithExtras({ filled, children }: ExtraProps & { children: ReactNode }): ReactElement {
   const t = useT();
   const scroller = useRef<ScrollView>(null);
-  const [drawing, setDrawing] = useState(NOTHING_DRAWN);
-  const [viewport] = useState(() => createViewport(setDrawing));
-  const drawsAll = useReadsOutOfView();
-  useLayoutEffect(() => viewport.rendered(scroller.current, drawing));
+  const { viewport, isDrawn, heights } = useViewport(scroller);
   const isOpen = !isLocked("baziExtras");
 
   return (
@@ -103,8 +100,8 @@ export function WithExtras({ filled, children }: ExtraProps & { children: ReactN
       {isOpen &&
         filled.length > 0 &&
         EXTRAS.map(({ id, Chart }) => (
-          <ExtraCard key={id} id={id} viewport={viewport} lastHeight={drawing.heights[id]}>
-            {(drawsAll || drawing.drawnIds.includes(id)) && <Chart filled={filled} />}
+          <ExtraCard key={id} id={id} viewport={viewport} lastHeight={heights[id]}>
+            {isDrawn(id) && <Chart filled={filled} />}
           </ExtraCard>
         ))}
     </ScrollView>
