@@ -1,4 +1,3 @@
-import { useFocusEffect } from "expo-router";
 import { useRef, type ReactElement } from "react";
 import { ScrollView, View } from "react-native";
 import { ReorderableGroups, type GroupsHandle } from "@/components/reorder/ReorderableGroups";
@@ -6,7 +5,6 @@ import { SPACED_COLUMN } from "@/components/shell/ScreenFrame";
 import { GroupHeading } from "@/components/ui/GroupHeading";
 import { useT } from "@/lib/hooks/useT";
 import { useTwoPanes } from "@/lib/hooks/useTwoPanes";
-import { useSelection } from "@/lib/moment/selection.store";
 import { useSetting } from "@/lib/stores/settings.store";
 import { DAILY_GROUP_IDS, DAILY_GROUPS, isGroupLocked } from "./cards/registry";
 import { OpenNow } from "./glance/OpenNow";
@@ -22,16 +20,11 @@ export function DailyPanes(): ReactElement {
   const folded = useSetting("foldedGroups");
   const cards = useRef<GroupsHandle>(null);
   const side = useRef<ScrollView>(null);
-  const pickedLine = useRef<View>(null);
 
-  const picked = useSelection((selection) => selection.picked);
-  const answered = useRef(picked);
-  useFocusEffect(() => {
-    if (!picked || picked === answered.current) return;
-    answered.current = picked;
+  function showLine(line: View | null): void {
     if (side.current) side.current.scrollTo({ y: 0, animated: false });
-    else cards.current?.scrollToHeader(pickedLine.current);
-  });
+    else cards.current?.scrollToHeader(line);
+  }
 
   const groups = DAILY_GROUP_IDS.map((id) => ({
     id,
@@ -43,7 +36,7 @@ export function DailyPanes(): ReactElement {
     <>
       <MomentBanner />
       <MomentNotices />
-      <OpenNow pickedLine={pickedLine} onShowCard={(id) => cards.current?.scrollTo(id)} />
+      <OpenNow onPicked={showLine} onShowCard={(id) => cards.current?.scrollTo(id)} />
     </>
   );
   if (!isWide) return <ReorderableGroups ref={cards} screen="daily" header={header} groups={groups} />;

@@ -1,6 +1,6 @@
 import { router } from "expo-router";
 import ChevronRight from "lucide-react-native/icons/chevron-right";
-import type { ReactElement, Ref } from "react";
+import type { ReactElement } from "react";
 import { Pressable, View } from "react-native";
 import { PaidLock } from "@/components/paywall/PaidLock";
 import { Card } from "@/components/ui/Card";
@@ -19,6 +19,7 @@ import { padded, POINT_MARKS } from "../PointMention";
 import { useReckoning } from "../Reckoning";
 import { GlanceLine, LINE } from "./GlanceLine";
 import { useLines } from "./useLines";
+import { usePickedLine } from "./usePickedLine";
 
 function VisitLink(): ReactElement {
   const t = useT();
@@ -71,14 +72,15 @@ function SharedPoint({ code, votes }: Agreement): ReactElement {
 
 interface OpenNowProps {
   /** Gets the first line with a point that was picked in the finder. */
-  pickedLine: Ref<View>;
+  onPicked: (line: View | null) => void;
   onShowCard: (id: DailyGroupId) => void;
 }
 
 /** What is open, by every hourly method at once, and where they agree. */
-export function OpenNow({ pickedLine, onShowCard }: OpenNowProps): ReactElement {
+export function OpenNow({ onPicked, onShowCard }: OpenNowProps): ReactElement {
   const { t, clock, moment, isNow } = useReckoning();
   const lines = useLines();
+  const pickedLine = usePickedLine(onPicked);
   const firstPicked = lines.find(({ booked }) => booked.length > 0);
   const agreed = agreements(lines);
   const shared = agreed.map(({ code }) => code);
