@@ -33,7 +33,7 @@ export function setTextSize(page: Page, percent: string) {
 const PROPER_NAMES = {
   language: /English|Deutsch|Español|Français|Italiano|简体中文/g,
   About:
-    /[@\w]+[./-][\w./-]+|\d{4}[a-z]|GeoNames|CC BY|MIT|IANA|VSOP87|P\. Bretagnon|G\. Francou|Inter|Noto Serif|SIL Open Font License|tyme4ts/g,
+    /[@\w]+[./-][\w./-]+|\d{4}[a-z]|GeoNames|CC BY|MIT|Countries States Cities Database|ODbL|IANA|VSOP87|P\. Bretagnon|G\. Francou|Inter|Noto Serif|SIL Open Font License|tyme4ts/g,
 };
 
 /** Runs in the page. */
