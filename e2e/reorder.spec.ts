@@ -1,7 +1,7 @@
 import { AxeBuilder } from "@axe-core/playwright";
 import type { Page } from "@playwright/test";
 import { birthRow, expect, openApp, test, type Start } from "./support/app";
-import { boxOf, carryAbove, Finger, shownOrder } from "./support/finger";
+import { boxOf, carryAbove, Finger, shownOrder, tapInTurn } from "./support/finger";
 
 const CHANNEL = ["command", "transporting", "entryExit", "saAm", "fiveSystems", "organPair"];
 const BIORHYTHM = ["chart", "today", "critical"];
@@ -348,6 +348,32 @@ test("the Arrange view moves by handle and by button, resets and undoes", async 
   await expectOrder(page, arranged, "row-");
   await page.goBack();
   await expectKept(page, arranged);
+});
+
+test("a card that is moved while Arrange covers Daily keeps its height", async ({ page }) => {
+  await openApp(page, ON_DAILY);
+  const { height } = await boxOf(group(page, "naZi"));
+  // Daily's scrolling comes to rest only after the move.
+  await page.clock.pauseAt("2027-03-10T09:31:00Z");
+  await page.getByTestId("arrange-daily").tap();
+  await page.getByLabel("Move down: Na Zi Fa").dispatchEvent("click");
+  await page.clock.runFor(150);
+  await expect(page.getByTestId(/^group-/).first()).toHaveAttribute("data-testid", "group-ziWuLiuZhu");
+  await page.clock.runFor(1000);
+  await page.clock.resume();
+  await tapInTurn(page, "back");
+  await expectOrder(page, swapped(DAILY));
+  expect((await boxOf(group(page, "naZi"))).height).toBe(height);
+});
+
+test("a card that Arrange moves into view is drawn on the return", async ({ page }) => {
+  await openApp(page, ON_DAILY);
+  await tapInTurn(page, "arrange-daily");
+  await page.clock.pauseAt("2027-03-10T09:31:00Z");
+  for (const _ of DAILY.slice(3)) await page.getByLabel("Move down: Same clan").dispatchEvent("click");
+  await page.clock.runFor(1000);
+  await page.goBack();
+  await expect(page.getByTestId("rule-sameClan")).toBeInViewport();
 });
 
 test("a kept order is there at first paint, and nothing on the screen jumps", async ({ page }) => {

@@ -21,5 +21,6 @@ export function useViewport(scroller: RefObject<ScrollView | null>): GroupsInVie
     // Measuring forces a layout, which a screen out of sight can leave until it is shown.
     gate.tell(viewport.review);
   });
+  useLayoutEffect(() => gate.onShow(viewport.review), [gate, viewport]);
   return { viewport, isDrawn: (id) => drawsAll || drawing.drawnIds.includes(id), heights: drawing.heights };
 }

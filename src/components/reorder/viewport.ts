@@ -59,8 +59,10 @@ export function createViewport(render: (drawing: Drawing) => void): Viewport {
   let restTimer: ReturnType<typeof setTimeout> | undefined;
 
   function survey(): Survey | null {
-    const frame = scroller?.getNativeScrollRef()?.getBoundingClientRect();
-    // A hidden screen measures zero.
+    const node = scroller?.getNativeScrollRef();
+    // On a covered screen, a browser gives old places, and zero for whatever has moved.
+    if ((node as Partial<Element> | null)?.checkVisibility?.() === false) return null;
+    const frame = node?.getBoundingClientRect();
     if (!frame?.height) return null;
     const spans = [...views].map(([id, view]) => ({ id, top: view.offsetTop, height: view.offsetHeight }));
     return { top: frame.top, height: frame.height, spans: spans.sort((a, b) => a.top - b.top) };
