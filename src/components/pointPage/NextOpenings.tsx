@@ -23,7 +23,8 @@ export function NextOpenings({ code, times }: { code: PointCode; times: ShownTim
   const t = useT();
   const format = useFormat();
   const wordOpening = useOpeningWords();
-  const { moment, later, lastDay } = times;
+  const { moment, findLater, lastDay } = times;
+  const later = findLater();
   const clock = useClockText(moment);
   return (
     <View className="gap-2">

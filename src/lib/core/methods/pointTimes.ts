@@ -3,7 +3,7 @@ import { MS_PER_DAY } from "../calendar/units";
 import type { Opening } from "./finder";
 import { nextOpenings, type PointSearch } from "./nextOpenings";
 import { openPoints } from "./openPoints";
-import { methodsOpening } from "./targets";
+import { everOpens } from "./targets";
 
 interface Question extends Omit<PointSearch, "basis" | "period" | "sex"> {
   readonly moment: Moment;
@@ -14,7 +14,8 @@ interface Question extends Omit<PointSearch, "basis" | "period" | "sex"> {
 export interface PointTimes {
   /** The openings that hold the moment, with their whole windows. */
   readonly current: readonly Opening[];
-  readonly later: readonly Opening[];
+  /** Searches for the next ones, which costs more than all the rest. */
+  readonly findLater: () => Opening[];
   /** Whether any hourly method ever opens it. */
   readonly everOpens: boolean;
   readonly inSeason: boolean;
@@ -31,11 +32,13 @@ export function pointTimes({ moment, endMs, count, ...search }: Question): Point
   });
   // A period cuts the windows at its ends, so this one runs on.
   const period = { startMs: moment.instantMs, endMs: endMs + MS_PER_DAY };
-  const found = nextOpenings({ ...search, basis: moment.basis, period, count: current.length + count });
   return {
     current,
-    later: found.slice(current.length).filter(({ window }) => window.startMs < endMs),
-    everOpens: methodsOpening({ kind: "point", id: point }, school).length > 0,
+    findLater: () =>
+      nextOpenings({ ...search, basis: moment.basis, period, count: current.length + count })
+        .slice(current.length)
+        .filter(({ window }) => window.startMs < endMs),
+    everOpens: everOpens(point, school),
     inSeason: results.seasonal.points.some(({ code }) => code === point),
   };
 }

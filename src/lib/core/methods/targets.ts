@@ -37,10 +37,14 @@ export function methodsOpening(target: Target, school: School = DEFAULT_SCHOOL):
   );
 }
 
+export function everOpens(point: PointCode, school: School = DEFAULT_SCHOOL): boolean {
+  const cycleOf = cyclesIn(JSON.stringify(school));
+  return SLOT_METHOD_IDS.some((method) => cycleOf(method).codes.includes(point));
+}
+
 /** The points of a channel that some method opens. */
 export function findablePoints(channel: ChannelId, school: School = DEFAULT_SCHOOL): PointCode[] {
-  return POINTS.filter(
-    ({ channelId, code }) =>
-      channelId === channel && methodsOpening({ kind: "point", id: code }, school).length > 0,
-  ).map(({ code }) => code);
+  return POINTS.filter(({ channelId, code }) => channelId === channel && everOpens(code, school)).map(
+    ({ code }) => code,
+  );
 }

@@ -13,7 +13,7 @@ const iso = ({ window }) =>
 
 test("the current opening is whole and not among the next, and the last is not cut short", () => {
   // GB38 is reduced in the Gallbladder's hour, from 23:00 to 01:00.
-  const { current, later } = pointTimes({
+  const { current, findLater } = pointTimes({
     point: "GB38",
     moment: momentAt(Date.parse("2027-03-10T00:30Z"), CLOCK),
     endMs: Date.parse("2027-03-11T00:00Z"),
@@ -22,7 +22,7 @@ test("the current opening is whole and not among the next, and the last is not c
     count: 3,
   });
   expect(current.map(iso)).toEqual(["03-09T23:00 03-10T01:00"]);
-  expect(later.map(iso)).toEqual(["03-10T23:00 03-11T01:00"]);
+  expect(findLater().map(iso)).toEqual(["03-10T23:00 03-11T01:00"]);
 });
 
 test("a point that Daily shows is open, and Daily shows it in each of its next openings", () => {
@@ -44,7 +44,7 @@ test("a point that Daily shows is open, and Daily shows it in each of its next o
         const point = openPoints(moment, school)[method].offered.at(-1)?.code;
         fc.pre(point !== undefined);
         const endMs = moment.instantMs + 365 * MS_PER_DAY;
-        const { current, later } = pointTimes({
+        const { current, findLater } = pointTimes({
           point,
           moment,
           school,
@@ -54,6 +54,7 @@ test("a point that Daily shows is open, and Daily shows it in each of its next o
           count: 3,
         });
         expect(current.map((opening) => opening.method)).toContain(method);
+        const later = findLater();
         expect(later).toHaveLength(3);
         for (const { method: by, window } of later) {
           expect(window.startMs).toBeGreaterThan(moment.instantMs);
