@@ -137,6 +137,15 @@ test("5,000 records open, are searched, and take one more", async ({ page }) => 
   await expect(rows(page).filter({ visible: true })).toHaveText([/Zoë/]);
 });
 
+test("the oldest of 5,000 records can be scrolled to", async ({ page }) => {
+  await openApp(page, { edition: "paid", path: "/records", stored: { birthRecords: patients(5000) } });
+  await rows(page).first().hover();
+  await expect(async () => {
+    await page.mouse.wheel(0, 1_000_000);
+    await expect(page.getByText("Patient 1", { exact: true })).toBeInViewport({ timeout: 500 });
+  }).toPass();
+});
+
 for (const [path, opener] of [
   ["/bazi", "fill-A-record"],
   ["/biorhythm", "choose-record"],

@@ -1,6 +1,6 @@
 import { BottomSheetScrollView } from "@gorhom/bottom-sheet";
 import type { FlashListProps, FlashListRef } from "@shopify/flash-list";
-import { useContext, useLayoutEffect, useRef, type ReactElement } from "react";
+import { useContext, useLayoutEffect, useRef, useState, type ReactElement } from "react";
 import { View, type ViewStyle } from "react-native";
 import { Label } from "@/components/ui/Label";
 import { LabelledInput, type LabelledInputProps } from "@/components/ui/LabelledInput";
@@ -20,6 +20,8 @@ interface SearchListProps<Item> extends Pick<LabelledInputProps, "label" | "trai
 
 const ROWS: ViewStyle = { ...COLUMN, paddingTop: 0 };
 const NO_ANCHOR = { disabled: true };
+/** The list finds a place for every row that it is given, so it gets the rest only once it nears these rows' end. */
+const FIRST_ROWS = 100;
 
 /** A search field over a long list, which fills a screen or a sheet. */
 export function SearchList<Item>({
@@ -33,6 +35,7 @@ export function SearchList<Item>({
 }: SearchListProps<Item>): ReactElement {
   const inSheet = useContext(InSheetContext);
   const list = useRef<FlashListRef<Item>>(null);
+  const [wholeFor, setWholeFor] = useState<string>();
   const firstKey = data.length > 0 ? keyExtractor(data[0]) : null;
 
   // New results, and a new first row, are seen from the top.
@@ -56,7 +59,9 @@ export function SearchList<Item>({
       </View>
       <RowList
         ref={list}
-        data={data}
+        data={wholeFor === query ? data : data.slice(0, FIRST_ROWS)}
+        onEndReached={() => data.length > FIRST_ROWS && setWholeFor(query)}
+        onEndReachedThreshold={4}
         renderItem={renderItem}
         keyExtractor={keyExtractor}
         renderScrollComponent={
