@@ -19,10 +19,10 @@ interface ArrangeRowProps {
   index: number;
   total: number;
   hidden: boolean;
-  onMove: (toIndex: number) => void;
-  onArrow: (by: number) => void;
+  onMove: (id: string, toIndex: number) => void;
+  onArrow: (id: string, by: number) => void;
   /** Absent where groups cannot be hidden. */
-  onToggle?: () => void;
+  onToggle?: (id: string) => void;
 }
 
 const MOVES = [
@@ -75,7 +75,7 @@ export function ArrangeRow({
           accessibilityActions={possible.map(({ name }) => ({ name, label: t(`arrange.${name}`) }))}
           onAccessibilityAction={({ nativeEvent }) => {
             const move = possible.find(({ name }) => name === nativeEvent.actionName);
-            if (move) onMove(index + move.by);
+            if (move) onMove(id, index + move.by);
           }}
         >
           <Label
@@ -93,7 +93,7 @@ export function ArrangeRow({
             icon={hidden ? EyeOff : Eye}
             label={t("arrange.action", { action: t(hidden ? "arrange.show" : "arrange.hide"), name: title })}
             testID={`hide-${id}`}
-            onPress={onToggle}
+            onPress={() => onToggle(id)}
           />
         )}
         {MOVES.map((move) => (
@@ -105,7 +105,7 @@ export function ArrangeRow({
             label={t("arrange.action", { action: t(`arrange.${move.name}`), name: title })}
             disabled={!possible.includes(move)}
             className={possible.includes(move) ? "opacity-100" : "opacity-30"}
-            onPress={() => onArrow(move.by)}
+            onPress={() => onArrow(id, move.by)}
           />
         ))}
       </Card>

@@ -70,9 +70,9 @@ export function ArrangeScreen({ screen, groups }: ArrangeScreenProps): ReactElem
                 index={index}
                 total={order.length}
                 hidden={hiddenIds.includes(id)}
-                onMove={(toIndex) => move(id, toIndex)}
-                onArrow={(by) => tapArrow(id, by)}
-                onToggle={canHide ? () => toggle(id) : undefined}
+                onMove={move}
+                onArrow={tapArrow}
+                onToggle={canHide ? toggle : undefined}
               />
             )}
           />

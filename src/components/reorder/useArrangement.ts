@@ -1,5 +1,6 @@
 import { useRef, useState } from "react";
 import { AccessibilityInfo } from "react-native";
+import useLatestCallback from "use-latest-callback";
 import { isSameOrder, moveTo } from "@/lib/core/order";
 import { useT } from "@/lib/hooks/useT";
 import { keepGroups, useGroupOrder, useHiddenGroups, type GroupLayout } from "@/lib/stores/groupOrder.store";
@@ -78,9 +79,10 @@ export function useArrangement(screen: OrderedScreen, groups: readonly GroupTitl
     hiddenIds,
     report,
     titleOf,
-    move,
-    tapArrow,
-    toggle,
+    // These keep their identity, so that a step redraws only the rows that it changes.
+    move: useLatestCallback(move),
+    tapArrow: useLatestCallback(tapArrow),
+    toggle: useLatestCallback(toggle),
     canUndo: earlier.length > 0,
     isDefault: isSameOrder(order, defaultIds) && hiddenIds.length === 0,
     reset: () => step({ groupIds: [], hiddenIds: [] }, t("arrange.wasReset")),
