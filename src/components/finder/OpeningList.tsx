@@ -1,11 +1,11 @@
-import { useDeferredValue, useState, type ReactElement } from "react";
+import { useDeferredValue, useMemo, useState, type ReactElement } from "react";
 import { View } from "react-native";
 import { Button } from "@/components/ui/Button";
 import { Card } from "@/components/ui/Card";
 import { Footnote } from "@/components/ui/Footnote";
 import { Label } from "@/components/ui/Label";
 import { fitsOnDays } from "@/lib/core/booking/fits";
-import { firstOf } from "@/lib/core/methods/finder";
+import { pagerOf } from "@/lib/core/firstOf";
 import { useFormat } from "@/lib/hooks/useFormat";
 import { useT } from "@/lib/hooks/useT";
 import { guardSecondTap } from "@/lib/navigation/tapGuard";
@@ -37,8 +37,10 @@ export function OpeningList({
     guardSecondTap();
   }
 
+  // A later page then neither searches for the earlier rows again, nor redraws them.
+  const first = useMemo(() => pagerOf(fitsOnDays(search, firstDay, lastDay)), [search, firstDay, lastDay]);
   // One beyond the page tells whether there is more.
-  const found = firstOf(fitsOnDays(search, firstDay, lastDay), count + 1);
+  const found = first(count + 1);
   if (found.length === 0) return <NothingFits search={search} firstDay={firstDay} lastDay={lastDay} />;
   const fits = found.slice(0, count).sort((a, b) => a.room.startMs - b.room.startMs);
   return (

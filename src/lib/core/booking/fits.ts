@@ -6,7 +6,8 @@ import type { PointCode } from "../../../types/channel";
 import { covers, lengthOf, overlapOf, spanOfDays } from "../calendar/spans";
 import { MS_PER_MINUTE } from "../calendar/units";
 import { epochDayAt } from "../calendar/zones";
-import { findOpenHours, firstOf, type Filters, type Opening, type VisitSearch } from "../methods/finder";
+import { firstOf } from "../firstOf";
+import { findOpenHours, type Filters, type Opening, type VisitSearch } from "../methods/finder";
 import { isWanted, type Target } from "../methods/targets";
 
 /** A time during which the same wanted points stay open. */

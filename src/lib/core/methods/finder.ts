@@ -152,10 +152,3 @@ export function* findOpenings({ target, ...filters }: Search): Generator<Opening
     yield* usable.sort((a, b) => a.window.startMs - b.window.startMs);
   }
 }
-
-/** The first results of a search, which goes no further. */
-export function firstOf<Result>(results: Iterable<Result>, count: number): Result[] {
-  const first: Result[] = [];
-  for (const result of results) if (first.push(result) >= count) break;
-  return first;
-}

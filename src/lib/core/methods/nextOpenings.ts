@@ -1,6 +1,7 @@
 import type { PointCode } from "../../../types/channel";
+import { firstOf } from "../firstOf";
 import { ALWAYS_OPEN } from "./clinicHours";
-import { findOpenings, firstOf, type Filters, type Opening } from "./finder";
+import { findOpenings, type Filters, type Opening } from "./finder";
 
 export interface PointSearch extends Omit<Filters, "clinic"> {
   readonly point: PointCode;
