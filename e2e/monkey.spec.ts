@@ -96,7 +96,9 @@ async function act(page: Page, [kind, dice, more]: number[]): Promise<string> {
     return `link ${pick(SCREENS)[1]}`;
   }
   if (share < 15) {
-    await page.clock.fastForward(pick(MINUTES) * 60_000);
+    // After 2³¹ ms of fast-forwarding, Playwright's clock gives a new page no frames. So only the last minute runs.
+    await page.clock.setSystemTime((await page.evaluate(() => Date.now())) + (pick(MINUTES) - 1) * 60_000);
+    await page.clock.fastForward(60_000);
     return `wait ${pick(MINUTES)} minutes`;
   }
   if (share < 22 && (await tapOne(page, "[data-testid=back]", dice))) return "back";
