@@ -370,7 +370,8 @@ test("a card that Arrange moves into view is drawn on the return", async ({ page
   await openApp(page, ON_DAILY);
   await tapInTurn(page, "arrange-daily");
   await page.clock.pauseAt("2027-03-10T09:31:00Z");
-  for (const _ of DAILY.slice(3)) await page.getByLabel("Move down: Same clan").dispatchEvent("click");
+  for (let place = 3; place < DAILY.length; place++)
+    await page.getByLabel("Move down: Same clan").dispatchEvent("click");
   await page.clock.runFor(1000);
   await page.goBack();
   await expect(page.getByTestId("rule-sameClan")).toBeInViewport();
