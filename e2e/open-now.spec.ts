@@ -150,3 +150,20 @@ test("a long code is never split, and the table scrolls under its first column",
   await expect(table.getByText("Teng")).toBeInViewport({ ratio: 1 });
   await expect.poll(async () => (await boxOf(time)).x).toBeCloseTo(x, 0);
 });
+
+test("a booked point comes wholly into view when Daily was left among its cards", async ({ page }) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await openApp(page, { edition: "paid", settings: { language: "zh-Hans", naZiTonify: "ownHour" } });
+  await card(page, "naZi");
+  await tapInTurn(
+    page,
+    "open-finder",
+    "target-LU7",
+    "finder-filters",
+    "method-feiTeng",
+    "view-course",
+    "course-visit",
+    "show-visit",
+  );
+  await expect(page.getByTestId("booked-feiTeng")).toBeInViewport({ ratio: 1 });
+});

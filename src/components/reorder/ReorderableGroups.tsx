@@ -45,13 +45,15 @@ export function ReorderableGroups({ screen, groups, header, ref }: ReorderableGr
   const shown = order.filter((id) => !hiddenIds.includes(id));
 
   const scroller = useRef<ScrollView>(null);
+  const content = useRef<View>(null);
   const { viewport, isDrawn, heights } = useViewport(scroller);
   useImperativeHandle(ref, () => ({
     scrollToHeader(part) {
       const seen = viewport.survey();
-      if (!seen || !part) return viewport.jumpTo(0);
-      const belowView = part.getBoundingClientRect().bottom - seen.top - seen.height;
-      viewport.jumpTo(Math.max(0, viewport.offset() + belowView));
+      if (!seen || !part || !content.current) return viewport.jumpTo(0);
+      // Not from the last known offset: a scroller that has just followed its anchor tells of it only later.
+      const bottom = part.getBoundingClientRect().bottom - content.current.getBoundingClientRect().top;
+      viewport.jumpTo(Math.max(0, bottom - seen.height));
     },
     scrollTo: (id) =>
       void AccessibilityInfo.isReduceMotionEnabled().then((reduced) => viewport.travelTo(id, !reduced)),
@@ -85,7 +87,7 @@ export function ReorderableGroups({ screen, groups, header, ref }: ReorderableGr
         onContentSizeChange={viewport.review}
       >
         {/* A phone's scroll anchor in a drag. Turned off and on instead, iOS would reuse a stale one. */}
-        <View collapsable={false} className="absolute inset-y-0" />
+        <View ref={content} collapsable={false} className="absolute inset-y-0" />
         {header && <View className="gap-3">{header}</View>}
         {shown.map((id, index) => (
           <GroupFrame
